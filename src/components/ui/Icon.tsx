@@ -1,0 +1,69 @@
+import Feather from '@expo/vector-icons/Feather';
+import { ActivityIndicator, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { getToneColors, useTheme, type ColorName, type Tone } from '@/theme';
+
+import { Column } from './Box';
+
+const ERASER_PATH =
+  'M8 20l-4.6-4.6a2 2 0 0 1 0-2.8l9.2-9.2a2 2 0 0 1 2.8 0l5.2 5.2a2 2 0 0 1 0 2.8L12 20zM7 9l8 8M8 20h13';
+
+export type IconName = keyof typeof Feather.glyphMap | 'eraser';
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** A decorative icon. The control around it carries the accessible label. */
+export function Icon({ name, size = 20, color = 'text' }: IconProps) {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      {name === 'eraser' ? (
+        <Svg width={size} height={size} viewBox="0 0 24 24">
+          <Path
+            d={ERASER_PATH}
+            fill="none"
+            stroke={colors[color]}
+            strokeWidth={2}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        </Svg>
+      ) : (
+        <Feather name={name} size={size} color={colors[color]} />
+      )}
+    </View>
+  );
+}
+
+interface IconTileProps {
+  icon: IconName;
+  tone?: Tone;
+  size?: number;
+  round?: boolean;
+}
+
+/** An icon on a tinted square or circle. */
+export function IconTile({ icon, tone = 'primary', size = 40, round = false }: IconTileProps) {
+  const { foreground, background } = getToneColors(tone);
+  return (
+    <Column
+      center
+      width={size}
+      height={size}
+      background={background}
+      style={{ borderRadius: size * (round ? 0.5 : 0.3) }}
+    >
+      <Icon name={icon} size={Math.round(size * 0.52)} color={foreground} />
+    </Column>
+  );
+}
+
+export function Spinner({ color = 'primary', large }: { color?: ColorName; large?: boolean }) {
+  const { colors } = useTheme();
+  return <ActivityIndicator color={colors[color]} size={large ? 'large' : 'small'} />;
+}

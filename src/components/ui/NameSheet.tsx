@@ -1,0 +1,83 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { TextField } from './TextField';
+
+interface NameFormProps {
+  label: string;
+  placeholder?: string;
+  initialValue?: string;
+  submitLabel?: string;
+  /** Saves the name. The sheet closes when it resolves, and keeps the text when it rejects. */
+  onSubmit: (name: string) => Promise<unknown>;
+  /** Returns the message for a rejection of `onSubmit`, or undefined for the general one. */
+  getErrorMessage?: (error: unknown) => string | undefined;
+  onClose: () => void;
+  /** Further fields, between the name and the button. */
+  children?: ReactNode;
+}
+
+interface NameSheetProps extends NameFormProps {
+  visible: boolean;
+  title: string;
+}
+
+/** Asks for one name. A press outside does not close it, so typed text is not lost by accident. */
+export function NameSheet({ visible, title, ...formProps }: NameSheetProps) {
+  return (
+    <Sheet visible={visible} title={title} dismissible={false} onClose={formProps.onClose}>
+      <NameForm {...formProps} />
+    </Sheet>
+  );
+}
+
+function NameForm({
+  label,
+  placeholder,
+  initialValue = '',
+  submitLabel,
+  onSubmit,
+  getErrorMessage,
+  onClose,
+  children,
+}: NameFormProps) {
+  const { t } = useTranslation('common');
+  const [name, setName] = useState(initialValue);
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const [isSaving, setIsSaving] = useState(false);
+
+  async function submitName() {
+    if (isSaving) return;
+    setIsSaving(true);
+    try {
+      await onSubmit(name);
+      onClose();
+    } catch (error) {
+      setErrorMessage(getErrorMessage?.(error) ?? t('saveFailed'));
+      setIsSaving(false);
+    }
+  }
+
+  return (
+    <>
+      <TextField
+        autoFocus
+        selectTextOnFocus
+        label={label}
+        placeholder={placeholder}
+        value={name}
+        error={errorMessage}
+        returnKeyType="done"
+        onChangeText={(text) => {
+          setName(text);
+          setErrorMessage(undefined);
+        }}
+        onSubmitEditing={submitName}
+      />
+      {children}
+      <Button label={submitLabel ?? t('save')} busy={isSaving} onPress={submitName} />
+    </>
+  );
+}
