@@ -1,0 +1,1 @@
+"""Development entry point. Production runs with this directory deleted."""

@@ -1,0 +1,6 @@
+"""Production defaults. gunicorn also reads PORT, WEB_CONCURRENCY and GUNICORN_CMD_ARGS."""
+
+wsgi_app = "reblank.wsgi:create_production_app()"
+worker_class = "gthread"
+# At most the size of the database pool (5 connections and 10 overflow).
+threads = 8

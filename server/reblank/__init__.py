@@ -1,0 +1,1 @@
+"""Reblank's HTTP API and job worker."""

@@ -1,0 +1,1 @@
+"""Account details and deletion."""

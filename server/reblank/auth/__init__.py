@@ -1,0 +1,1 @@
+"""Guest tokens, sign-in codes and sessions."""

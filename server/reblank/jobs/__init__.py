@@ -1,0 +1,1 @@
+"""Processing jobs: submission, execution and expiry."""

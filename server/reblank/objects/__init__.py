@@ -1,0 +1,1 @@
+"""Synced images and job results."""

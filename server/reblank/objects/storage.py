@@ -1,0 +1,54 @@
+"""Content-addressed storage inside each user's prefix."""
+
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from reblank.clock import get_current_time
+from reblank.errors import ApiError, ErrorCode
+from reblank.objects.models import StoredObject
+from reblank.services import Services
+
+CONTENT_HASH_PATTERN = "^[0-9a-f]{64}$"
+
+
+def get_user_prefix(user_id: UUID) -> str:
+    return f"users/{user_id}"
+
+
+def get_object_key(user_id: UUID, content_hash: str) -> str:
+    return f"{get_user_prefix(user_id)}/{content_hash}"
+
+
+def get_used_bytes(session: Session, user_id: UUID) -> int:
+    query = select(func.sum(StoredObject.size_bytes)).where(StoredObject.user_id == user_id)
+    return session.scalar(query) or 0
+
+
+def store_object(
+    services: Services, session: Session, user_id: UUID, content_hash: str, content: bytes
+) -> None:
+    """Store `content` unless the user has it already. The caller commits."""
+    now = get_current_time()
+    # A concurrent upload of the same content waits here, so only one request writes the file.
+    is_new = session.scalar(
+        insert(StoredObject)
+        .values(
+            user_id=user_id,
+            content_hash=content_hash,
+            size_bytes=len(content),
+            unreferenced_since=now,
+        )
+        .on_conflict_do_nothing()
+        .returning(StoredObject.content_hash)
+    )
+    if not is_new:
+        session.get_one(StoredObject, (user_id, content_hash)).unreferenced_since = now
+        return
+    limit_bytes = services.settings.storage_limit_bytes
+    if get_used_bytes(session, user_id) > limit_bytes:
+        message = f"The account's objects would exceed the limit of {limit_bytes} bytes."
+        raise ApiError(413, ErrorCode.STORAGE_LIMIT_EXCEEDED, message)
+    services.object_store.write(get_object_key(user_id, content_hash), content)

@@ -1,0 +1,47 @@
+"""The resources that routes and tasks share, and their accessors inside a request."""
+
+from dataclasses import dataclass
+
+from flask import current_app, g
+from sqlalchemy import Engine
+from sqlalchemy.orm import Session
+
+from reblank.config import Settings
+from reblank.database import create_database_engine
+from reblank.object_store import ObjectStore
+
+
+@dataclass(frozen=True)
+class Services:
+    settings: Settings
+    engine: Engine
+    object_store: ObjectStore
+
+    def create_session(self) -> Session:
+        return Session(self.engine, expire_on_commit=False)
+
+
+def create_services(settings: Settings) -> Services:
+    return Services(
+        settings=settings,
+        engine=create_database_engine(settings.database_url),
+        object_store=ObjectStore(settings.object_store_url),
+    )
+
+
+def get_services() -> Services:
+    services: Services = current_app.extensions["services"]
+    return services
+
+
+def get_session() -> Session:
+    """Return the request's database session. Whatever the route does not commit is rolled back."""
+    if "database_session" not in g:
+        g.database_session = get_services().create_session()
+    session: Session = g.database_session
+    return session
+
+
+def close_session(_error: BaseException | None) -> None:
+    if session := g.pop("database_session", None):
+        session.close()

@@ -1,0 +1,1 @@
+"""Row sync between the devices of one account."""

@@ -1,0 +1,91 @@
+"""Purges old soft deletes and the objects that no row names."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, func, select, update
+from sqlalchemy.orm import Session
+
+from reblank.account.models import User
+from reblank.clock import get_current_time
+from reblank.objects.models import StoredObject
+from reblank.objects.storage import get_object_key
+from reblank.services import Services
+from reblank.sync.models import SyncRecord
+
+SOFT_DELETE_RETENTION = timedelta(days=30)
+UNREFERENCED_OBJECT_RETENTION = timedelta(days=7)
+
+
+def purge_deleted_rows(services: Services) -> None:
+    """Replace each expired soft delete, and the rows that belong to it, with a tombstone."""
+    is_expired = SyncRecord.deleted_at <= get_current_time() - SOFT_DELETE_RETENTION
+    with services.create_session() as session:
+        for user_id in session.scalars(select(SyncRecord.user_id).where(is_expired).distinct()):
+            if user := lock_user(session, user_id):
+                purged_ids = purge_records(session, user, is_expired)
+                while purged_ids:
+                    purged_ids = purge_records(session, user, SyncRecord.parent_id.in_(purged_ids))
+            session.commit()
+
+
+def purge_records(session: Session, user: User, condition: ColumnElement[bool]) -> list[UUID]:
+    records = session.scalars(select(SyncRecord).where(SyncRecord.user_id == user.id, condition))
+    purged_ids = []
+    for record in records:
+        user.sync_version += 1
+        record.version = user.sync_version
+        record.content = record.deleted_at = record.parent_id = None
+        record.object_hashes = []
+        purged_ids.append(record.row_id)
+    return purged_ids
+
+
+def purge_unreferenced_objects(services: Services) -> None:
+    with services.create_session() as session:
+        for user_id in session.scalars(select(StoredObject.user_id).distinct()):
+            # Rows go first: an interruption may leave a file without a row, never the reverse.
+            if hashes := delete_unreferenced_object_rows(session, user_id):
+                delete_object_files(services, session, user_id, hashes)
+
+
+def delete_unreferenced_object_rows(session: Session, user_id: UUID) -> list[str]:
+    now = get_current_time()
+    lock_user(session, user_id)
+    is_owned = StoredObject.user_id == user_id
+    is_referenced = StoredObject.content_hash.in_(
+        select(func.unnest(SyncRecord.object_hashes)).where(SyncRecord.user_id == user_id)
+    )
+    session.execute(
+        update(StoredObject)
+        .where(is_owned, is_referenced, StoredObject.unreferenced_since.is_not(None))
+        .values(unreferenced_since=None)
+    )
+    session.execute(
+        update(StoredObject)
+        .where(is_owned, ~is_referenced, StoredObject.unreferenced_since.is_(None))
+        .values(unreferenced_since=now)
+    )
+    hashes = session.scalars(
+        delete(StoredObject)
+        .where(is_owned, StoredObject.unreferenced_since <= now - UNREFERENCED_OBJECT_RETENTION)
+        .returning(StoredObject.content_hash)
+    ).all()
+    session.commit()
+    return list(hashes)
+
+
+def delete_object_files(
+    services: Services, session: Session, user_id: UUID, hashes: list[str]
+) -> None:
+    lock_user(session, user_id)
+    for content_hash in hashes:
+        # The object may have been uploaded again since its row was deleted.
+        if session.get(StoredObject, (user_id, content_hash)) is None:
+            services.object_store.delete(get_object_key(user_id, content_hash))
+    session.commit()
+
+
+def lock_user(session: Session, user_id: UUID) -> User | None:
+    """Exclude the user's pushes and uploads until the transaction ends."""
+    return session.get(User, user_id, with_for_update=True)

@@ -1,0 +1,38 @@
+from apiflask import APIBlueprint
+
+from reblank.auth.guards import lock_current_user, require_user, token_auth
+from reblank.request_size import limit_request_size
+from reblank.services import get_session
+from reblank.sync.pull import pull_changes
+from reblank.sync.push import push_changes
+from reblank.sync.schemas import PullQuery, PullResponse, PushRequest, SyncChanges
+
+MAX_PUSH_MEGABYTES = 16
+
+blueprint = APIBlueprint("sync", __name__)
+
+
+@blueprint.get("/sync")
+@blueprint.auth_required(token_auth)
+@blueprint.input(PullQuery, location="query", arg_name="query")
+@blueprint.output(PullResponse)
+def pull_rows(query: PullQuery) -> PullResponse:
+    """Get the rows that changed after `since`, oldest change first, at most 500 a page."""
+    return pull_changes(get_session(), require_user(), query.since)
+
+
+@blueprint.put("/sync")
+@blueprint.auth_required(token_auth)
+@limit_request_size(MAX_PUSH_MEGABYTES)
+@blueprint.input(PushRequest, arg_name="body")
+@blueprint.output(SyncChanges)
+def push_rows(body: PushRequest) -> SyncChanges:
+    """Push at most 500 rows and 16 MB, atomically.
+
+    The response holds the server's version of each row that was not stored as sent, because it
+    lost to another version, had a future `updatedAt` or was purged. Repeating a push is safe.
+    """
+    session = get_session()
+    changes = push_changes(session, lock_current_user(), body.rows)
+    session.commit()
+    return changes
