@@ -12,7 +12,9 @@ from reblank.auth import routes as auth_routes
 from reblank.auth.recipients import Channel
 from reblank.auth.senders import MailSender, SmsSender
 from reblank.errors import register_error_handlers
+from reblank.help_pages import routes as help_page_routes
 from reblank.jobs import routes as job_routes
+from reblank.json_provider import JsonProvider
 from reblank.objects import routes as object_routes
 from reblank.openapi import configure_openapi
 from reblank.request_size import MEGABYTE
@@ -23,6 +25,7 @@ BLUEPRINTS = [
     account_routes.blueprint,
     auth_routes.blueprint,
     health.blueprint,
+    help_page_routes.blueprint,
     job_routes.blueprint,
     object_routes.blueprint,
     sync_routes.blueprint,
@@ -54,6 +57,7 @@ def create_routed_app() -> APIFlask:
     """Create an app with its routes and no resources, which suffices to export the OpenAPI file."""
     app = APIFlask("reblank", title="Reblank API", version="1.0.0", docs_path=None, spec_path=None)
     app.config["MAX_CONTENT_LENGTH"] = MEGABYTE
+    app.json = JsonProvider(app)
     configure_openapi(app)
     register_error_handlers(app)
     app.after_request(set_default_headers)

@@ -9,16 +9,17 @@ import pytest
 from apiflask import APIFlask
 from flask.testing import FlaskClient
 from pydantic import SecretStr
-from sqlalchemy import text
+from sqlalchemy import Engine, text
 from sqlalchemy.orm import Session
 
 from dev.app import create_fake_adapters
 from dev.databases import create_database_if_absent, drop_database, replace_database_name
 from reblank.app import Adapters, create_app
 from reblank.config import Settings
-from reblank.database import Base
+from reblank.database import Base, create_database_engine
 from reblank.migrate import upgrade_database
-from reblank.services import Services, create_services
+from reblank.object_store import ObjectStore
+from reblank.services import Services
 from tests.clients import create_guest_client, create_user_client, grant_vip
 
 DEFAULT_SERVER_URL = "postgresql://postgres@127.0.0.1:5432/postgres"
@@ -48,6 +49,13 @@ def database_url() -> Iterator[str]:
         drop_database(url)
 
 
+@pytest.fixture(scope="session")
+def engine(database_url: str) -> Iterator[Engine]:
+    engine = create_database_engine(database_url)
+    yield engine
+    engine.dispose()
+
+
 @pytest.fixture
 def settings(database_url: str, tmp_path: Path) -> Settings:
     """Mutable, so that a test can lower a limit."""
@@ -60,15 +68,13 @@ def settings(database_url: str, tmp_path: Path) -> Settings:
 
 
 @pytest.fixture
-def services(settings: Settings) -> Iterator[Services]:
+def services(settings: Settings, engine: Engine) -> Iterator[Services]:
     """Tests commit for real, so that they can cover concurrency. Each ends with empty tables."""
-    services = create_services(settings)
-    yield services
-    with services.engine.begin() as connection:
+    yield Services(settings, engine, ObjectStore(settings.object_store_url))
+    with engine.begin() as connection:
         for table in reversed(Base.metadata.sorted_tables):
             connection.execute(table.delete())
         connection.execute(text("DELETE FROM procrastinate_jobs"))
-    services.engine.dispose()
 
 
 @pytest.fixture

@@ -10,7 +10,7 @@ MESSAGE_TEMPLATES = {
         "Your Reblank code is {code}. It is valid for {minutes} minutes. "
         "If you did not ask for it, ignore this message."
     ),
-    Language.CHINESE: "你的 Reblank 验证码是 {code}，{minutes} 分钟内有效。如非本人操作，请忽略。",
+    Language.CHINESE: "你的再练卷验证码是 {code}，{minutes} 分钟内有效。如非本人操作，请忽略。",
 }
 
 

@@ -43,7 +43,7 @@ def resolve_token(session: Session, token: str) -> AuthSession:
     token_hash = hash_token(token)
     auth_session = session.get(AuthSession, token_hash)
     now = get_current_time()
-    if auth_session is None and session.get(DeletedAccountToken, token_hash):
+    if auth_session is None and session.get(DeletedAccountToken, token_hash) is not None:
         raise create_account_deleted_error()
     if auth_session is None or auth_session.expires_at <= now:
         raise ApiError(401, ErrorCode.UNAUTHORIZED, "The token is missing, unknown or expired.")

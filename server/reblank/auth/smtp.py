@@ -13,7 +13,7 @@ from reblank.config import EnvironmentSettings
 from reblank.schemas import Language
 
 TIMEOUT_SECONDS = 10
-SUBJECTS = {Language.ENGLISH: "Your Reblank sign-in code", Language.CHINESE: "Reblank 登录验证码"}
+SUBJECTS = {Language.ENGLISH: "Your Reblank sign-in code", Language.CHINESE: "再练卷登录验证码"}
 
 
 class SmtpSettings(EnvironmentSettings, env_prefix="SMTP_"):

@@ -10,6 +10,8 @@ from reblank.objects.storage import CONTENT_HASH_PATTERN
 from reblank.request_size import MEGABYTE
 from reblank.schemas import ApiModel, Rectangle, Subject, Timestamp
 
+MAX_DOCUMENT_DEPTH = 32
+
 ContentHash = Annotated[str, Field(pattern=CONTENT_HASH_PATTERN)]
 Count = Annotated[int, Field(ge=0, le=100_000)]
 
@@ -84,6 +86,13 @@ class TouchUpRow(SyncRow):
         return self.target_id
 
 
+def exceeds_depth(value: object, max_depth: int) -> bool:
+    if not isinstance(value, dict | list):
+        return False
+    children = value.values() if isinstance(value, dict) else value
+    return max_depth == 0 or any(exceeds_depth(child, max_depth - 1) for child in children)
+
+
 class LayoutRow(SyncRow):
     page_id: UUID
     original_hash: ContentHash
@@ -91,7 +100,9 @@ class LayoutRow(SyncRow):
 
     @field_validator("document")
     @classmethod
-    def check_document_size(cls, document: dict[str, Any]) -> dict[str, Any]:
+    def check_document(cls, document: dict[str, Any]) -> dict[str, Any]:
+        if exceeds_depth(document, MAX_DOCUMENT_DEPTH):
+            raise ValueError(f"document exceeds the limit of {MAX_DOCUMENT_DEPTH} nesting levels")
         text = json.dumps(document, ensure_ascii=False, allow_nan=False, separators=(",", ":"))
         if len(text.encode()) > MEGABYTE:
             raise ValueError("document exceeds the limit of 1 MB")

@@ -1,0 +1,173 @@
+from datetime import timedelta
+
+from flask.testing import FlaskClient
+from sqlalchemy import update
+from sqlalchemy.orm import Session
+
+from reblank.objects.models import StoredObject
+from reblank.services import Services
+from reblank.sync.models import SyncRecord
+from reblank.sync.purge import purge_deleted_rows, purge_unreferenced_objects
+from tests.sync.helpers import (
+    IMAGE_HASH,
+    LATER,
+    create_row,
+    pull_page,
+    pull_rows,
+    push_rows,
+    put_object,
+    put_rows,
+)
+
+
+def purge_after(services: Services, days: int) -> None:
+    age = timedelta(days=days)
+    with Session(services.engine) as session:
+        session.execute(update(SyncRecord).values(deleted_at=SyncRecord.deleted_at - age))
+        session.execute(
+            update(StoredObject).values(unreferenced_since=StoredObject.unreferenced_since - age)
+        )
+        session.commit()
+    purge_deleted_rows(services)
+    purge_unreferenced_objects(services)
+
+
+def has_image(client: FlaskClient) -> bool:
+    return client.get(f"/objects/{IMAGE_HASH}").status_code == 200
+
+
+def test_soft_delete_is_kept_for_29_days(services: Services, user_client: FlaskClient) -> None:
+    paper = create_row("papers", deleted=True)
+    push_rows(user_client, papers=[paper])
+
+    purge_after(services, days=29)
+
+    assert pull_rows(user_client, "papers") == [paper]
+
+
+def test_soft_delete_becomes_a_tombstone_after_30_days(
+    services: Services, user_client: FlaskClient
+) -> None:
+    paper = create_row("papers", deleted=True)
+    push_rows(user_client, papers=[paper])
+    cursor = pull_page(user_client)["cursor"]
+
+    purge_after(services, days=30)
+
+    page = pull_page(user_client, cursor)
+    assert (page["rows"]["papers"], page["purged"]) == (
+        [],
+        [{"table": "papers", "id": paper["id"]}],
+    )
+
+
+def test_undeleted_row_is_not_purged(services: Services, user_client: FlaskClient) -> None:
+    paper = create_row("papers", deleted=True)
+    push_rows(user_client, papers=[paper])
+    push_rows(user_client, papers=[paper | {"deleted": False, "updatedAt": LATER}])
+
+    purge_after(services, days=30)
+
+    assert pull_page(user_client)["purged"] == []
+
+
+def test_newer_edit_does_not_revive_a_purged_row(
+    services: Services, user_client: FlaskClient
+) -> None:
+    paper = create_row("papers", deleted=True)
+    push_rows(user_client, papers=[paper])
+    purge_after(services, days=30)
+
+    response = push_rows(user_client, papers=[paper | {"deleted": False, "updatedAt": LATER}])
+
+    assert response["purged"] == [{"table": "papers", "id": paper["id"]}]
+    assert pull_rows(user_client, "papers") == []
+
+
+def test_paper_is_purged_with_its_descendants_but_not_its_mistakes(
+    services: Services, user_client: FlaskClient
+) -> None:
+    put_object(user_client)
+    paper = create_row("papers", deleted=True)
+    page = create_row("pages", paperId=paper["id"])
+    push_rows(
+        user_client,
+        papers=[paper],
+        pages=[page],
+        touchUps=[create_row("touchUps", id=page["id"], targetId=page["id"])],
+        layouts=[create_row("layouts", pageId=page["id"])],
+        mistakes=[create_row("mistakes", sourcePageId=page["id"])],
+    )
+
+    purge_after(services, days=30)
+
+    purged_tables = sorted(row["table"] for row in pull_page(user_client)["purged"])
+    assert purged_tables == ["layouts", "pages", "papers", "touchUps"]
+
+
+def test_purge_spares_the_same_id_in_another_account(
+    services: Services, user_client: FlaskClient, other_user_client: FlaskClient
+) -> None:
+    paper = create_row("papers")
+    push_rows(user_client, papers=[paper | {"deleted": True}])
+    push_rows(other_user_client, papers=[paper])
+
+    purge_after(services, days=30)
+
+    assert pull_rows(other_user_client, "papers") == [paper]
+
+
+def test_unreferenced_object_is_kept_for_six_days(
+    services: Services, user_client: FlaskClient
+) -> None:
+    put_object(user_client)
+
+    purge_after(services, days=6)
+
+    assert has_image(user_client)
+
+
+def test_unreferenced_object_is_deleted_after_seven_days(
+    services: Services, user_client: FlaskClient
+) -> None:
+    put_object(user_client)
+
+    purge_after(services, days=7)
+
+    assert services.object_store.list_keys("users") == []
+    assert put_rows(user_client, pages=[create_row("pages")]).status_code == 409
+
+
+def test_repeated_upload_restarts_the_seven_days(
+    services: Services, user_client: FlaskClient
+) -> None:
+    put_object(user_client)
+    purge_after(services, days=6)
+    put_object(user_client)
+
+    purge_after(services, days=6)
+
+    assert has_image(user_client)
+
+
+def test_referenced_object_is_kept(services: Services, user_client: FlaskClient) -> None:
+    put_object(user_client)
+    push_rows(user_client, pages=[create_row("pages")])
+
+    purge_after(services, days=365)
+
+    assert has_image(user_client)
+
+
+def test_object_of_a_purged_row_lasts_seven_more_days(
+    services: Services, user_client: FlaskClient
+) -> None:
+    put_object(user_client)
+    push_rows(user_client, pages=[create_row("pages", deleted=True)])
+    purge_after(services, days=1)
+
+    purge_after(services, days=29)
+    assert has_image(user_client)
+
+    purge_after(services, days=7)
+    assert not has_image(user_client)
