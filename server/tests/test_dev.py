@@ -23,7 +23,8 @@ def processor(services: Services) -> SwitchableProcessor:
 
 
 def process_page(services: Services, client: FlaskClient, processor: SwitchableProcessor) -> bytes:
-    return client.get(f"/objects/{complete_job(services, client, processor)['resultKey']}").data
+    job = complete_job(services, client, processor)
+    return client.get(f"/objects/{job['resultKey']}").get_data()
 
 
 def test_production_app_has_no_dev_route(services: Services, adapters: Adapters) -> None:
