@@ -1,0 +1,20 @@
+import path from 'node:path';
+
+import type { App } from './app';
+
+const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? 'test-results/screenshots';
+const VARIANTS = (process.env.SCREENSHOT_VARIANTS ?? 'light-en,light-zh,dark-zh,dark-en').split(
+  ',',
+);
+const RENDER_DELAY_MS = 500;
+
+/** Saves the current screen in each appearance and language, then returns to light and English. */
+export async function saveScreenshots(app: App, name: string): Promise<void> {
+  for (const variant of VARIANTS) {
+    const [appearance, language] = variant.split('-') as ['light' | 'dark', 'en' | 'zh'];
+    await app.control('setPreferences', { appearance, language });
+    await app.page.waitForTimeout(RENDER_DELAY_MS);
+    await app.page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.${variant}.png`) });
+  }
+  await app.control('setPreferences', { appearance: 'light', language: 'en' });
+}

@@ -1,0 +1,1142 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+
+export interface paths {
+    "/account": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the account, its VIP entitlement and its storage use. */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Successful response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Account"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        /**
+         * Delete the account and all its data.
+         * @description From then on, each of its tokens gets 401 with the code `account_deleted`.
+         */
+        delete: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Successful response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/guest": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create a guest token, which can submit erase jobs without an account. */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Successful response */
+                201: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["GuestSession"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/request": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Send a sign-in code.
+         * @description The response is the same whether or not the recipient has an account.
+         */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": components["schemas"]["CodeRequest"];
+                };
+            };
+            responses: {
+                /** @description Successful response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["CodeDelivery"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/sign-out": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Revoke the request's token. */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Successful response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/verify": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Exchange a code for a session token. The first sign-in creates the account. */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": components["schemas"]["CodeVerification"];
+                };
+            };
+            responses: {
+                /** @description Successful response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["UserSession"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/health": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Check that the API and its database respond. */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Successful response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Health"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/jobs": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Submit a page.
+         * @description Repeating an Idempotency-Key returns the first job. `ocrWord` needs VIP.
+         */
+        post: {
+            parameters: {
+                query?: never;
+                header: {
+                    "Idempotency-Key": string;
+                };
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "multipart/form-data": components["schemas"]["JobSubmission"];
+                };
+            };
+            responses: {
+                /** @description Successful response */
+                202: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ProcessingJob"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/jobs/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a job's state. A job that has expired or belongs to someone else gets 404. */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Successful response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ProcessingJob"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/objects/{key}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download a job's result by its key, or a synced image by its hash. */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    key: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description The object */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/octet-stream": Blob;
+                        "image/jpeg": Blob;
+                        "image/png": Blob;
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        /**
+         * Upload a synced image.
+         * @description `key` is the lower-case hexadecimal SHA-256 of the body. Repeating an upload is safe.
+         */
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    key: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/octet-stream": Blob;
+                };
+            };
+            responses: {
+                /** @description Successful response */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sync": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the rows that changed after `since`, oldest change first, at most 500 a page. */
+        get: {
+            parameters: {
+                query?: {
+                    since?: string;
+                };
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Successful response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["PullResponse"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        /**
+         * Push at most 500 rows and 16 MB, atomically.
+         * @description The response holds the server's version of each row that was not stored as sent, because it
+         *     lost to another version, had a future `updatedAt` or was purged. Repeating a push is safe.
+         */
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": components["schemas"]["PushRequest"];
+                };
+            };
+            responses: {
+                /** @description Successful response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["SyncChanges"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        /** Account */
+        Account: {
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Email */
+            email: string | null;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Intrial */
+            inTrial: boolean;
+            /** Phone */
+            phone: string | null;
+            /** Storagelimitbytes */
+            storageLimitBytes: number;
+            /** Storageusedbytes */
+            storageUsedBytes: number;
+            vipPlan: components["schemas"]["VipPlan"] | null;
+            /** Vipuntil */
+            vipUntil: string | null;
+        };
+        /** AttemptRow */
+        AttemptRow: {
+            /**
+             * At
+             * Format: date-time
+             */
+            at: string;
+            /** Correct */
+            correct: boolean;
+            /** Deleted */
+            deleted: boolean;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Mistakeid
+             * Format: uuid
+             */
+            mistakeId: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+        };
+        /**
+         * Channel
+         * @enum {string}
+         */
+        Channel: "phone" | "email";
+        /** CodeDelivery */
+        CodeDelivery: {
+            /** Expiresinseconds */
+            expiresInSeconds: number;
+            /**
+             * Recipient
+             * @description The normalised number or address.
+             */
+            recipient: string;
+            /** Resendafterseconds */
+            resendAfterSeconds: number;
+        };
+        /** CodeRequest */
+        CodeRequest: {
+            channel: components["schemas"]["Channel"];
+            /** @default en */
+            language?: components["schemas"]["Language"];
+            /**
+             * Recipient
+             * @description As typed. A number without a country code is taken as +86.
+             */
+            recipient: string;
+        };
+        /** CodeVerification */
+        CodeVerification: {
+            channel: components["schemas"]["Channel"];
+            /** Code */
+            code: string;
+            /**
+             * Recipient
+             * @description As typed. A number without a country code is taken as +86.
+             */
+            recipient: string;
+        };
+        /**
+         * ErrorCode
+         * @description Released apps map these values to text, so a value is never renamed.
+         * @enum {string}
+         */
+        ErrorCode: "invalid_request" | "not_found" | "method_not_allowed" | "request_too_large" | "rate_limited" | "internal_error" | "service_unavailable" | "unauthorized" | "account_deleted" | "account_required" | "vip_required" | "invalid_recipient" | "invalid_code" | "delivery_failed" | "image_too_large" | "image_dimensions_too_large" | "image_truncated" | "image_unsupported" | "hash_mismatch" | "storage_limit_exceeded" | "missing_objects";
+        /** ErrorResponse */
+        ErrorResponse: {
+            code: components["schemas"]["ErrorCode"];
+            /**
+             * Message
+             * @description For developers. The app shows its own text for `code`.
+             */
+            message: string;
+            /**
+             * Missinghashes
+             * @description Set for `missing_objects`.
+             * @default null
+             */
+            missingHashes?: string[] | null;
+            /**
+             * Retryafterseconds
+             * @description Set for `rate_limited`.
+             * @default null
+             */
+            retryAfterSeconds?: number | null;
+        };
+        /** FolderRow */
+        FolderRow: {
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Deleted */
+            deleted: boolean;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Name */
+            name: string;
+            subject: components["schemas"]["Subject"] | null;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+        };
+        /** GuestSession */
+        GuestSession: {
+            /** Token */
+            token: string;
+        };
+        /** Health */
+        Health: {
+            /**
+             * Status
+             * @constant
+             */
+            status: "ok";
+        };
+        /**
+         * JobErrorCode
+         * @enum {string}
+         */
+        JobErrorCode: "timeout" | "processing_failed" | "no_text";
+        /**
+         * JobKind
+         * @enum {string}
+         */
+        JobKind: "erase" | "ocrWord";
+        /**
+         * JobState
+         * @enum {string}
+         */
+        JobState: "queued" | "running" | "done" | "failed";
+        /** JobSubmission */
+        JobSubmission: {
+            /**
+             * Erasehandwriting
+             * @description For `ocrWord`: erase before recognition.
+             * @default false
+             */
+            eraseHandwriting?: boolean;
+            /**
+             * Image
+             * Format: binary
+             * @description A JPEG or PNG of at most 4 MB and 3000 px.
+             */
+            image: Blob;
+            kind: components["schemas"]["JobKind"];
+        };
+        /**
+         * Language
+         * @enum {string}
+         */
+        Language: "en" | "zh";
+        /** LayoutRow */
+        LayoutRow: {
+            /** Deleted */
+            deleted: boolean;
+            /**
+             * Document
+             * @description Not interpreted by sync. At most 1 MB.
+             */
+            document: {
+                [key: string]: unknown;
+            };
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Originalhash */
+            originalHash: string;
+            /**
+             * Pageid
+             * Format: uuid
+             */
+            pageId: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+        };
+        /** MistakeRow */
+        MistakeRow: {
+            /** Answertext */
+            answerText: string | null;
+            /** Blankhash */
+            blankHash: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            cropRect: components["schemas"]["Rectangle"];
+            /** Deleted */
+            deleted: boolean;
+            /** Height */
+            height: number;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Note */
+            note: string | null;
+            /** Originalhash */
+            originalHash: string;
+            /** Sourcepageid */
+            sourcePageId: string | null;
+            subject: components["schemas"]["Subject"];
+            /** Tagids */
+            tagIds: string[];
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Width */
+            width: number;
+        };
+        /** PageRow */
+        PageRow: {
+            /** Deleted */
+            deleted: boolean;
+            /** Height */
+            height: number;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Index */
+            index: number;
+            /** Originalhash */
+            originalHash: string;
+            /**
+             * Paperid
+             * Format: uuid
+             */
+            paperId: string;
+            /** Processedhash */
+            processedHash: string | null;
+            /** Spots */
+            spots: components["schemas"]["Rectangle"][];
+            /**
+             * Status
+             * @enum {string}
+             */
+            status: "pending" | "processing" | "done" | "failed";
+            /** Thumbnailhash */
+            thumbnailHash: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Width */
+            width: number;
+        };
+        /** PaperRow */
+        PaperRow: {
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Deleted */
+            deleted: boolean;
+            /** Folderid */
+            folderId: string | null;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Librarypaperid */
+            libraryPaperId: string | null;
+            /**
+             * Mode
+             * @enum {string}
+             */
+            mode: "erase" | "notes" | "download" | "word";
+            /** Pagecount */
+            pageCount: number;
+            subject: components["schemas"]["Subject"];
+            /** Title */
+            title: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+        };
+        /**
+         * Point
+         * @description A point in fractions of the image's width and height.
+         */
+        Point: {
+            /** X */
+            x: number;
+            /** Y */
+            y: number;
+        };
+        /** ProcessingJob */
+        ProcessingJob: {
+            errorCode: components["schemas"]["JobErrorCode"] | null;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            kind: components["schemas"]["JobKind"];
+            /**
+             * Layoutkey
+             * @description The layout document of an `ocrWord` job.
+             */
+            layoutKey: string | null;
+            /**
+             * Resultkey
+             * @description The JPEG or .docx, for `GET /objects/{key}`.
+             */
+            resultKey: string | null;
+            /**
+             * Spots
+             * @description Where the eraser was least certain.
+             */
+            spots: components["schemas"]["Rectangle"][];
+            state: components["schemas"]["JobState"];
+        };
+        /** PullResponse */
+        PullResponse: {
+            /** Cursor */
+            cursor: string;
+            /** Hasmore */
+            hasMore: boolean;
+            /**
+             * Purged
+             * @description Rows of which only an id tombstone remains.
+             */
+            purged: components["schemas"]["PurgedRow"][];
+            /**
+             * Reset
+             * @description `since` is from another history, as after a restore from backup. This page starts from the beginning, and the device must push all its rows again.
+             */
+            reset: boolean;
+            rows: components["schemas"]["SyncRows"];
+        };
+        /** PurgedRow */
+        PurgedRow: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            table: components["schemas"]["SyncTable"];
+        };
+        /** PushRequest */
+        PushRequest: {
+            rows: components["schemas"]["SyncRows"];
+        };
+        /**
+         * Rectangle
+         * @description A rectangle in fractions of the image's width and height.
+         */
+        Rectangle: {
+            /** Height */
+            height: number;
+            /** Width */
+            width: number;
+            /** X */
+            x: number;
+            /** Y */
+            y: number;
+        };
+        /** Stroke */
+        Stroke: {
+            /** Points */
+            points: components["schemas"]["Point"][];
+            /**
+             * Tool
+             * @enum {string}
+             */
+            tool: "erase" | "restore";
+            /**
+             * Width
+             * @description A fraction of the image's width.
+             */
+            width: number;
+        };
+        /**
+         * Subject
+         * @enum {string}
+         */
+        Subject: "chinese" | "math" | "english" | "physics" | "chemistry" | "biology" | "history" | "geography" | "politics" | "other";
+        /** SyncChanges */
+        SyncChanges: {
+            /**
+             * Purged
+             * @description Rows of which only an id tombstone remains.
+             */
+            purged: components["schemas"]["PurgedRow"][];
+            rows: components["schemas"]["SyncRows"];
+        };
+        /**
+         * SyncRows
+         * @description Rows by table. A push may omit a table; a response has them all.
+         */
+        SyncRows: {
+            /**
+             * Attempts
+             * @default []
+             */
+            attempts?: components["schemas"]["AttemptRow"][];
+            /**
+             * Folders
+             * @default []
+             */
+            folders?: components["schemas"]["FolderRow"][];
+            /**
+             * Layouts
+             * @default []
+             */
+            layouts?: components["schemas"]["LayoutRow"][];
+            /**
+             * Mistakes
+             * @default []
+             */
+            mistakes?: components["schemas"]["MistakeRow"][];
+            /**
+             * Pages
+             * @default []
+             */
+            pages?: components["schemas"]["PageRow"][];
+            /**
+             * Papers
+             * @default []
+             */
+            papers?: components["schemas"]["PaperRow"][];
+            /**
+             * Tags
+             * @default []
+             */
+            tags?: components["schemas"]["TagRow"][];
+            /**
+             * Touchups
+             * @default []
+             */
+            touchUps?: components["schemas"]["TouchUpRow"][];
+        };
+        /**
+         * SyncTable
+         * @enum {string}
+         */
+        SyncTable: "folders" | "papers" | "pages" | "touchUps" | "layouts" | "mistakes" | "tags" | "attempts";
+        /** TagRow */
+        TagRow: {
+            /** Color */
+            color: string;
+            /** Deleted */
+            deleted: boolean;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Name */
+            name: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+        };
+        /** TouchUpRow */
+        TouchUpRow: {
+            /** Deleted */
+            deleted: boolean;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Originalhash */
+            originalHash: string;
+            /** Strokes */
+            strokes: components["schemas"]["Stroke"][];
+            /**
+             * Targetid
+             * Format: uuid
+             * @description A page or a mistake.
+             */
+            targetId: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+        };
+        /** UserSession */
+        UserSession: {
+            account: components["schemas"]["Account"];
+            /** Token */
+            token: string;
+        };
+        /**
+         * VipPlan
+         * @enum {string}
+         */
+        VipPlan: "month" | "quarter" | "year";
+    };
+    responses: never;
+    parameters: never;
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type $defs = Record<string, never>;
+export type operations = Record<string, never>;

@@ -1,0 +1,5 @@
+export * from './jobs';
+export * from './mistakes';
+export * from './scans';
+export * from './sync';
+export * from './synced';

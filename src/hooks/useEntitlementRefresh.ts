@@ -1,0 +1,2 @@
+/** Mounted once, at the root. */
+export function useEntitlementRefresh(): void {}

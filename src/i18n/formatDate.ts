@@ -1,0 +1,19 @@
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+
+import { i18n } from '.';
+
+const DATE_PATTERNS = {
+  en: { thisYear: 'd MMM', otherYear: 'd MMM yyyy' },
+  zh: { thisYear: 'M月d日', otherYear: 'yyyy年M月d日' },
+};
+
+/** Formats a date in the app's language: "5 Jan", with the year unless it is the current one. */
+export function formatDate(date: Date | string): string {
+  const patterns = DATE_PATTERNS[i18n.language === 'zh' ? 'zh' : 'en'];
+  return format(date, isThisYear(date) ? patterns.thisYear : patterns.otherYear);
+}
+
+export function formatTime(date: Date | string): string {
+  return format(date, 'H:mm');
+}

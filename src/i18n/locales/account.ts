@@ -1,0 +1,3 @@
+import { defineTranslations } from '../defineTranslations';
+
+export const account = defineTranslations({ en: {}, zh: {} });

@@ -1,0 +1,48 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { LibraryScreen } from '@/screens/library/LibraryScreen';
+import { MeScreen } from '@/screens/me/MeScreen';
+import { MistakesScreen } from '@/screens/mistakes/MistakesScreen';
+import { PapersScreen } from '@/screens/papers/PapersScreen';
+
+import { accountScreens } from './groups/accountScreens';
+import { mistakeScreens } from './groups/mistakeScreens';
+import { paperScreens } from './groups/paperScreens';
+import { resultScreens } from './groups/resultScreens';
+import { scanScreens } from './groups/scanScreens';
+import { vipScreens } from './groups/vipScreens';
+import { wordScreens } from './groups/wordScreens';
+import type { ScreenProps, TabParamList } from './routes';
+import { Stack } from './Stack';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function Tabs({ navigation }: ScreenProps<'Tabs'>) {
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} onScanPress={() => navigation.navigate('Capture')} />}
+    >
+      <Tab.Screen name="Papers" component={PapersScreen} />
+      <Tab.Screen name="Mistakes" component={MistakesScreen} />
+      <Tab.Screen name="Library" component={LibraryScreen} />
+      <Tab.Screen name="Me" component={MeScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export function RootNavigator() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      {accountScreens}
+      {scanScreens}
+      {resultScreens}
+      {paperScreens}
+      {mistakeScreens}
+      {wordScreens}
+      {vipScreens}
+    </Stack.Navigator>
+  );
+}

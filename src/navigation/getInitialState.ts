@@ -1,0 +1,5 @@
+import type { InitialState } from '@react-navigation/native';
+
+export function getInitialState(): InitialState {
+  return { routes: [{ name: 'Tabs' }] };
+}

@@ -1,0 +1,6 @@
+export type AccountParamList = {
+  Welcome: undefined;
+  SignIn: undefined;
+};
+
+export const accountScreens = null;

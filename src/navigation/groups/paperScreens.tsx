@@ -1,0 +1,5 @@
+export type PaperParamList = {
+  PaperDetail: { paperId: string };
+};
+
+export const paperScreens = null;

@@ -1,0 +1,5 @@
+export type VipParamList = {
+  Paywall: undefined;
+};
+
+export const vipScreens = null;

@@ -1,0 +1,5 @@
+export type WordParamList = {
+  WordEditor: { paperId: string };
+};
+
+export const wordScreens = null;

@@ -1,0 +1,5 @@
+export type Billing = object;
+
+export function createStoreBilling(): Billing {
+  return {};
+}

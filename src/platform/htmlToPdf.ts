@@ -1,0 +1,3 @@
+export type HtmlToPdf = object;
+
+export const expoHtmlToPdf: HtmlToPdf = {};

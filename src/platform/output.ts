@@ -1,0 +1,3 @@
+export type Output = object;
+
+export const phoneOutput: Output = {};

@@ -1,0 +1,11 @@
+import { registerRootComponent } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
+
+import type { Session } from '@/services/session/session';
+
+import { App } from './App';
+
+export function registerApp(startSession: () => Promise<Session>): void {
+  void SplashScreen.preventAutoHideAsync();
+  registerRootComponent(() => <App startSession={startSession} />);
+}

@@ -1,0 +1,3 @@
+export function MistakesScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { JobConsumer } from '../jobs/jobConsumer';
+
+export const wordJobConsumers: JobConsumer[] = [];
