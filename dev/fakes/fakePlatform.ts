@@ -36,6 +36,7 @@ export function createFakePlatform(
   const platform: FakePlatform = {
     ...dependencies,
     documents: new FakeFileStore(store, 'documents'),
+    deleteUri: async (uri) => URL.revokeObjectURL(uri),
     sqlite,
     output: createFakeOutput(dependencies),
     htmlToPdf: createFakeHtmlToPdf(dependencies),

@@ -20,6 +20,10 @@
       textarea {
         outline: none;
       }
+      /* expo-camera mirrors a webcam's preview, but not its pictures. */
+      video {
+        transform: none !important;
+      }
     </style>
     <script src="/canvaskit.js"></script>
   </head>

@@ -69,3 +69,8 @@ export function createCacheStore(): FileStore {
 export function readUri(uri: string): Promise<Uint8Array<ArrayBuffer>> {
   return new File(uri).bytes();
 }
+
+export async function deleteUri(uri: string): Promise<void> {
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}

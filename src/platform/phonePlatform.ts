@@ -2,7 +2,7 @@ import * as ExpoSecureStore from 'expo-secure-store';
 import { Linking } from 'react-native';
 
 import { createStoreBilling } from './billing';
-import { createCacheStore, createDocumentStore, readUri } from './fileStore';
+import { createCacheStore, createDocumentStore, deleteUri, readUri } from './fileStore';
 import { expoHtmlToPdf } from './htmlToPdf';
 import { phoneOutput } from './output';
 import type { Platform } from './platform';
@@ -14,6 +14,7 @@ export function createPhonePlatform(apiUrl: string): Platform {
     documents: createDocumentStore(),
     cache: createCacheStore(),
     readUri,
+    deleteUri,
     sqlite: expoSqlite,
     secureStore: {
       get: ExpoSecureStore.getItemAsync,

@@ -19,6 +19,8 @@ export interface Platform {
   cache: FileStore;
   /** Reads a file that a native module produced, such as a camera photo. */
   readUri(uri: string): Promise<Uint8Array<ArrayBuffer>>;
+  /** Deletes a temporary file that a native module produced. */
+  deleteUri(uri: string): Promise<void>;
   sqlite: Sqlite;
   secureStore: SecureStore;
   output: Output;
