@@ -9,6 +9,13 @@ CREATE TABLE `jobs` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `jobs_kind_image` ON `jobs` (`kind`,`image_hash`);--> statement-breakpoint
+CREATE TABLE `pending_blanks` (
+	`mistake_id` text PRIMARY KEY NOT NULL,
+	`image_hash` text NOT NULL,
+	`region` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `pending_blanks_image` ON `pending_blanks` (`image_hash`);--> statement-breakpoint
 CREATE TABLE `attempts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` text NOT NULL,
