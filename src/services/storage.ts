@@ -7,7 +7,7 @@ import { createImageStore, type ImageStore } from './imageStore';
 
 /** The data of the guest or of one account, and the services that reach it. */
 export interface Storage {
-  /** `guest`, or the account's id. */
+  /** Names the database and the directory. It stays the same when the guest signs in. */
   ownerId: string;
   platform: Platform;
   api: ApiClient;
@@ -43,8 +43,10 @@ export async function openStorage(
   };
 }
 
-/** Deletes an owner's database and files. The database must be closed. */
+/** Deletes an owner's database, which must be closed, and files. It is safe to repeat. */
 export async function deleteStorage(ownerId: string, platform: Platform): Promise<void> {
+  // expo-sqlite throws when it deletes an absent database, and opening one creates it.
+  await (await platform.sqlite.open(getDatabaseName(ownerId))).close();
   await platform.sqlite.delete(getDatabaseName(ownerId));
   await platform.documents.deleteDirectory(getOwnerDirectory(ownerId));
   await platform.cache.deleteDirectory(getOwnerDirectory(ownerId));

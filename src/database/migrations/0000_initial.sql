@@ -16,6 +16,18 @@ CREATE TABLE `pending_blanks` (
 );
 --> statement-breakpoint
 CREATE INDEX `pending_blanks_image` ON `pending_blanks` (`image_hash`);--> statement-breakpoint
+CREATE TABLE `accounts` (
+	`profile` text NOT NULL,
+	`cursor` text DEFAULT '' NOT NULL,
+	`last_synced_at` text
+);
+--> statement-breakpoint
+CREATE TABLE `tombstones` (
+	`table` text NOT NULL,
+	`id` text NOT NULL,
+	PRIMARY KEY(`table`, `id`)
+);
+--> statement-breakpoint
 CREATE TABLE `attempts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` text NOT NULL,

@@ -1,0 +1,36 @@
+import { ApiError } from './apiError';
+import { getData, type ApiClient } from './client';
+import type { components } from './schema';
+
+type Schemas = components['schemas'];
+
+export type SyncRows = Schemas['SyncRows'];
+export type SyncTableName = keyof SyncRows;
+export type SyncRow<Name extends SyncTableName = SyncTableName> = Required<SyncRows>[Name][number];
+export type SyncChanges = Schemas['SyncChanges'];
+export type PullResponse = Schemas['PullResponse'];
+
+export function pullRows(api: ApiClient, since: string): Promise<PullResponse> {
+  return getData(api.GET('/sync', { params: { query: { since } } }));
+}
+
+/** Returns the server's version of each row that it did not store as sent. */
+export function pushRows(api: ApiClient, rows: SyncRows): Promise<SyncChanges> {
+  return getData(api.PUT('/sync', { body: { rows } }));
+}
+
+/** Returns the images that a refused push needs, or null if `error` is another failure. */
+export function getMissingHashes(error: unknown): string[] | null {
+  if (!(error instanceof ApiError) || error.code !== 'missing_objects') return null;
+  return (error.body as Schemas['ErrorResponse']).missingHashes ?? [];
+}
+
+export async function uploadObject(api: ApiClient, hash: string, bytes: Uint8Array): Promise<void> {
+  await api.PUT('/objects/{key}', {
+    params: { path: { key: hash } },
+    headers: { 'Content-Type': 'application/octet-stream' },
+    // The generated type is Blob, which a phone cannot build from bytes. fetch takes either.
+    body: bytes as unknown as Blob,
+    bodySerializer: (body) => body,
+  });
+}

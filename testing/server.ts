@@ -1,0 +1,67 @@
+import { execFile, spawn, type ChildProcess } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { promisify } from 'node:util';
+
+const SERVER_DIRECTORY = path.join(__dirname, '../server');
+const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
+const START_TIMEOUT_MS = 120_000;
+
+export interface TestServer {
+  /** Set once the file's tests run. */
+  apiUrl: string;
+}
+
+function createDatabaseUrl(): string {
+  const url = new URL(process.env.TEST_DATABASE_URL ?? 'postgresql://postgres@127.0.0.1');
+  return `${url.href.replace(/(\/\/[^/]*).*/, '$1')}/reblank_jest_${randomUUID().slice(0, 8)}`;
+}
+
+function waitForPort(apiProcess: ChildProcess): Promise<string> {
+  return new Promise((resolve, reject) => {
+    let output = '';
+    function readOutput(chunk: Buffer): void {
+      output += chunk.toString();
+      const port = /listening on port (\d+)/.exec(output)?.[1];
+      if (port) resolve(port);
+    }
+    apiProcess.stdout?.on('data', readOutput);
+    apiProcess.stderr?.on('data', readOutput);
+    apiProcess.on('error', reject);
+    apiProcess.on('exit', (status) => reject(new Error(`API exited with ${status}:\n${output}`)));
+  });
+}
+
+/**
+ * Runs the server's dev API, without a worker, for the tests of the calling file. It has a free
+ * loopback port, and a database and an object store of its own.
+ */
+export function startTestServer(): TestServer {
+  const server = { apiUrl: '' };
+  const env = { ...process.env, DATABASE_URL: createDatabaseUrl(), HOST: '127.0.0.1', PORT: '0' };
+  let objectDirectory: string;
+  let apiProcess: ChildProcess | undefined;
+
+  async function runCommand(command: string): Promise<void> {
+    await promisify(execFile)(PYTHON_PATH, ['-m', 'dev', command], { cwd: SERVER_DIRECTORY, env });
+  }
+
+  beforeAll(async () => {
+    objectDirectory = await mkdtemp(path.join(tmpdir(), 'reblank-objects-'));
+    Object.assign(env, { OBJECT_STORE_URL: objectDirectory });
+    await runCommand('prepare');
+    apiProcess = spawn(PYTHON_PATH, ['-m', 'dev', 'api'], { cwd: SERVER_DIRECTORY, env });
+    server.apiUrl = `http://127.0.0.1:${await waitForPort(apiProcess)}`;
+  }, START_TIMEOUT_MS);
+
+  afterAll(async () => {
+    if (apiProcess?.kill()) await once(apiProcess, 'exit');
+    await runCommand('drop');
+    await rm(objectDirectory, { recursive: true });
+  });
+
+  return server;
+}
