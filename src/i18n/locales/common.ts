@@ -30,6 +30,11 @@ export const common = defineTranslations({
     loadFailed: 'This didn’t load',
     loadFailedHint: 'Nothing is lost. Please try again.',
     saveFailed: 'That wasn’t saved. Please try again.',
+    nameProblems: {
+      empty: 'Enter a name.',
+      tooLong: 'Use {{maxLength}} characters or fewer.',
+      duplicate: 'That name is already in use.',
+    },
     tabs: { Papers: 'Papers', Mistakes: 'Mistakes', Library: 'Library', Me: 'Me', Scan: 'Scan' },
     subjects: {
       chinese: 'Chinese',
@@ -84,6 +89,11 @@ export const common = defineTranslations({
     loadFailed: '加载失败',
     loadFailedHint: '内容没有丢失，请再试一次。',
     saveFailed: '没能保存，请再试一次。',
+    nameProblems: {
+      empty: '请输入名称。',
+      tooLong: '最多 {{maxLength}} 个字。',
+      duplicate: '这个名称已经用过了。',
+    },
     tabs: { Papers: '试卷', Mistakes: '错题', Library: '题库', Me: '我的', Scan: '扫描' },
     subjects: {
       chinese: '语文',

@@ -1,0 +1,59 @@
+import {
+  keepPreviousData,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { Subject } from '@/domain/subject';
+import {
+  listFolders,
+  listFolderSummaries,
+  type Folder,
+  type FolderSummary,
+} from '@/services/papers/folders';
+import {
+  findPaper,
+  getPaperTotals,
+  listPapers,
+  updatePaper,
+  type Paper,
+  type PaperFilter,
+  type PaperList,
+  type PaperTotals,
+  type PaperUpdate,
+} from '@/services/papers/papers';
+
+import { useLocalMutation, useLocalQuery } from './useLocalQuery';
+
+export function usePaper(paperId: string): UseQueryResult<Paper | null> {
+  return useLocalQuery(['paper', paperId], (workspace) => findPaper(workspace, paperId));
+}
+
+/** Keeps the previous result while a new filter or limit loads. */
+export function usePaperList(filter: PaperFilter, limit: number): UseQueryResult<PaperList> {
+  return useLocalQuery<PaperList>(
+    ['papers', filter, limit],
+    (workspace) => listPapers(workspace, filter, limit),
+    { placeholderData: keepPreviousData },
+  );
+}
+
+export function usePaperTotals(): UseQueryResult<PaperTotals> {
+  return useLocalQuery(['paperTotals'], getPaperTotals);
+}
+
+export function useFolders(): UseQueryResult<Folder[]> {
+  return useLocalQuery(['folders'], listFolders);
+}
+
+export function useFolderSummaries(subject?: Subject): UseQueryResult<FolderSummary[]> {
+  return useLocalQuery<FolderSummary[]>(
+    ['folderSummaries', subject],
+    (workspace) => listFolderSummaries(workspace, subject),
+    { placeholderData: keepPreviousData },
+  );
+}
+
+export function useUpdatePaper(): UseMutationResult<void, Error, PaperUpdate> {
+  return useLocalMutation(updatePaper);
+}
