@@ -1,9 +1,7 @@
 """Fixtures: a database of the run's own, an app with fake adapters, and its clients."""
 
-import os
 from collections.abc import Iterator
 from pathlib import Path
-from uuid import uuid4
 
 import pytest
 from apiflask import APIFlask
@@ -13,7 +11,6 @@ from sqlalchemy import Engine, text
 from sqlalchemy.orm import Session
 
 from dev.app import create_fake_adapters
-from dev.databases import create_database_if_absent, drop_database, replace_database_name
 from reblank.app import Adapters, create_app
 from reblank.config import Settings
 from reblank.database import Base, create_database_engine
@@ -21,32 +18,20 @@ from reblank.migrate import upgrade_database
 from reblank.object_store import ObjectStore
 from reblank.services import Services
 from tests.clients import create_guest_client, create_user_client, grant_vip
-
-DEFAULT_SERVER_URL = "postgresql://postgres@127.0.0.1:5432/postgres"
-
-
-def create_empty_database() -> str:
-    server_url = os.environ.get("TEST_DATABASE_URL", DEFAULT_SERVER_URL)
-    url = replace_database_name(server_url, f"reblank_test_{uuid4().hex}")
-    create_database_if_absent(url)
-    return url
+from tests.databases import create_temporary_database
 
 
 @pytest.fixture
 def empty_database_url() -> Iterator[str]:
-    url = create_empty_database()
-    yield url
-    drop_database(url)
+    with create_temporary_database() as url:
+        yield url
 
 
 @pytest.fixture(scope="session")
 def database_url() -> Iterator[str]:
-    url = create_empty_database()
-    try:
+    with create_temporary_database() as url:
         upgrade_database(url)
         yield url
-    finally:
-        drop_database(url)
 
 
 @pytest.fixture(scope="session")

@@ -1,4 +1,3 @@
-
 import pytest
 from apiflask import APIFlask
 from flask.testing import FlaskClient

@@ -21,6 +21,10 @@ class SyncTable(StrEnum):
     ATTEMPTS = "attempts"
 
 
+# A row of these tables has the id of its page or mistake, and can be created again with that id.
+SHARED_ID_TABLES = {SyncTable.TOUCH_UPS, SyncTable.LAYOUTS}
+
+
 class SyncRecord(Base):
     """The winning version of one row of a device table."""
 

@@ -11,7 +11,7 @@ from reblank.clock import get_current_time
 from reblank.objects.models import StoredObject
 from reblank.objects.storage import get_object_key
 from reblank.services import Services
-from reblank.sync.models import SyncRecord
+from reblank.sync.models import SHARED_ID_TABLES, SyncRecord
 
 SOFT_DELETE_RETENTION = timedelta(days=30)
 UNREFERENCED_OBJECT_RETENTION = timedelta(days=7)
@@ -23,22 +23,24 @@ def purge_deleted_rows(services: Services) -> None:
     with services.create_session() as session:
         for user_id in session.scalars(select(SyncRecord.user_id).where(is_expired).distinct()):
             if user := lock_user(session, user_id):
-                purged_ids = purge_records(session, user, is_expired)
-                while purged_ids:
-                    purged_ids = purge_records(session, user, SyncRecord.parent_id.in_(purged_ids))
+                parent_ids = purge_records(session, user, is_expired)
+                while parent_ids:
+                    parent_ids = purge_records(session, user, SyncRecord.parent_id.in_(parent_ids))
             session.commit()
 
 
 def purge_records(session: Session, user: User, condition: ColumnElement[bool]) -> list[UUID]:
+    """Purge the records that match `condition`, and return the ids of those that can be parents."""
     records = session.scalars(select(SyncRecord).where(SyncRecord.user_id == user.id, condition))
-    purged_ids = []
+    parent_ids = []
     for record in records:
         user.sync_version += 1
         record.version = user.sync_version
         record.content = record.deleted_at = record.parent_id = None
         record.object_hashes = []
-        purged_ids.append(record.row_id)
-    return purged_ids
+        if record.table_name not in SHARED_ID_TABLES:
+            parent_ids.append(record.row_id)
+    return parent_ids
 
 
 def purge_unreferenced_objects(services: Services) -> None:

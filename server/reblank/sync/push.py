@@ -11,7 +11,7 @@ from reblank.clock import get_current_time
 from reblank.errors import ApiError, ErrorCode
 from reblank.objects.models import StoredObject
 from reblank.sync.changes import describe_records, serialize_content
-from reblank.sync.models import SyncRecord, SyncTable
+from reblank.sync.models import SHARED_ID_TABLES, SyncRecord, SyncTable
 from reblank.sync.rows import SyncRow
 from reblank.sync.schemas import SyncChanges, SyncRows
 
@@ -26,11 +26,19 @@ def push_changes(session: Session, user: User, rows: SyncRows) -> SyncChanges:
     """
     now = get_current_time()
     pushed_rows = list(rows.iterate_rows())
-    records = load_records(session, user.id, [row.id for _, row in pushed_rows])
+    records = load_records(session, user.id, [row for _, row in pushed_rows])
+    purged_ids = {
+        record.row_id
+        for record in records.values()
+        if record.content is None and record.table_name not in SHARED_ID_TABLES
+    }
     required_hashes: set[str] = set()
     differing_records = []
 
     for table, row in pushed_rows:
+        if row.id in purged_ids or row.get_parent_id() in purged_ids:
+            differing_records.append(SyncRecord(table_name=table, row_id=row.id, content=None))
+            continue
         record = records.get((table, row.id))
         content = serialize_content(row)
         updated_at = clamp_updated_at(row, content, record, now)
@@ -54,8 +62,10 @@ def push_changes(session: Session, user: User, rows: SyncRows) -> SyncChanges:
 
 
 def load_records(
-    session: Session, user_id: UUID, row_ids: list[UUID]
+    session: Session, user_id: UUID, rows: list[SyncRow]
 ) -> dict[tuple[SyncTable, UUID], SyncRecord]:
+    """Load the records of `rows` and of their parents."""
+    row_ids = {row_id for row in rows for row_id in (row.id, row.get_parent_id()) if row_id}
     query = select(SyncRecord).where(SyncRecord.user_id == user_id, SyncRecord.row_id.in_(row_ids))
     return {(record.table_name, record.row_id): record for record in session.scalars(query)}
 
@@ -75,9 +85,9 @@ def clamp_updated_at(
 
 
 def replaces_record(record: SyncRecord, updated_at: datetime, deleted: bool, content: str) -> bool:
-    """Nothing replaces a tombstone. At equal times a delete wins, and then the greater content."""
+    """At equal times a delete wins, and then the greater content."""
     if record.content is None:
-        return False
+        return updated_at > record.updated_at
     stored_rank = (record.updated_at, record.deleted_at is not None, record.content)
     return (updated_at, deleted, content) > stored_rank
 

@@ -9,6 +9,7 @@ from reblank.services import Services
 from reblank.sync.models import SyncRecord
 from reblank.sync.purge import purge_deleted_rows, purge_unreferenced_objects
 from tests.sync.helpers import (
+    EARLIER,
     IMAGE_HASH,
     LATER,
     create_row,
@@ -18,6 +19,8 @@ from tests.sync.helpers import (
     put_object,
     put_rows,
 )
+
+PAGE_ID = "11111111-1111-4111-8111-111111111111"
 
 
 def purge_after(services: Services, days: int) -> None:
@@ -103,6 +106,42 @@ def test_paper_is_purged_with_its_descendants_but_not_its_mistakes(
 
     purged_tables = sorted(row["table"] for row in pull_page(user_client)["purged"])
     assert purged_tables == ["layouts", "pages", "papers", "touchUps"]
+
+
+def test_new_child_of_a_purged_row_is_refused(services: Services, user_client: FlaskClient) -> None:
+    mistake = create_row("mistakes", deleted=True)
+    push_rows(user_client, mistakes=[mistake])
+    purge_after(services, days=30)
+    attempt = create_row("attempts", mistakeId=mistake["id"])
+
+    response = push_rows(user_client, attempts=[attempt])
+
+    assert response["purged"] == [{"table": "attempts", "id": attempt["id"]}]
+    assert pull_rows(user_client, "attempts") == []
+
+
+def test_purged_touch_up_spares_the_layout_of_its_page(
+    services: Services, user_client: FlaskClient
+) -> None:
+    layout = create_row("layouts", id=PAGE_ID, pageId=PAGE_ID)
+    touch_up = create_row("touchUps", id=PAGE_ID, targetId=PAGE_ID, deleted=True)
+    push_rows(user_client, layouts=[layout], touchUps=[touch_up])
+
+    purge_after(services, days=30)
+
+    assert pull_rows(user_client, "layouts") == [layout]
+
+
+def test_page_can_be_touched_up_after_its_touch_up_was_purged(
+    services: Services, user_client: FlaskClient
+) -> None:
+    touch_up = create_row("touchUps", id=PAGE_ID, targetId=PAGE_ID, updatedAt=LATER)
+    push_rows(user_client, touchUps=[touch_up | {"deleted": True, "updatedAt": EARLIER}])
+    purge_after(services, days=30)
+
+    push_rows(user_client, touchUps=[touch_up])
+
+    assert pull_rows(user_client, "touchUps") == [touch_up]
 
 
 def test_purge_spares_the_same_id_in_another_account(
