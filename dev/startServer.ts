@@ -5,7 +5,7 @@ import path from 'node:path';
 import concurrently from 'concurrently';
 
 const SERVER_DIRECTORY = path.join(__dirname, '../server');
-const DEV_ENTRY = 'poetry run python -m dev';
+const DEV_ENTRY = '.venv/bin/python -m dev';
 
 execSync(`${DEV_ENTRY} prepare`, { cwd: SERVER_DIRECTORY, stdio: 'inherit' });
 

@@ -8,13 +8,16 @@ const REQUEST_TIMEOUT_MS = 90_000;
 export type ApiClient = Client<paths>;
 
 export interface Credentials {
+  /** Aborts the client's requests, as on sign-out. */
+  signal?: AbortSignal;
   getToken(): Promise<string>;
   /** Called when the server answers a request that carried `token` with 401. */
   handleRejectedToken(token: string, error: ApiError): Promise<void>;
 }
 
-async function sendRequest(request: Request): Promise<Response> {
-  const signal = AbortSignal.any([request.signal, AbortSignal.timeout(REQUEST_TIMEOUT_MS)]);
+async function sendRequest(request: Request, sessionSignal?: AbortSignal): Promise<Response> {
+  const signals = [request.signal, sessionSignal, AbortSignal.timeout(REQUEST_TIMEOUT_MS)];
+  const signal = AbortSignal.any(signals.filter((item) => item !== undefined));
   let response: Response;
   try {
     response = await fetch(request, { signal });
@@ -33,7 +36,7 @@ async function sendAuthenticatedRequest(
   const token = await credentials.getToken();
   request.headers.set('Authorization', `Bearer ${token}`);
   try {
-    return await sendRequest(request);
+    return await sendRequest(request, credentials.signal);
   } catch (error) {
     if (error instanceof ApiError && error.status === 401) {
       await credentials.handleRejectedToken(token, error);

@@ -38,7 +38,8 @@ CREATE TABLE `attempts` (
 	`at` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `attempts_mistake` ON `attempts` (`mistake_id`,`at`);--> statement-breakpoint
+CREATE INDEX `attempts_mistake` ON `attempts` (`mistake_id`,`deleted`,`at`,`correct`);--> statement-breakpoint
+CREATE INDEX `attempts_at` ON `attempts` (`at`);--> statement-breakpoint
 CREATE TABLE `folders` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` text NOT NULL,
@@ -77,7 +78,7 @@ CREATE TABLE `mistakes` (
 	`tag_ids` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `mistakes_subject` ON `mistakes` (`subject`,`created_at`);--> statement-breakpoint
+CREATE INDEX `mistakes_subject` ON `mistakes` (`deleted`,`subject`,`created_at`,`id`);--> statement-breakpoint
 CREATE INDEX `mistakes_source_page` ON `mistakes` (`source_page_id`);--> statement-breakpoint
 CREATE TABLE `pages` (
 	`id` text PRIMARY KEY NOT NULL,

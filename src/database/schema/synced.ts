@@ -112,7 +112,7 @@ export const mistakes = sqliteTable(
     tagIds: text({ mode: 'json' }).$type<string[]>().notNull(),
   },
   (table) => [
-    index('mistakes_subject').on(table.subject, table.createdAt),
+    index('mistakes_subject').on(table.deleted, table.subject, table.createdAt, table.id),
     index('mistakes_source_page').on(table.sourcePageId),
   ],
 );
@@ -131,7 +131,10 @@ export const attempts = sqliteTable(
     correct: integer({ mode: 'boolean' }).notNull(),
     at: text().notNull(),
   },
-  (table) => [index('attempts_mistake').on(table.mistakeId, table.at)],
+  (table) => [
+    index('attempts_mistake').on(table.mistakeId, table.deleted, table.at, table.correct),
+    index('attempts_at').on(table.at),
+  ],
 );
 
 export const syncedTables = { folders, papers, pages, touchUps, layouts, mistakes, tags, attempts };
