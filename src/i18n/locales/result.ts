@@ -43,7 +43,7 @@ export const result = defineTranslations({
       row: { pending: 'Waiting', processing: 'Erasing…', done: 'Blank again', failed: 'Failed' },
       background: 'Continue in background',
       backToPapers: 'Back to Papers',
-      review: 'Name and save now',
+      saveNow: 'Save now',
     },
     result: {
       title: 'Your blank paper',
@@ -120,7 +120,7 @@ export const result = defineTranslations({
       row: { pending: '等待中', processing: '擦除中…', done: '已还原', failed: '失败' },
       background: '在后台继续',
       backToPapers: '返回试卷',
-      review: '先命名并保存',
+      saveNow: '先保存',
     },
     result: {
       title: '你的空白卷',
