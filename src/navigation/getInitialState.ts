@@ -1,5 +1,8 @@
 import type { InitialState } from '@react-navigation/native';
 
+import { preferencesStore } from '@/services/preferences';
+
 export function getInitialState(): InitialState {
-  return { routes: [{ name: 'Tabs' }] };
+  const { hasCompletedOnboarding } = preferencesStore.getState();
+  return { routes: [{ name: hasCompletedOnboarding ? 'Tabs' : 'Welcome' }] };
 }
