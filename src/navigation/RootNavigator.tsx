@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { useSessionNotices } from '@/hooks/useSessionNotices';
 import { LibraryScreen } from '@/screens/library/LibraryScreen';
 import { MeScreen } from '@/screens/me/MeScreen';
 import { MistakesScreen } from '@/screens/mistakes/MistakesScreen';
@@ -19,6 +20,7 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 function Tabs({ navigation }: ScreenProps<'Tabs'>) {
+  useSessionNotices();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

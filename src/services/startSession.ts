@@ -8,8 +8,8 @@ import type { Storage } from './storage';
 import { deleteUnusedImages } from './unusedImages';
 
 async function reclaimStorage(storage: Storage): Promise<void> {
-  await purgeDeletedRows(storage, new Date());
-  await deleteUnusedImages(storage, new Date());
+  await purgeDeletedRows(storage, Date.now());
+  await deleteUnusedImages(storage, Date.now());
 }
 
 /** Everything that the app needs before its first screen. */

@@ -6,10 +6,10 @@ import type { Storage } from './storage';
 const MIN_UNUSED_AGE_MS = 24 * 60 * 60 * 1000;
 
 /** Deletes the images that no row references. */
-export async function deleteUnusedImages(storage: Storage, now: Date): Promise<void> {
+export async function deleteUnusedImages(storage: Storage, now: number): Promise<void> {
   const referencedHashes = await listReferencedImageHashes(storage.database.reader);
   for (const { hash, modifiedAt } of await storage.images.list()) {
-    if (!referencedHashes.has(hash) && now.getTime() - modifiedAt > MIN_UNUSED_AGE_MS) {
+    if (!referencedHashes.has(hash) && now - modifiedAt > MIN_UNUSED_AGE_MS) {
       await storage.images.delete(hash);
     }
   }
