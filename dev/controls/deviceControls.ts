@@ -1,9 +1,17 @@
+import { StackActions } from '@react-navigation/native';
+
+import { navigationRef } from '@/navigation/navigationRef';
+import type { RootStackParamList } from '@/navigation/routes';
 import { preferencesStore, type Preferences } from '@/services/preferences';
 
 import type { ControlContext } from './context';
 
 export function setPreferences(_context: ControlContext, changes: Partial<Preferences>): void {
   preferencesStore.setState(changes);
+}
+
+export function openScreen(_context: ControlContext, name: keyof RootStackParamList, params?: object): void {
+  navigationRef.dispatch(StackActions.push(name, params));
 }
 
 export function setDiskFull({ platform }: ControlContext, isFull: boolean): void {

@@ -5,6 +5,7 @@ import { OverlayProvider } from '@/components/ui';
 import { useEntitlementRefresh } from '@/hooks/useEntitlementRefresh';
 import { useLocalQueryInvalidation } from '@/hooks/useLocalQuery';
 import { SessionContext } from '@/hooks/useSession';
+import { navigationRef } from '@/navigation/navigationRef';
 import type { Session } from '@/services/session/session';
 import { useTheme } from '@/theme';
 
@@ -31,7 +32,7 @@ export function SessionProviders({ session, initialState, children }: SessionPro
   return (
     <SessionContext value={session}>
       <SessionEffects />
-      <NavigationContainer theme={navigationTheme} initialState={initialState}>
+      <NavigationContainer ref={navigationRef} theme={navigationTheme} initialState={initialState}>
         <OverlayProvider>{children}</OverlayProvider>
       </NavigationContainer>
     </SessionContext>
