@@ -1,4 +1,4 @@
-// Prepares the database, then runs the API and a worker with the server's dev entry.
+// Prepares the database, then runs the API, a worker and the preview's PDF printer.
 import { execSync } from 'node:child_process';
 import path from 'node:path';
 
@@ -14,6 +14,7 @@ concurrently(
     { name: 'api', command: `${DEV_ENTRY} api` },
     // The worker exits with status 0 when PostgreSQL restarts, and only failures are restarted.
     { name: 'worker', command: `${DEV_ENTRY} worker; exit 1` },
+    { name: 'print', command: 'tsx startPrintServer.ts', cwd: __dirname },
   ],
   { cwd: SERVER_DIRECTORY, prefix: 'name', restartTries: -1, restartDelay: 2000 },
 );

@@ -21,7 +21,9 @@ async function readRegions(kind: 'handwriting' | 'print') {
 
 async function measureRemainingInk(blank: Uint8Array, kind: 'handwriting' | 'print') {
   const regions = await readRegions(kind);
-  return (await countInkPixels(blank, regions)) / (await countInkPixels(readFixture(PHOTO), regions));
+  return (
+    (await countInkPixels(blank, regions)) / (await countInkPixels(readFixture(PHOTO), regions))
+  );
 }
 
 async function scanPhoto(app: App) {

@@ -55,8 +55,14 @@ test('after a pinch, the erase brush removes the ink under the finger only', asy
   await app.getButton('Touch up').click();
   const { x, y } = await locatePagePoint(app, FIRST_ANSWER_CENTER);
   await moveFingers(app.page, [
-    [{ x, y: y - 20 }, { x, y: y - 100 }],
-    [{ x, y: y + 20 }, { x, y: y + 100 }],
+    [
+      { x, y: y - 20 },
+      { x, y: y - 100 },
+    ],
+    [
+      { x, y: y + 20 },
+      { x, y: y + 100 },
+    ],
   ]);
   await expect(app.getButton('Show the whole page')).toBeVisible();
   await paintAround(app, { x, y });

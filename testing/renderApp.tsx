@@ -1,7 +1,7 @@
 import '@/i18n';
 
-import { QueryClientProvider } from '@tanstack/react-query';
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { notifyManager, QueryClientProvider } from '@tanstack/react-query';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { createQueryClient } from '@/hooks/useLocalQuery';
@@ -12,6 +12,8 @@ import type { Session } from '@/services/session/session';
 import { AppThemeProvider } from '@/theme';
 
 configure({ asyncUtilTimeout: 15_000 });
+// Query results arrive on timers, outside the act scope of any test step.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 /** Renders the app with `name` open, above the tabs unless it is `Tabs`. */
 export function renderApp<Name extends keyof RootStackParamList>(

@@ -10,7 +10,11 @@ export function setPreferences(_context: ControlContext, changes: Partial<Prefer
   preferencesStore.setState(changes);
 }
 
-export function openScreen(_context: ControlContext, name: keyof RootStackParamList, params?: object): void {
+export function openScreen(
+  _context: ControlContext,
+  name: keyof RootStackParamList,
+  params?: object,
+): void {
   navigationRef.dispatch(StackActions.push(name, params));
 }
 

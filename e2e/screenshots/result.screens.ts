@@ -50,7 +50,12 @@ test('result and touch-up', async ({ app }) => {
   await app.getButton('3 spots to check').click();
   await expect(app.getText('400%')).toBeVisible();
   await app.page.getByRole('radio', { name: 'Restore' }).click();
-  await moveFingers(app.page, [[{ x: 150, y: 360 }, { x: 330, y: 360 }]]);
+  await moveFingers(app.page, [
+    [
+      { x: 150, y: 360 },
+      { x: 330, y: 360 },
+    ],
+  ]);
   await saveScreenshots(app, 'touch-up-spot');
 
   await app.getButton('Close').click();

@@ -149,7 +149,9 @@ test('a page that was deleted while offline is never uploaded', async () => {
   server.isReachable = false;
   const { workspace, pageId } = await scanPages();
   await waitForPause(workspace, 'offline');
-  await workspace.database.write((transaction) => updatePage(transaction, pageId, { deleted: true }));
+  await workspace.database.write((transaction) =>
+    updatePage(transaction, pageId, { deleted: true }),
+  );
   server.isReachable = true;
   await waitForEmptyQueue(workspace);
   expect(server.submittedKeys).toEqual([]);
