@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { toFileStem, toUniqueFileStems } from './fileName';
+import { toFileStem, toUnusedFileName } from './fileName';
 
 describe('toFileStem', () => {
   test.each([
@@ -29,8 +29,12 @@ describe('toFileStem', () => {
   });
 });
 
-describe('toUniqueFileStems', () => {
-  test('numbers the titles that would share a file name', () => {
-    expect(toUniqueFileStems(['Quiz', 'quiz', 'Quiz?'])).toEqual(['Quiz', 'quiz (2)', 'Quiz (3)']);
+describe('toUnusedFileName', () => {
+  test('keeps a name that is not taken', () => {
+    expect(toUnusedFileName('Quiz.pdf', ['Quiz.jpg'])).toBe('Quiz.pdf');
+  });
+
+  test('inserts the first unused number before the extension', () => {
+    expect(toUnusedFileName('Quiz.pdf', ['quiz.pdf', 'Quiz (2).pdf'])).toBe('Quiz (3).pdf');
   });
 });

@@ -21,15 +21,12 @@ export function toFileStem(title: string): string {
   return WINDOWS_DEVICE_NAME.test(stem) ? `_${stem}` : stem;
 }
 
-/** Returns a stem for each title. A repeated stem gets a number, as in "Quiz (2)". */
-export function toUniqueFileStems(titles: readonly string[]): string[] {
-  const usedStems = new Set<string>();
-  return titles.map(toFileStem).map((stem) => {
-    let uniqueStem = stem;
-    for (let number = 2; usedStems.has(uniqueStem.toLowerCase()); number += 1) {
-      uniqueStem = `${stem} (${number})`;
-    }
-    usedStems.add(uniqueStem.toLowerCase());
-    return uniqueStem;
-  });
+/** Returns `fileName`, numbered as in "Quiz (2).pdf" if `takenNames` has it in any case. */
+export function toUnusedFileName(fileName: string, takenNames: readonly string[]): string {
+  const takenKeys = new Set(takenNames.map((name) => name.toLowerCase()));
+  let unusedName = fileName;
+  for (let number = 2; takenKeys.has(unusedName.toLowerCase()); number += 1) {
+    unusedName = fileName.replace(/\.\w+$|$/, ` (${number})$&`);
+  }
+  return unusedName;
 }
