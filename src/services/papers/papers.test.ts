@@ -178,7 +178,7 @@ describe('deletion', () => {
   beforeEach(async () => deletePapers(workspace, [await addPaper()]));
 
   async function countPaperRowsAfterPurge(dayCount: number, ownerId = 'guest'): Promise<number> {
-    await purgeDeletedRows({ ...workspace, ownerId }, addDays(Date.now(), dayCount).getTime());
+    await purgeDeletedRows({ ...workspace, ownerId }, addDays(Date.now(), dayCount));
     return (await workspace.database.reader.select().from(papers)).length;
   }
 
@@ -208,7 +208,7 @@ describe('deletion', () => {
 
   test('the images of a purged paper are removed', async () => {
     await countPaperRowsAfterPurge(31);
-    await deleteUnusedImages(workspace, addDays(Date.now(), 31).getTime());
+    await deleteUnusedImages(workspace, addDays(Date.now(), 31));
     expect(await workspace.images.list()).toEqual([]);
   });
 });

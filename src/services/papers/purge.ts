@@ -10,7 +10,7 @@ const RETENTION_DAYS = 30;
  * Removes the rows that were deleted more than 30 days before `now`, which leaves their images
  * unreferenced. An account keeps a deletion until it has synced, or a pull would restore the row.
  */
-export function purgeDeletedRows({ database, ownerId }: Storage, now: number): Promise<void> {
+export function purgeDeletedRows({ database, ownerId }: Storage, now: Date): Promise<void> {
   return database.write((transaction) =>
     removeDeletedRows(transaction, {
       deletedBefore: subDays(now, RETENTION_DAYS).toISOString(),
