@@ -10,6 +10,10 @@ export const FULL_FRAME: Quad = [
 const MIN_SIDE_LENGTH = 0.05;
 const MIN_CORNER_SINE = Math.sin((15 * Math.PI) / 180);
 
+export function areQuadsEqual(first: Quad, second: Quad): boolean {
+  return first.every(({ x, y }, index) => x === second[index]!.x && y === second[index]!.y);
+}
+
 export function getDistance(start: Point, end: Point): number {
   'worklet';
   return Math.hypot(end.x - start.x, end.y - start.y);

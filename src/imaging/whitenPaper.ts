@@ -8,7 +8,7 @@ import { closeImage, renderShader, resizeImage, withDisposal } from './drawing';
 const ESTIMATE_LONG_EDGE = 512;
 const STROKE_RADIUS = 5;
 const COARSE_ESTIMATE_LONG_EDGE = 128;
-const FIGURE_RADIUS = 10;
+const FIGURE_RADIUS = 7;
 /** Paper grain lies a little below the estimate, which follows the brightest pixels. */
 const WHITE_POINT = 0.92;
 
@@ -19,7 +19,7 @@ uniform shader fineEstimate;
 uniform shader coarseEstimate;
 
 half4 main(float2 position) {
-  half3 darkestPaper = max(0.7 * coarseEstimate.eval(position).rgb, 0.08);
+  half3 darkestPaper = max(0.78 * coarseEstimate.eval(position).rgb, 0.08);
   return half4(max(fineEstimate.eval(position).rgb, darkestPaper), 1);
 }`;
 

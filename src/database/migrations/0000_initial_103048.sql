@@ -16,6 +16,34 @@ CREATE TABLE `pending_blanks` (
 );
 --> statement-breakpoint
 CREATE INDEX `pending_blanks_image` ON `pending_blanks` (`image_hash`);--> statement-breakpoint
+CREATE TABLE `draft_sheets` (
+	`id` text PRIMARY KEY NOT NULL,
+	`index` integer NOT NULL,
+	`mode` text NOT NULL,
+	`source_hash` text NOT NULL,
+	`width` integer NOT NULL,
+	`height` integer NOT NULL,
+	`focal_length` real,
+	`detected_corners` text,
+	`defect` text,
+	`corners` text NOT NULL,
+	`rotation` integer NOT NULL,
+	`dividers` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `page_sources` (
+	`page_id` text PRIMARY KEY NOT NULL,
+	`original_hash` text NOT NULL,
+	`source_hash` text NOT NULL,
+	`width` integer NOT NULL,
+	`height` integer NOT NULL,
+	`focal_length` real,
+	`detected_corners` text,
+	`defect` text,
+	`corners` text NOT NULL,
+	`rotation` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `accounts` (
 	`profile` text NOT NULL,
 	`cursor` text DEFAULT '' NOT NULL,
