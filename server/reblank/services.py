@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 from flask import current_app, g
 from sqlalchemy import Engine
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
 from reblank.config import Settings
@@ -44,4 +45,8 @@ def get_session() -> Session:
 
 def close_session(_error: BaseException | None) -> None:
     if session := g.pop("database_session", None):
-        session.close()
+        try:
+            session.close()
+        except OperationalError as error:
+            # The response is complete. Raising here would replace it with the WSGI server's 500.
+            current_app.logger.warning("Rollback failed on a lost connection: %s", error.orig)

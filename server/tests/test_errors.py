@@ -1,10 +1,12 @@
 from apiflask import APIFlask
 from flask.testing import FlaskClient
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
 
 from dev.databases import drop_database
 from reblank.app import Adapters, create_app
 from reblank.config import Settings
-from reblank.services import create_services
+from reblank.services import create_services, get_session
 from tests.clients import get_error
 
 
@@ -40,6 +42,18 @@ def test_unhandled_exception_is_not_revealed(app: APIFlask) -> None:
         "code": "internal_error",
         "message": "Internal Server Error",
     }
+
+
+def test_response_survives_a_connection_lost_after_the_last_query(
+    app: APIFlask, session: Session
+) -> None:
+    @app.get("/read")
+    def read_and_lose_connection() -> str:
+        backend_pid = get_session().scalar(select(func.pg_backend_pid()))
+        session.execute(select(func.pg_terminate_backend(backend_pid, 30_000)))
+        return "result"
+
+    assert app.test_client().get("/read").text == "result"
 
 
 def test_health_succeeds_with_a_database(client: FlaskClient) -> None:
