@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, FieldLabel, NameSheet, Row } from '@/components/ui';
-import { SUBJECTS } from '@/domain/subject';
+import { NameSheet } from '@/components/ui';
 import { useLocalMutation } from '@/hooks/useLocalQuery';
 import { useNameError } from '@/hooks/useNameError';
 import { papers as paperTranslations } from '@/i18n/locales/papers';
 import { saveFolder, type Folder } from '@/services/papers/folders';
 
-import { SubjectChips } from './SubjectChips';
+import { SubjectChipField } from './SubjectChips';
 
 const RESERVED_NAMES = Object.values(paperTranslations).map(({ folder }) => folder.unfiled);
 
@@ -44,12 +43,7 @@ export function FolderFormSheet({ folder, onSaved, onClose }: FolderFormSheetPro
       getErrorMessage={getNameError}
       onClose={onClose}
     >
-      <Column gap={2}>
-        <FieldLabel>{t('folder.optionalSubject')}</FieldLabel>
-        <Row wrap style={{ columnGap: 8 }}>
-          <SubjectChips subjects={SUBJECTS} value={subject} onChange={setSubject} />
-        </Row>
-      </Column>
+      <SubjectChipField label={t('folder.optionalSubject')} value={subject} onChange={setSubject} />
     </NameSheet>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '@/components/ui';
-import type { Subject } from '@/domain/subject';
+import { Chip, Column, FieldLabel, Row } from '@/components/ui';
+import { SUBJECTS, type Subject } from '@/domain/subject';
 import { subjectIcons } from '@/theme';
 
 interface SubjectChipsProps {
@@ -23,4 +23,20 @@ export function SubjectChips({ subjects, value, onChange }: SubjectChipsProps) {
       onPress={() => onChange(subject === value ? null : subject)}
     />
   ));
+}
+
+interface SubjectChipFieldProps extends Omit<SubjectChipsProps, 'subjects'> {
+  label: string;
+}
+
+/** Every subject as a chip, for a form. */
+export function SubjectChipField({ label, ...props }: SubjectChipFieldProps) {
+  return (
+    <Column gap={2}>
+      <FieldLabel>{label}</FieldLabel>
+      <Row wrap style={{ columnGap: 8 }}>
+        <SubjectChips subjects={SUBJECTS} {...props} />
+      </Row>
+    </Column>
+  );
 }

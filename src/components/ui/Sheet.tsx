@@ -7,7 +7,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { createContext, useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,6 +16,7 @@ import { AppThemeProvider, motion, radii, spacing, useTheme } from '@/theme';
 import { Column, Row } from './Box';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useAndroidBackButton } from './useAndroidBackButton';
 
 const ANIMATION = { duration: motion.sheetDuration, easing: Easing.out(Easing.cubic) };
 
@@ -45,22 +46,6 @@ export function Sheet({ visible, ...props }: SheetProps) {
 /** Replaces the library's background, which screen readers announce as a slider. */
 function SheetBackground({ style }: BottomSheetBackgroundProps) {
   return <View style={[style, { pointerEvents: 'none' }]} />;
-}
-
-function useAndroidBackButton(onPress: () => void): void {
-  // Subscribing once keeps the listeners of stacked sheets in the order that they opened.
-  const onPressRef = useRef(onPress);
-  useEffect(() => {
-    onPressRef.current = onPress;
-  });
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onPressRef.current();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
 }
 
 function PresentedSheet({

@@ -28,3 +28,4 @@ export { Switch } from './Switch';
 export { Text, type TextProps } from './Text';
 export { FieldError, FieldLabel, SearchField, TextField } from './TextField';
 export { Touchable, type TouchableProps } from './Touchable';
+export { useAndroidBackButton } from './useAndroidBackButton';

@@ -1,0 +1,135 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  EmptyState,
+  GradientHeader,
+  HeaderPill,
+  IconButton,
+  Screen,
+  SearchField,
+  useAndroidBackButton,
+} from '@/components/ui';
+import { useFolders } from '@/hooks/usePapers';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { FolderMenu } from './components/FolderMenu';
+import { NoResults, PaperListView } from './components/PaperListView';
+import { SelectionPanel } from './components/SelectionPanel';
+import { SubjectFilter } from './components/SubjectFilter';
+import { usePaperBrowser } from './usePaperBrowser';
+
+/** The papers of one folder, of Unfiled or of all folders, with multiple selection. */
+export function PaperListScreen({ navigation, route }: ScreenProps<'PaperList'>) {
+  const { t } = useTranslation(['papers', 'common']);
+  const isFocused = useIsFocused();
+  const insets = useSafeAreaInsets();
+  const { selectedPaperIds: initialSelection, ...filter } = route.params;
+  const browser = usePaperBrowser(filter);
+  const folders = useFolders();
+  const [selection, setSelection] = useState(initialSelection && new Set(initialSelection));
+
+  const folder = folders.data?.find(({ id }) => id === filter.folderId);
+  const isFolderDeleted = Boolean(filter.folderId) && folders.isSuccess && !folder;
+  const matchingIds = browser.query.data?.paperIds ?? [];
+  const isSelecting = selection !== undefined;
+  const isAllSelected = matchingIds.length > 0 && matchingIds.every((id) => selection?.has(id));
+  const isFiltered = browser.subject !== undefined || browser.isSearching;
+
+  useEffect(() => {
+    if (isFolderDeleted && isFocused) navigation.goBack();
+  }, [isFolderDeleted, isFocused, navigation]);
+
+  /** A screen that was opened to select papers closes with the selection. */
+  function endSelection() {
+    if (initialSelection) navigation.goBack();
+    else setSelection(undefined);
+  }
+  useAndroidBackButton(endSelection, isSelecting && isFocused);
+
+  function togglePaper(paperId: string) {
+    const toggled = new Set(selection);
+    if (!toggled.delete(paperId)) toggled.add(paperId);
+    setSelection(toggled);
+  }
+
+  const searchField = (
+    <SearchField label={t('search')} value={browser.search} onChangeText={browser.setSearch} />
+  );
+  const titleWithoutFolder = filter.folderId === null ? t('folder.unfiled') : t('allPapers');
+  const title = filter.folderId ? folder?.name : titleWithoutFolder;
+  const emptyFolder = (
+    <EmptyState
+      compact
+      icon="folder"
+      title={t('folder.emptyTitle')}
+      message={t(filter.folderId ? 'folder.emptyMessage' : 'empty.message')}
+      action={
+        filter.folderId
+          ? {
+              label: t('folder.emptyAction'),
+              icon: 'check-square',
+              onPress: () => navigation.push('PaperList', { selectedPaperIds: [] }),
+            }
+          : { label: t('scan'), icon: 'camera', onPress: () => navigation.navigate('Capture') }
+      }
+    />
+  );
+
+  return (
+    <Screen>
+      {selection ? (
+        <GradientHeader
+          title={t('selectedCount', { number: selection.size })}
+          subtitle={title}
+          onClose={endSelection}
+          actions={
+            <HeaderPill
+              label={isAllSelected ? t('selectNone') : t('common:selectAll')}
+              onPress={() =>
+                setSelection(new Set(isAllSelected ? [] : [...selection, ...matchingIds]))
+              }
+            />
+          }
+        >
+          {searchField}
+        </GradientHeader>
+      ) : (
+        <GradientHeader
+          title={title}
+          subtitle={browser.query.data && t('paperCount', { count: matchingIds.length })}
+          onBack={navigation.goBack}
+          actions={
+            <>
+              <IconButton
+                variant="header"
+                icon="check-square"
+                label={t('select')}
+                disabled={matchingIds.length === 0}
+                onPress={() => setSelection(new Set())}
+              />
+              {folder && <FolderMenu folder={folder} />}
+            </>
+          }
+        >
+          {searchField}
+        </GradientHeader>
+      )}
+      <PaperListView
+        query={browser.query}
+        header={<SubjectFilter value={browser.subject} onChange={browser.setSubject} />}
+        emptyState={isFiltered ? <NoResults onClearFilters={browser.clearFilters} /> : emptyFolder}
+        selectedIds={selection}
+        bottomInset={isSelecting ? 0 : insets.bottom}
+        onPaperPress={({ id }) =>
+          isSelecting ? togglePaper(id) : navigation.navigate('PaperDetail', { paperId: id })
+        }
+        onPaperLongPress={({ id }) => togglePaper(id)}
+        onLoadMore={browser.loadMore}
+      />
+      {selection && <SelectionPanel paperIds={[...selection]} onDone={endSelection} />}
+    </Screen>
+  );
+}

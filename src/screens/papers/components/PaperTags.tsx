@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { TagBadge } from '@/components/mistakes/TagBadge';
+import { Badge, SubjectBadge } from '@/components/ui';
+import { usePaperMistakeSummary } from '@/hooks/useMistakes';
+import type { Paper } from '@/services/papers/papers';
+import { spacing } from '@/theme';
+
+/** A paper's subject, its folder, and the count and tags of the mistakes saved from it. */
+export function PaperTags({ paper }: { paper: Paper }) {
+  const { t } = useTranslation('papers');
+  const { count = 0, tags = [] } = usePaperMistakeSummary(paper.id).data ?? {};
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={{ flex: 1 }}
+      contentContainerStyle={{ gap: 6, alignItems: 'center', paddingLeft: spacing.screen }}
+    >
+      <SubjectBadge subject={paper.subject} />
+      <Badge
+        icon={paper.folderId ? 'folder' : 'inbox'}
+        label={paper.folderName ?? t('folder.unfiled')}
+      />
+      {count > 0 && <Badge icon="target" label={t('detail.mistakeCount', { count })} />}
+      {tags.map((tag) => (
+        <TagBadge key={tag.id} tag={tag} />
+      ))}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,50 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useDeferredValue, useState } from 'react';
+
+import type { Subject } from '@/domain/subject';
+import { usePaperList } from '@/hooks/usePapers';
+import type { PaperFilter, PaperList } from '@/services/papers/papers';
+
+const PAGE_SIZE = 60;
+
+interface PaperBrowser {
+  search: string;
+  subject: Subject | undefined;
+  isSearching: boolean;
+  query: UseQueryResult<PaperList>;
+  setSearch(search: string): void;
+  setSubject(subject: Subject | undefined): void;
+  clearFilters(): void;
+  loadMore(): void;
+}
+
+/** Filters and pages a list of papers. `previewLimit` caps the list unless there is a search. */
+export function usePaperBrowser(initialFilter: PaperFilter, previewLimit?: number): PaperBrowser {
+  const [state, setState] = useState({
+    search: initialFilter.search ?? '',
+    subject: initialFilter.subject,
+    limit: PAGE_SIZE,
+  });
+  const { search, subject, limit } = state;
+  const words = useDeferredValue(search.trim());
+  const isSearching = words !== '';
+  const query = usePaperList(
+    { folderId: initialFilter.folderId, subject, search: words },
+    isSearching ? limit : (previewLimit ?? limit),
+  );
+
+  function changeFilter(changes: Partial<typeof state>): void {
+    setState((current) => ({ ...current, ...changes, limit: PAGE_SIZE }));
+  }
+
+  return {
+    search,
+    subject,
+    isSearching,
+    query,
+    setSearch: (newSearch) => changeFilter({ search: newSearch }),
+    setSubject: (newSubject) => changeFilter({ subject: newSubject }),
+    clearFilters: () => changeFilter({ search: '', subject: undefined }),
+    loadMore: () => setState({ ...state, limit: limit + PAGE_SIZE }),
+  };
+}
