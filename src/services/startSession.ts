@@ -8,7 +8,7 @@ import type { Storage } from './storage';
 import { deleteUnusedImages } from './unusedImages';
 
 async function reclaimStorage(storage: Storage): Promise<void> {
-  await purgeDeletedRows(storage, Date.now());
+  await purgeDeletedRows(storage, new Date());
   await deleteUnusedImages(storage, Date.now());
 }
 
