@@ -139,9 +139,11 @@ export function countMistakesMasteredSince(executor: Executor, start: Date): Pro
   return countWhere(executor, and(isLive, matchMasteredSince(start)));
 }
 
-export function countMistakesWithBlank(executor: Executor, ids: string[]): Promise<number> {
-  const hasBlank = sql`${mistakes.blankHash} is not null`;
-  return countWhere(executor, and(isLive, hasBlank, matchAnyId(mistakes.id, ids)));
+export function countMistakesWithoutBlank(executor: Executor, ids: string[]): Promise<number> {
+  return countWhere(
+    executor,
+    and(isLive, isNull(mistakes.blankHash), matchAnyId(mistakes.id, ids)),
+  );
 }
 
 export function countMistakesBySubject(
@@ -165,6 +167,16 @@ export function listPaperMistakes(
     .from(pages)
     .innerJoin(mistakes, eq(mistakes.sourcePageId, pages.id))
     .where(and(isLive, eq(pages.paperId, paperId)));
+}
+
+export async function findLatestSubject(executor: Executor): Promise<Subject | undefined> {
+  const [row] = await executor
+    .select({ subject: mistakes.subject })
+    .from(mistakes)
+    .where(isLive)
+    .orderBy(NEWEST_FIRST)
+    .limit(1);
+  return row?.subject;
 }
 
 export type SourcePaper = Pick<typeof papers.$inferSelect, 'id' | 'title'>;
@@ -199,6 +211,10 @@ export async function updateMistake(
 export async function deleteMistakes(transaction: Executor, ids: string[]): Promise<void> {
   const changes = { deleted: true };
   await transaction.update(mistakes).set(changes).where(matchAnyId(mistakes.id, ids));
-  await transaction.update(attempts).set(changes).where(matchAnyId(attempts.mistakeId, ids));
+  // An undone attempt keeps its timestamp, so that sync never restores it with the mistake.
+  await transaction
+    .update(attempts)
+    .set(changes)
+    .where(and(eq(attempts.deleted, false), matchAnyId(attempts.mistakeId, ids)));
   await transaction.update(touchUps).set(changes).where(matchAnyId(touchUps.id, ids));
 }

@@ -9,7 +9,6 @@ export const MAX_MISTAKES_PER_PDF = 100;
 /** Mid-tones that are visible as a dot in both colour schemes. */
 export const TAG_COLORS = {
   green: '#10a56f',
-  teal: '#0e9fb5',
   blue: '#3b76f0',
   purple: '#9061e8',
   pink: '#e0529c',
@@ -39,6 +38,7 @@ export interface MistakeFilter {
 }
 
 export const EMPTY_FILTER: MistakeFilter = { tagIds: [], mastery: null };
+export const MASTERED_FILTER: MistakeFilter = { tagIds: [], mastery: 'mastered' };
 
 /** Returns the layers of a mistake's blank, or null while the blank is pending. */
 export function getBlankLayers(mistake: {
@@ -56,4 +56,12 @@ export function resolveTags(tagIds: readonly string[], tags: readonly Tag[]): Ta
 
 export function toggleValue<Value>(values: readonly Value[], value: Value): Value[] {
   return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
+}
+
+/** Returns the first colour that the fewest of `tags` have. */
+export function suggestTagColor(tags: readonly Tag[]): string {
+  const countUses = (color: string) => tags.filter((tag) => tag.color === color).length;
+  return Object.values<string>(TAG_COLORS).reduce((best, color) =>
+    countUses(color) < countUses(best) ? color : best,
+  );
 }

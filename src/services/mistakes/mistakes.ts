@@ -7,6 +7,7 @@ import {
 import { listTags } from '@/database/tagRepository';
 import {
   EMPTY_FILTER,
+  MASTERED_FILTER,
   resolveTags,
   type MistakeDetails,
   type MistakeFilter,
@@ -88,7 +89,7 @@ export interface MistakeCounts {
 export async function getMistakeCounts({ database: { reader } }: Storage): Promise<MistakeCounts> {
   return {
     total: await mistakeRepository.countMistakes(reader, EMPTY_FILTER),
-    mastered: await mistakeRepository.countMistakes(reader, { tagIds: [], mastery: 'mastered' }),
+    mastered: await mistakeRepository.countMistakes(reader, MASTERED_FILTER),
   };
 }
 

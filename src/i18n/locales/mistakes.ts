@@ -1,3 +1,0 @@
-import { defineTranslations } from '../defineTranslations';
-
-export const mistakes = defineTranslations({ en: {}, zh: {} });

@@ -1,0 +1,5 @@
+import { defineTranslations } from '../../defineTranslations';
+import { en } from './en';
+import { zh } from './zh';
+
+export const mistakes = defineTranslations({ en, zh });

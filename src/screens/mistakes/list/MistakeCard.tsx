@@ -1,0 +1,79 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TagBadge } from '@/components/mistakes/TagBadge';
+import { JobStatusBadge } from '@/components/page/JobStatus';
+import { Badge, Column, Divider, Row, SelectionMark, Text, Touchable } from '@/components/ui';
+import { getMastery } from '@/domain/mastery';
+import { resolveTags, type Tag } from '@/domain/mistake';
+import { formatDate } from '@/i18n/formatDate';
+import type { Mistake } from '@/services/mistakes/mistakes';
+
+import { CropImage } from '../shared/CropImage';
+import { MasteryBadge } from '../shared/MasteryBadge';
+
+interface MistakeCardProps {
+  mistake: Mistake;
+  allTags: Tag[];
+  /** Undefined outside selection mode. */
+  isSelected: boolean | undefined;
+  onPress: (mistake: Mistake) => void;
+  onLongPress: (mistake: Mistake) => void;
+}
+
+export const MistakeCard = memo(function MistakeCard({
+  mistake,
+  allTags,
+  isSelected,
+  onPress,
+  onLongPress,
+}: MistakeCardProps) {
+  const { t } = useTranslation(['mistakes', 'common']);
+  const tags = resolveTags(mistake.tagIds, allTags);
+  const date = formatDate(mistake.createdAt);
+  const label = [
+    t('detail.title', { subject: t(`common:subjects.${mistake.subject}`) }),
+    ...tags.map(({ name }) => name),
+    date,
+    t(`mastery.${getMastery(mistake)}`),
+    ...(mistake.blankHash ? [] : [t('blank.notReady')]),
+  ].join(', ');
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={() => onPress(mistake)}
+      onLongPress={() => onLongPress(mistake)}
+      gap={9}
+      padding={9}
+      radius="card"
+      background="surface"
+      shadow="card"
+      borderColor={isSelected ? 'primary' : 'surface'}
+      borderWidth={2}
+    >
+      <CropImage mistake={mistake} version="answered" minAspectRatio={1.8} />
+      <Divider />
+      {mistake.status !== 'done' && (
+        <Row gap={8} paddingX={2}>
+          <JobStatusBadge status={mistake.status} />
+          <Text variant="caption" color="textMuted">
+            {t('blank.notReady')}
+          </Text>
+        </Row>
+      )}
+      <Row gap={8} paddingX={2}>
+        {isSelected !== undefined && <SelectionMark selected={isSelected} />}
+        <Row flex={1} gap={6}>
+          {tags[0] && <TagBadge tag={tags[0]} />}
+          {tags.length > 1 && <Badge label={`+${tags.length - 1}`} paddingX={6} />}
+          <Text variant="caption" color="textMuted" numberOfLines={1}>
+            {date}
+          </Text>
+        </Row>
+        <MasteryBadge state={mistake} />
+      </Row>
+    </Touchable>
+  );
+});
