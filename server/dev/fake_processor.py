@@ -6,14 +6,17 @@ from uuid import UUID
 
 from pydantic import Field
 
+from dev.fake_layout import create_fake_layout
 from reblank.jobs.processor import (
     JobErrorCode,
+    JobKind,
     ProcessingError,
     ProcessingRequest,
     ProcessingResult,
     Processor,
 )
 from reblank.object_store import ObjectStore
+from reblank.processing.word.docx_writer import write_docx
 from reblank.schemas import ApiModel, Rectangle
 
 HANG_POLL_INTERVAL_SECONDS = 0.2
@@ -47,6 +50,9 @@ class SwitchableProcessor:
         time.sleep(options.delay_seconds)
         if options.behavior == "fail":
             raise ProcessingError(options.error_code)
+        if request.kind is JobKind.OCR_WORD:
+            layout = create_fake_layout()
+            return ProcessingResult(write_docx([layout]), layout_json=layout.model_dump_json())
         return ProcessingResult(content=request.image, spots=options.spots)
 
     def _read_options(self, owner_id: UUID) -> FakeProcessorOptions | None:

@@ -20,6 +20,7 @@ from reblank.openapi import configure_openapi
 from reblank.request_size import MEGABYTE
 from reblank.services import Services, close_session
 from reblank.sync import routes as sync_routes
+from reblank.word import routes as word_routes
 
 BLUEPRINTS = [
     account_routes.blueprint,
@@ -29,6 +30,7 @@ BLUEPRINTS = [
     job_routes.blueprint,
     object_routes.blueprint,
     sync_routes.blueprint,
+    word_routes.blueprint,
 ]
 
 

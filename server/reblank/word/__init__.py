@@ -1,0 +1,1 @@
+"""Export of edited layout documents as a .docx."""

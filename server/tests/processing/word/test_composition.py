@@ -1,0 +1,98 @@
+"""Layout decisions, tested on elements with known positions and without OCR."""
+
+from reblank.processing.word.composition import compose_layout
+from reblank.processing.word.elements import Element, Fragment, PageContent, Phrase
+from reblank.processing.word.geometry import Box
+from reblank.processing.word.layout import LayoutDocument
+from reblank.processing.word.metrics import contains_chinese, measure_text
+from tests.processing.word.documents import get_text, list_paragraphs, list_texts
+
+EM = 30
+SENTENCE = "The train leaves the station at noon."
+
+
+def create_fragment(text: str, left: int, baseline: int, size: int = EM) -> Fragment:
+    width = round(measure_text(text, contains_chinese(text)) * size)
+    box = Box(left, baseline - size, left + width, baseline)
+    return Fragment(box, [Phrase(text, stroke_width=2)], size, baseline)
+
+
+def create_list(labels: str, left: int) -> list[Element]:
+    return [
+        create_fragment(f"{label}. {SENTENCE}", left, 400 + 50 * index)
+        for index, label in enumerate(labels)
+    ]
+
+
+def compose(*elements: Element) -> LayoutDocument:
+    return compose_layout(PageContent(Box(0, 0, 1700, 2400), EM, list(elements), []), 1)
+
+
+def test_three_columns_are_read_one_after_another() -> None:
+    layout = compose(
+        *create_list("1234", 50), *create_list("5678", 600), *create_list("9012", 1150)
+    )
+    assert "".join(text[0] for text in list_texts(layout)) == "123456789012"
+
+
+def test_title_across_columns_gets_its_own_section() -> None:
+    title = create_fragment("End of term examination in physics", 400, 300)
+    layout = compose(title, *create_list("1234", 50), *create_list("5678", 600))
+    assert [len(section.columns) for section in layout.sections] == [1, 2]
+
+
+def test_grid_of_options_is_read_across() -> None:
+    options = [
+        create_fragment(f"{letter}. word{row}", 100 + 400 * column, 400 + 50 * row)
+        for row in range(5)
+        for column, letter in enumerate("ABC")
+    ]
+    assert list_texts(compose(*options))[0] == "A. word0\tB. word0\tC. word0"
+
+
+def test_wrapped_english_lines_join_with_a_space() -> None:
+    first = create_fragment("A train leaves the station at noon and", 100, 400)
+    second = create_fragment("arrives at two.", 100, 450)
+    assert list_texts(compose(first, second)) == [
+        "A train leaves the station at noon and arrives at two."
+    ]
+
+
+def test_wrapped_chinese_lines_join_without_a_space() -> None:
+    first = create_fragment("一列火车中午从车站出发，下午两点", 100, 400)
+    second = create_fragment("到达。", 100, 450)
+    assert list_texts(compose(first, second)) == ["一列火车中午从车站出发，下午两点到达。"]
+
+
+def test_hyphenated_word_is_rejoined() -> None:
+    first = create_fragment("Let the set contain only three posi-", 100, 400)
+    second = create_fragment("tive integers.", 100, 450)
+    assert list_texts(compose(first, second)) == [
+        "Let the set contain only three positive integers."
+    ]
+
+
+def test_question_number_starts_a_paragraph() -> None:
+    assert len(list_paragraphs(compose(*create_list("123", 100)))) == 3
+
+
+def test_wrapped_question_has_a_hanging_indent() -> None:
+    first = create_fragment("1. A train leaves the station at noon and", 100, 400)
+    second = create_fragment("arrives at two.", 130, 450)
+    [paragraph] = list_paragraphs(compose(first, second))
+    assert (paragraph.left_indent, paragraph.first_line_indent) == (10.3, -10.3)
+
+
+def test_larger_text_is_a_heading() -> None:
+    layout = compose(create_fragment("Physics test", 100, 300, size=48), *create_list("123", 100))
+    assert [paragraph.heading_level for paragraph in list_paragraphs(layout)][:2] == [1, None]
+
+
+def test_page_number_goes_into_the_footer() -> None:
+    layout = compose(*create_list("123", 100), create_fragment("- 12 -", 800, 2300))
+    assert [get_text(paragraph) for paragraph in layout.footer] == ["- 12 -"]
+
+
+def test_running_title_goes_into_the_header() -> None:
+    layout = compose(create_fragment("Grade 7 physics", 100, 100), *create_list("123", 100))
+    assert [get_text(paragraph) for paragraph in layout.header] == ["Grade 7 physics"]
