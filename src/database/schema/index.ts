@@ -3,3 +3,4 @@ export * from './mistakes';
 export * from './scans';
 export * from './sync';
 export * from './synced';
+export * from './word';

@@ -1,5 +1,13 @@
+import { WordEditorScreen } from '@/screens/word/WordEditorScreen';
+
+import { Stack } from '../Stack';
+
 export type WordParamList = {
   WordEditor: { paperId: string };
 };
 
-export const wordScreens = null;
+export const wordScreens = (
+  <Stack.Group>
+    <Stack.Screen name="WordEditor" component={WordEditorScreen} />
+  </Stack.Group>
+);

@@ -160,3 +160,10 @@ CREATE TABLE `touch_ups` (
 	`original_hash` text NOT NULL,
 	`strokes` text NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `layout_requests` (
+	`page_id` text PRIMARY KEY NOT NULL,
+	`original_digest` text NOT NULL,
+	`job_kind` text NOT NULL,
+	`input_digest` text NOT NULL
+);

@@ -1,0 +1,182 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useStore } from 'zustand';
+
+import {
+  Column,
+  ErrorState,
+  GradientHeader,
+  IconButton,
+  Spacer,
+  useIsKeyboardVisible,
+} from '@/components/ui';
+import { useLayout } from '@/hooks/useWord';
+import type { Paper } from '@/services/papers/papers';
+import type { Edit } from '@/services/word/layoutEditor';
+import { hasColumns } from '@/services/word/layoutTree';
+import type { WordPage } from '@/services/word/wordPages';
+
+import { ConversionFailure, ConversionProgress, PagePhoto } from './ConversionStatus';
+import type { Selection } from './EditingContext';
+import { EditorPanel } from './EditorPanel';
+import { HandwritingChoiceView } from './HandwritingChoiceView';
+import { PageChips } from './PageChips';
+import { PageEditor } from './PageEditor';
+import { UnsavedEditsGuard } from './UnsavedEditsGuard';
+import { useLayoutEditor } from './useLayoutEditor';
+
+interface PaperEditorProps {
+  paper: Paper;
+  wordPages: WordPage[];
+  wordPage: WordPage;
+  onPageChange: (pageId: string) => void;
+}
+
+export function PaperEditor({ paper, wordPages, wordPage, onPageChange }: PaperEditorProps) {
+  const { t } = useTranslation('word');
+  const navigation = useNavigation();
+  const { page, status } = wordPage;
+  const editor = useLayoutEditor();
+  const layoutQuery = useLayout(page.id);
+  const saveStatus = useStore(editor.store, (state) => state.saveStatus);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const [selection, setSelection] = useState<Selection | null>(null);
+  const [isConvertingAgain, setIsConvertingAgain] = useState(false);
+  const [isPhotoVisible, setIsPhotoVisible] = useState(false);
+  const [isOverview, setIsOverview] = useState(false);
+  const isEditable = status === 'done' && !isConvertingAgain;
+  const layout = isEditable ? layoutQuery.data : null;
+  const canShowColumns = Boolean(layout && hasColumns(layout));
+
+  const select = useCallback((nextSelection: Selection) => {
+    setSelection(nextSelection);
+    setIsOverview(false);
+  }, []);
+
+  function deselect(): void {
+    setSelection(null);
+    Keyboard.dismiss();
+  }
+
+  function showPage(pageId: string): void {
+    deselect();
+    setIsConvertingAgain(false);
+    onPageChange(pageId);
+  }
+
+  function showEditedPage(edit: Edit | undefined): void {
+    if (edit && edit.pageId !== page.id) showPage(edit.pageId);
+  }
+
+  function askToConvertAgain(): void {
+    deselect();
+    setIsConvertingAgain(true);
+  }
+
+  function renderBody(): ReactNode {
+    if (isConvertingAgain) {
+      return (
+        <HandwritingChoiceView
+          pages={[page]}
+          mode={paper.mode}
+          replacesEdits={wordPage.hasLayout}
+          onStarted={() => {
+            editor.clearHistory(page.id);
+            setIsConvertingAgain(false);
+          }}
+          onCancel={() => setIsConvertingAgain(false)}
+        />
+      );
+    }
+    if (status === 'unconverted') {
+      const pages = wordPages.filter((item) => item.status === status).map((item) => item.page);
+      return <HandwritingChoiceView pages={pages} mode={paper.mode} />;
+    }
+    if (status === 'failed' || status === 'noText') {
+      return <ConversionFailure wordPage={wordPage} onConvertAgain={askToConvertAgain} />;
+    }
+    if (status !== 'done') return <ConversionProgress wordPage={wordPage} />;
+    if (layoutQuery.isError) return <ErrorState onRetry={layoutQuery.refetch} />;
+    return (
+      <>
+        {isPhotoVisible && (
+          <Column flex={2} background="surfaceMuted">
+            <PagePhoto key={page.id} page={page} />
+          </Column>
+        )}
+        {layout ? (
+          <PageEditor
+            key={page.id}
+            pageId={page.id}
+            layout={layout}
+            editor={editor}
+            selection={selection}
+            isOverview={isOverview && canShowColumns}
+            onSelect={select}
+            onConvertAgain={askToConvertAgain}
+          />
+        ) : (
+          <Spacer />
+        )}
+        <EditorPanel
+          paper={paper}
+          pageCount={wordPages.filter((item) => item.hasLayout || item.status !== 'noText').length}
+          editor={editor}
+          selection={selection}
+          onHistoryStep={showEditedPage}
+          onDeselect={deselect}
+        />
+      </>
+    );
+  }
+
+  const position = t('position', { number: page.index + 1, total: wordPages.length });
+  const hasStarted = wordPages.some((item) => item.status !== 'unconverted');
+  return (
+    <>
+      <GradientHeader
+        title={`${paper.title}.docx`}
+        subtitle={
+          isEditable
+            ? `${position} · ${t(`saveStatus.${saveStatus}`)}`
+            : hasStarted
+              ? position
+              : t('title')
+        }
+        onBack={navigation.goBack}
+        actions={
+          isEditable && (
+            <>
+              {canShowColumns && (
+                <IconButton
+                  icon="columns"
+                  variant="header"
+                  label={t('editor.showColumns')}
+                  selected={isOverview}
+                  onPress={() => {
+                    deselect();
+                    setIsOverview(!isOverview);
+                  }}
+                />
+              )}
+              <IconButton
+                icon="image"
+                variant="header"
+                label={t('editor.showPhoto')}
+                selected={isPhotoVisible}
+                onPress={() => setIsPhotoVisible(!isPhotoVisible)}
+              />
+            </>
+          )
+        }
+      />
+      {hasStarted && !isKeyboardVisible && (
+        <PageChips wordPages={wordPages} selectedId={page.id} onSelect={showPage} />
+      )}
+      {renderBody()}
+      <UnsavedEditsGuard editor={editor} />
+    </>
+  );
+}

@@ -1,0 +1,169 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Image,
+  Pressable,
+  StyleSheet,
+  Text,
+  TextInput,
+  View,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native';
+
+import type { Paragraph, Picture, Run } from '@/api/word';
+import { getText, hasStyle } from '@/services/word/paragraphEditing';
+import { useTheme } from '@/theme';
+
+import { useEditingActions } from './EditingContext';
+import { DOCUMENT_FONT, getFontMetrics, scaleBlanks, type PageScale } from './pageScale';
+
+const MAX_SEGMENT_LENGTH = 5000;
+const SCRIPT_SIZE_RATIO = 0.7;
+const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
+/** Gives an empty last line its height. */
+const ZERO_WIDTH_SPACE = '\u200b';
+
+export function getPictureSource(picture: Picture): { uri: string } {
+  return { uri: `data:image/jpeg;base64,${picture.jpegBase64}` };
+}
+
+function getEmphasis(runs: Run[]): TextStyle {
+  return {
+    fontWeight: hasStyle(runs, 'bold') ? 'bold' : 'normal',
+    fontStyle: hasStyle(runs, 'italic') ? 'italic' : 'normal',
+    textDecorationLine: hasStyle(runs, 'underline') ? 'underline' : 'none',
+  };
+}
+
+function RunView({ run, fontSize, scale }: { run: Run; fontSize: number; scale: PageScale }) {
+  const { t } = useTranslation('word');
+  if (run.kind === 'picture') {
+    const { width, height } = run.picture;
+    // A formula keeps its size relative to the text, as long as it is no wider than a few words.
+    const isSmall = Math.max(width, height) * scale.text < 6 * fontSize;
+    const pictureScale = isSmall ? scale.text : scale.width;
+    return (
+      <Image
+        aria-label={t('editor.inlinePicture')}
+        source={getPictureSource(run.picture)}
+        style={{ width: width * pictureScale, height: height * pictureScale }}
+      />
+    );
+  }
+  const style = { ...getEmphasis([run]), color: run.color ?? undefined };
+  // React Native cannot raise part of a text, but Unicode has raised digits.
+  if (run.script === 'superscript' && /^\d+$/.test(run.text)) {
+    const digits = Array.from(run.text, (digit) => SUPERSCRIPT_DIGITS[Number(digit)]);
+    return <Text style={style}>{digits.join('')}</Text>;
+  }
+  return (
+    <Text style={[style, run.script && { fontSize: fontSize * SCRIPT_SIZE_RATIO }]}>
+      {scaleBlanks(run.text, scale)}
+    </Text>
+  );
+}
+
+interface SegmentViewProps {
+  paragraph: Paragraph;
+  index: number;
+  runs: Run[];
+  scale: PageScale;
+  isEditing: boolean;
+  /** Precedes the text in the accessible name. */
+  label?: string;
+  style?: ViewStyle;
+}
+
+function SegmentInput({
+  paragraph,
+  index,
+  runs,
+  label,
+  style,
+  textStyle,
+}: SegmentViewProps & { textStyle: TextStyle }) {
+  const { t } = useTranslation('word');
+  const { colors } = useTheme();
+  const { changeText, followCaret } = useEditingActions();
+  const viewRef = useRef<View>(null);
+  const caretFraction = useRef(1);
+  const text = getText(runs);
+  const inputStyle = [textStyle, getEmphasis(runs)];
+  return (
+    <View ref={viewRef} style={style} onLayout={() => followCaret(viewRef, caretFraction.current)}>
+      {/* An input has no intrinsic width, so an invisible copy of its text gives it its size. */}
+      <Text aria-hidden textBreakStrategy="simple" style={[inputStyle, styles.sizer]}>
+        {text + ZERO_WIDTH_SPACE}
+      </Text>
+      <TextInput
+        autoFocus
+        multiline
+        aria-label={label ?? t('editor.input')}
+        value={text}
+        maxLength={MAX_SEGMENT_LENGTH}
+        scrollEnabled={false}
+        autoCorrect={false}
+        autoCapitalize="none"
+        selectionColor={colors.brand}
+        onChangeText={(nextText) => changeText(paragraph, index, nextText)}
+        onSelectionChange={({ nativeEvent }) => {
+          caretFraction.current = Math.min(1, nativeEvent.selection.end / Math.max(1, text.length));
+          followCaret(viewRef, caretFraction.current);
+        }}
+        style={[inputStyle, StyleSheet.absoluteFill, styles.input]}
+      />
+    </View>
+  );
+}
+
+/** The text between two tabs. A press turns it into an input. */
+export function SegmentView(props: SegmentViewProps) {
+  const { paragraph, index, runs, scale, isEditing, label, style } = props;
+  const { t } = useTranslation('word');
+  const { colors } = useTheme();
+  const { select } = useEditingActions();
+  const { fontSize, lineHeight } = getFontMetrics(paragraph, scale);
+  const textStyle: TextStyle = {
+    fontFamily: DOCUMENT_FONT,
+    fontSize,
+    lineHeight,
+    color: colors.inkPrint,
+    // Justified lines of a phone's width would have wide gaps.
+    textAlign: paragraph.alignment === 'justify' ? 'left' : paragraph.alignment,
+  };
+  if (isEditing) return <SegmentInput {...props} textStyle={textStyle} />;
+
+  const hasPicture = runs.some((run) => run.kind === 'picture');
+  const name = [label, getText(runs).trim()].filter(Boolean).join(': ');
+  return (
+    <Pressable
+      role="button"
+      aria-label={name || t('editor.emptyText')}
+      accessibilityHint={t('editor.editHint')}
+      onPress={() => select(paragraph, index)}
+      style={({ pressed }) => [styles.segment, style, pressed && styles.pressed]}
+    >
+      {/* A fixed line height would clip a picture. */}
+      <Text style={[textStyle, hasPicture && { lineHeight: undefined }]}>
+        {runs.map((run, runIndex) => (
+          <RunView key={runIndex} run={run} fontSize={fontSize} scale={scale} />
+        ))}
+        {ZERO_WIDTH_SPACE}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  segment: { justifyContent: 'center' },
+  pressed: { opacity: 0.5 },
+  sizer: { opacity: 0, minWidth: 12, paddingRight: 2 },
+  input: {
+    padding: 0,
+    overflow: 'hidden',
+    textAlignVertical: 'top',
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});

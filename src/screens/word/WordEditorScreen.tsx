@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, ErrorState, GradientHeader, Screen, ScrollBody } from '@/components/ui';
+import { usePaper } from '@/hooks/usePapers';
+import { useWordPages } from '@/hooks/useWord';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { PaperEditor } from './PaperEditor';
+
+export function WordEditorScreen({ navigation, route }: ScreenProps<'WordEditor'>) {
+  const { t } = useTranslation(['word', 'common']);
+  const paperQuery = usePaper(route.params.paperId);
+  const pagesQuery = useWordPages(route.params.paperId);
+  const [pageId, setPageId] = useState<string>();
+  const paper = paperQuery.data;
+  const wordPages = pagesQuery.data ?? [];
+  const wordPage = wordPages.find(({ page }) => page.id === pageId) ?? wordPages[0];
+
+  if (paper && wordPage) {
+    return (
+      <Screen>
+        <PaperEditor
+          paper={paper}
+          wordPages={wordPages}
+          wordPage={wordPage}
+          onPageChange={setPageId}
+        />
+      </Screen>
+    );
+  }
+
+  const failedQuery = [paperQuery, pagesQuery].find((query) => query.isError);
+  return (
+    <Screen>
+      <GradientHeader title={t('title')} onBack={navigation.goBack} />
+      {failedQuery && <ErrorState onRetry={failedQuery.refetch} />}
+      {paper === null && (
+        <ScrollBody>
+          <EmptyState
+            icon="file-text"
+            title={t('missing.title')}
+            message={t('missing.message')}
+            action={{ label: t('common:back'), onPress: navigation.goBack }}
+          />
+        </ScrollBody>
+      )}
+    </Screen>
+  );
+}
