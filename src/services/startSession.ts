@@ -3,12 +3,14 @@ import type { Platform } from '@/platform/platform';
 import { configureConnectivity } from './connectivity';
 import { purgeDeletedRows } from './papers/purge';
 import { loadPreferences } from './preferences';
+import { deleteUnusedPageSources } from './scans/savedPages';
 import { openSession, type Session } from './session/session';
 import type { Storage } from './storage';
 import { deleteUnusedImages } from './unusedImages';
 
 async function reclaimStorage(storage: Storage): Promise<void> {
   await purgeDeletedRows(storage, new Date());
+  await deleteUnusedPageSources(storage);
   await deleteUnusedImages(storage, Date.now());
 }
 
