@@ -17,6 +17,7 @@ class DevSettings(Settings):
     database_url: str = "postgresql://postgres@127.0.0.1:5432/reblank_dev"
     object_store_url: str = str(Path(__file__).resolve().parent.parent / "var" / "objects")
     secret_key: SecretStr = SecretStr("development-only-secret-key-0000")
+    library_admin_token: SecretStr | None = SecretStr("development-only-admin-token-000")
     support_email: str = "support@example.com"
     # One more than the app's three unfinished jobs, so that hanging jobs do not block the worker.
     worker_concurrency: int = 4

@@ -1,5 +1,6 @@
 """The application factory."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass
 
 from apiflask import APIFlask
@@ -11,10 +12,14 @@ from reblank.account import routes as account_routes
 from reblank.auth import routes as auth_routes
 from reblank.auth.recipients import Channel
 from reblank.auth.senders import MailSender, SmsSender
+from reblank.billing import routes as billing_routes
+from reblank.billing.verifier import Store, StoreVerifier
 from reblank.errors import register_error_handlers
 from reblank.help_pages import routes as help_page_routes
 from reblank.jobs import routes as job_routes
 from reblank.json_provider import JsonProvider
+from reblank.library import admin_routes as library_admin_routes
+from reblank.library import routes as library_routes
 from reblank.objects import routes as object_routes
 from reblank.openapi import configure_openapi
 from reblank.request_size import MEGABYTE
@@ -25,9 +30,12 @@ from reblank.word import routes as word_routes
 BLUEPRINTS = [
     account_routes.blueprint,
     auth_routes.blueprint,
+    billing_routes.blueprint,
     health.blueprint,
     help_page_routes.blueprint,
     job_routes.blueprint,
+    library_admin_routes.blueprint,
+    library_routes.blueprint,
     object_routes.blueprint,
     sync_routes.blueprint,
     word_routes.blueprint,
@@ -40,6 +48,7 @@ class Adapters:
 
     mail_sender: MailSender
     sms_sender: SmsSender
+    store_verifiers: Mapping[Store, StoreVerifier]
 
 
 def create_app(services: Services, adapters: Adapters) -> APIFlask:
@@ -49,6 +58,7 @@ def create_app(services: Services, adapters: Adapters) -> APIFlask:
         Channel.EMAIL: adapters.mail_sender,
         Channel.PHONE: adapters.sms_sender,
     }
+    app.extensions["store_verifiers"] = adapters.store_verifiers
     proxy_count = services.settings.trusted_proxy_count
     # Flask documents this assignment as the way to add WSGI middleware.
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]

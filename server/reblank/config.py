@@ -19,6 +19,7 @@ class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     support_email: str = Field(pattern=r"^\S+@\S+$")
     trusted_proxy_count: NonNegativeInt = 0
+    library_admin_token: SecretStr | None = Field(None, min_length=32)
 
     worker_concurrency: PositiveInt = 1
     processor_thread_count: PositiveInt = 2

@@ -43,6 +43,15 @@ class ErrorCode(StrEnum):
     STORAGE_LIMIT_EXCEEDED = "storage_limit_exceeded"
     MISSING_OBJECTS = "missing_objects"
 
+    INVALID_RECEIPT = "invalid_receipt"
+    PURCHASE_OF_OTHER_ACCOUNT = "purchase_of_other_account"
+    STORE_UNAVAILABLE = "store_unavailable"
+
+    PDF_CORRUPT = "pdf_corrupt"
+    PDF_ENCRYPTED = "pdf_encrypted"
+    PDF_TOO_LARGE = "pdf_too_large"
+    PDF_TOO_MANY_PAGES = "pdf_too_many_pages"
+
 
 class ErrorResponse(ApiModel):
     code: ErrorCode

@@ -8,6 +8,7 @@ from uuid import UUID
 import procrastinate
 
 from reblank.auth.sessions import purge_expired_credentials
+from reblank.billing.refresh import mark_voided_subscriptions_due, refresh_due_subscriptions
 from reblank.jobs.execution import MAX_ATTEMPT_COUNT, run_job
 from reblank.jobs.isolation import IsolatedProcessor
 from reblank.jobs.lifecycle import purge_expired_jobs, purge_orphaned_job_files
@@ -26,6 +27,8 @@ MAINTENANCE_PRIORITY = 1
 
 # Cron expressions are in UTC. 19:00 UTC is 03:00 in China.
 PERIODIC_TASKS: list[tuple[str, Callable[[Services], None]]] = [
+    ("* * * * *", refresh_due_subscriptions),
+    ("40 * * * *", mark_voided_subscriptions_due),
     ("*/5 * * * *", purge_expired_jobs),
     ("*/30 * * * *", purge_orphaned_job_files),
     ("10 * * * *", purge_expired_counters),

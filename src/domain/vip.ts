@@ -11,6 +11,11 @@ export interface Entitlement {
   inTrial: boolean;
 }
 
+export interface TrialPeriod {
+  count: number;
+  unit: 'day' | 'month';
+}
+
 /** A plan as the store offers it to the current customer. */
 export interface Product {
   plan: VipPlan;
@@ -20,7 +25,7 @@ export interface Product {
   /** The store's own text for `price`. */
   displayPrice: string;
   /** Null if the plan has no free trial, or the customer has used it. */
-  trial: { count: number; unit: 'day' | 'month' } | null;
+  trial: TrialPeriod | null;
 }
 
 /** `entitlement` is null for a guest. */
@@ -45,4 +50,15 @@ export function getSavingPercent(product: Product, products: readonly Product[])
   if (!monthlyProduct?.price) return 0;
   const fullPrice = monthlyProduct.price * MONTH_COUNTS[product.plan];
   return Math.max(0, Math.floor((100 * (fullPrice - product.price)) / fullPrice));
+}
+
+/** Parses a store's ISO 8601 period, such as P1W or P1W3D. Returns null for any other text. */
+export function parseTrialPeriod(period: string): TrialPeriod | null {
+  const match = /^P(?:(\d+)Y)?(?:(\d+)M)?(?:(\d+)W)?(?:(\d+)D)?$/.exec(period);
+  if (!match) return null;
+  const [, years = 0, months = 0, weeks = 0, days = 0] = match;
+  const monthCount = Number(years) * 12 + Number(months);
+  if (monthCount > 0) return { count: monthCount, unit: 'month' };
+  const dayCount = Number(weeks) * 7 + Number(days);
+  return dayCount > 0 ? { count: dayCount, unit: 'day' } : null;
 }

@@ -1,3 +1,160 @@
 import { defineTranslations } from '../defineTranslations';
 
-export const vip = defineTranslations({ en: {}, zh: {} });
+export const vip = defineTranslations({
+  en: {
+    badge: 'Reblank VIP',
+    headline: 'Practise without limits',
+    memberHeadline: 'Everything is unlocked',
+    restore: 'Restore purchases',
+    restoring: 'Restoring…',
+    benefits: {
+      exports: { title: 'Unlimited exports', detail: 'Not just {{limit}} a day' },
+      watermark: { title: 'No watermark', detail: 'Clean to print' },
+      hd: { title: 'HD output', detail: 'Sharp figures' },
+      mistakes: { title: 'Mistake PDFs', detail: 'With answer key' },
+      word: { title: 'Image to Word', detail: 'Edit any paper' },
+      library: { title: 'Paper library', detail: 'Every download' },
+    },
+    plans: { year: 'Annual', quarter: '3 months', month: 'Monthly' },
+    pricePerPeriod: {
+      year: '{{price}} a year',
+      quarter: '{{price}} every 3 months',
+      month: '{{price}} a month',
+    },
+    billedMonthly: 'Billed every month',
+    saving: 'Save {{percent}}%',
+    trialLength: {
+      day_one: '{{count}} day',
+      day_other: '{{count}} days',
+      month_one: '{{count}} month',
+      month_other: '{{count}} months',
+    },
+    startTrial: {
+      day: 'Start {{length}}-day free trial',
+      month: 'Start {{length}}-month free trial',
+    },
+    subscribe: 'Subscribe for {{price}}',
+    trialTerms: '{{length}} free, then {{price}} until you cancel.',
+    paidTerms: '{{price}} until you cancel.',
+    renewalTerms:
+      'Renews automatically through your app store account. Cancel there at least 24 hours before the trial or the period ends.',
+    terms: 'Terms',
+    privacy: 'Privacy',
+    welcome: 'VIP is on. Everything is unlocked.',
+    storeUnreachable: {
+      title: 'Can’t reach the app store',
+      message: 'Prices come from your app store. Check your connection and try again.',
+    },
+    expired: 'Your VIP ended on {{date}}. Your papers are all still here.',
+    results: {
+      cancelled: { title: 'Purchase cancelled', message: 'You weren’t charged.' },
+      pending: {
+        title: 'Waiting for approval',
+        message: 'VIP turns on by itself once the payment is approved.',
+      },
+      nothingToRestore: {
+        title: 'Nothing to restore',
+        message: 'This app store account has no active subscription.',
+      },
+      serverUnreachable: {
+        title: 'Can’t reach Reblank',
+        message: 'You weren’t charged. Check your connection and try again.',
+      },
+      paymentFailed: {
+        title: 'The purchase didn’t go through',
+        message: 'Check your payment method in the app store, then try again.',
+      },
+      restoreFailed: {
+        title: 'Purchases weren’t restored',
+        message: 'Sign in to your app store and try again.',
+      },
+      unconfirmed: {
+        title: 'Still confirming your purchase',
+        message: 'You won’t pay twice. VIP turns on as soon as we can confirm it.',
+      },
+      otherAccount: {
+        title: 'Bought with another account',
+        message: 'Sign in to the Reblank account that bought this subscription.',
+      },
+      invalidReceipt: {
+        title: 'We couldn’t verify this purchase',
+        message: 'If you were charged, contact us from Help and privacy.',
+      },
+    },
+    member: {
+      plan: '{{plan}} plan',
+      trialBadge: 'Free trial',
+      activeBadge: 'Active',
+      trialUntil: 'Free until {{date}}',
+      activeUntil: 'Paid until {{date}}',
+      included: 'Included with VIP',
+      manage: 'Manage subscription',
+      manageFailed: 'The app store didn’t open. Please try again.',
+    },
+  },
+  zh: {
+    badge: '再练卷 VIP',
+    headline: '放开练，\n不设限',
+    memberHeadline: '全部功能\n已解锁',
+    restore: '恢复购买',
+    restoring: '正在恢复…',
+    benefits: {
+      exports: { title: '无限导出', detail: '不再限每天 {{limit}} 次' },
+      watermark: { title: '去除水印', detail: '打印更干净' },
+      hd: { title: '高清输出', detail: '图形更清晰' },
+      mistakes: { title: '错题组卷', detail: '可附参考答案' },
+      word: { title: '图片转 Word', detail: '试卷随意编辑' },
+      library: { title: '题库试卷', detail: '全部任意下载' },
+    },
+    plans: { year: '连续包年', quarter: '连续包季', month: '连续包月' },
+    pricePerPeriod: {
+      year: '每年 {{price}}',
+      quarter: '每 3 个月 {{price}}',
+      month: '每月 {{price}}',
+    },
+    billedMonthly: '按月扣费',
+    saving: '省 {{percent}}%',
+    trialLength: { day_other: '{{count}} 天', month_other: '{{count}} 个月' },
+    startTrial: { day: '免费试用 {{length}} 天', month: '免费试用 {{length}} 个月' },
+    subscribe: '{{price}} 立即开通',
+    trialTerms: '前 {{length}}免费，之后{{price}}，可随时取消。',
+    paidTerms: '{{price}}，可随时取消。',
+    renewalTerms:
+      '到期后通过应用商店账户自动续费。如需取消，请在试用期或订阅期结束前至少 24 小时到应用商店操作。',
+    terms: '服务条款',
+    privacy: '隐私政策',
+    welcome: 'VIP 已开通，全部功能已解锁。',
+    storeUnreachable: {
+      title: '无法连接应用商店',
+      message: '价格由应用商店提供，请检查网络后重试。',
+    },
+    expired: '你的 VIP 已于{{date}}到期，试卷都还在。',
+    results: {
+      cancelled: { title: '已取消购买', message: '没有产生任何扣费。' },
+      pending: { title: '等待付款确认', message: '付款通过后，VIP 会自动开通。' },
+      nothingToRestore: {
+        title: '没有可恢复的购买',
+        message: '这个应用商店账户没有生效中的订阅。',
+      },
+      serverUnreachable: { title: '无法连接再练卷', message: '没有扣费，请检查网络后重试。' },
+      paymentFailed: { title: '购买没有完成', message: '请到应用商店检查付款方式后重试。' },
+      restoreFailed: { title: '没能恢复购买', message: '请先登录应用商店，再试一次。' },
+      unconfirmed: { title: '正在确认你的购买', message: '不会重复扣费，确认后 VIP 会自动开通。' },
+      otherAccount: { title: '订阅属于另一个账号', message: '请登录购买时使用的再练卷账号。' },
+      invalidReceipt: {
+        title: '无法验证这笔购买',
+        message: '如果已经扣费，请通过“帮助与隐私”联系我们。',
+      },
+    },
+    member: {
+      plan: '{{plan}}',
+      trialBadge: '免费试用中',
+      activeBadge: '生效中',
+      trialUntil: '免费试用至{{date}}',
+      activeUntil: '有效期至{{date}}',
+      included: 'VIP 权益',
+      manage: '管理订阅',
+      manageFailed: '没能打开应用商店，请再试一次。',
+    },
+  },
+});

@@ -1,5 +1,17 @@
+import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
+
+import { Stack } from '../Stack';
+
 export type VipParamList = {
   Paywall: undefined;
 };
 
-export const vipScreens = null;
+export const vipScreens = (
+  <Stack.Group>
+    <Stack.Screen
+      name="Paywall"
+      component={PaywallScreen}
+      options={{ animation: 'slide_from_bottom' }}
+    />
+  </Stack.Group>
+);

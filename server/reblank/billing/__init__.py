@@ -1,0 +1,1 @@
+"""Store subscriptions and the VIP entitlement that they grant."""

@@ -1,0 +1,156 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  BottomPanel,
+  Button,
+  Column,
+  HeaderPill,
+  Row,
+  ScrollBody,
+  Skeleton,
+  SkeletonList,
+  StatusBanner,
+  Text,
+  Touchable,
+} from '@/components/ui';
+import {
+  getSavingPercent,
+  getVipStatus,
+  VIP_PLANS,
+  type Product,
+  type VipPlan,
+} from '@/domain/vip';
+import { useAccount } from '@/hooks/useAccount';
+import { useOpenHelpPage } from '@/hooks/useHelpPages';
+import { useProducts, usePurchaseFlow, type PurchaseFlow } from '@/hooks/usePurchases';
+import { formatDate } from '@/i18n/formatDate';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+
+import { BenefitGrid } from './BenefitGrid';
+import { PaywallHeader } from './PaywallHeader';
+import { PLAN_CARD_HEIGHT, PlanCard } from './PlanCard';
+import { PurchaseNotice } from './PurchaseNotice';
+
+function PurchaseControls({ product, flow }: { product: Product; flow: PurchaseFlow }) {
+  const { t } = useTranslation('vip');
+  const { plan, trial, displayPrice } = product;
+  const price = t(`pricePerPeriod.${plan}`, { price: displayPrice });
+  return (
+    <>
+      <Text variant="caption" color="textSecondary" align="center">
+        {trial
+          ? t('trialTerms', {
+              price,
+              length: t(`trialLength.${trial.unit}`, { count: trial.count }),
+            })
+          : t('paidTerms', { price })}
+      </Text>
+      <Button
+        label={
+          trial
+            ? t(`startTrial.${trial.unit}`, { length: trial.count })
+            : t('subscribe', { price: displayPrice })
+        }
+        busy={flow.activeRequest === plan}
+        disabled={flow.activeRequest === 'restore'}
+        onPress={() => flow.purchase(plan)}
+      />
+    </>
+  );
+}
+
+function LegalLinks() {
+  const { t } = useTranslation('vip');
+  const openHelpPage = useOpenHelpPage();
+  return (
+    <Row center style={{ marginVertical: -8 }}>
+      {(['terms', 'privacy'] as const).map((page) => (
+        <Touchable
+          key={page}
+          center
+          role="link"
+          minHeight={MIN_TOUCH_SIZE}
+          paddingX={15}
+          onPress={() => openHelpPage(page)}
+        >
+          <Text underline variant="caption" color="textSecondary">
+            {t(page)}
+          </Text>
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+/** The Paywall of a user who is not VIP. */
+export function OfferView({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation(['vip', 'common']);
+  const account = useAccount();
+  const expiredAt = getVipStatus(account) === 'expired' && account?.vipUntil;
+  const { data: products = [], isError, isPending, refetch } = useProducts();
+  const flow = usePurchaseFlow();
+  const [chosenPlan, setChosenPlan] = useState<VipPlan | null>(null);
+  const selectedProduct = products.find(({ plan }) => plan === chosenPlan) ?? products[0];
+  const isBusy = flow.activeRequest !== null;
+
+  return (
+    <>
+      <PaywallHeader
+        headline={t('headline')}
+        onClose={onClose}
+        actions={
+          <HeaderPill
+            label={t(flow.activeRequest === 'restore' ? 'restoring' : 'restore')}
+            aria-busy={flow.activeRequest === 'restore'}
+            disabled={isBusy}
+            onPress={flow.restore}
+          />
+        }
+      />
+      <ScrollBody gap={spacing.card} contentContainerStyle={{ paddingBottom: spacing.card }}>
+        {expiredAt && (
+          <StatusBanner icon="clock" message={t('expired', { date: formatDate(expiredAt) })} />
+        )}
+        <BenefitGrid />
+        {isPending && <SkeletonList rowCount={VIP_PLANS.length} rowHeight={PLAN_CARD_HEIGHT} />}
+        {isError && (
+          <StatusBanner
+            tone="danger"
+            icon="wifi-off"
+            title={t('storeUnreachable.title')}
+            message={t('storeUnreachable.message')}
+          />
+        )}
+        {selectedProduct && (
+          <>
+            <Column role="radiogroup" gap={8}>
+              {products.map((product) => (
+                <PlanCard
+                  key={product.plan}
+                  product={product}
+                  savingPercent={product.plan === 'year' ? getSavingPercent(product, products) : 0}
+                  selected={product === selectedProduct}
+                  disabled={isBusy && product !== selectedProduct}
+                  onPress={() => setChosenPlan(product.plan)}
+                />
+              ))}
+            </Column>
+            <Text variant="tool" color="textMuted" align="center">
+              {t('renewalTerms')}
+            </Text>
+          </>
+        )}
+      </ScrollBody>
+      <BottomPanel paddingTop={12}>
+        <PurchaseNotice flow={flow} />
+        {selectedProduct && <PurchaseControls product={selectedProduct} flow={flow} />}
+        {isError && (
+          <Button icon="refresh-cw" label={t('common:retry')} onPress={() => refetch()} />
+        )}
+        {isPending && <Skeleton height={82} radius="button" />}
+        <LegalLinks />
+      </BottomPanel>
+    </>
+  );
+}
