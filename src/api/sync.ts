@@ -1,4 +1,4 @@
-import { ApiError } from './apiError';
+import { ApiError, NetworkError } from './apiError';
 import { getData, type ApiClient } from './client';
 import type { components } from './schema';
 
@@ -10,18 +10,24 @@ export type SyncRow<Name extends SyncTableName = SyncTableName> = Required<SyncR
 export type SyncChanges = Schemas['SyncChanges'];
 export type PullResponse = Schemas['PullResponse'];
 
+/** The client reports a dropped connection only until the headers arrive, not in a long body. */
+function rethrowAsRequestError(error: unknown): never {
+  if (error instanceof ApiError || error instanceof NetworkError) throw error;
+  throw new NetworkError('/sync', error);
+}
+
 export function pullRows(api: ApiClient, since: string): Promise<PullResponse> {
-  return getData(api.GET('/sync', { params: { query: { since } } }));
+  return getData(api.GET('/sync', { params: { query: { since } } })).catch(rethrowAsRequestError);
 }
 
 /** Returns the server's version of each row that it did not store as sent. */
 export function pushRows(api: ApiClient, rows: SyncRows): Promise<SyncChanges> {
-  return getData(api.PUT('/sync', { body: { rows } }));
+  return getData(api.PUT('/sync', { body: { rows } })).catch(rethrowAsRequestError);
 }
 
-/** Returns the images that a refused push needs, or null if `error` is another failure. */
-export function getMissingHashes(error: unknown): string[] | null {
-  if (!(error instanceof ApiError) || error.code !== 'missing_objects') return null;
+/** Returns the images that a refused push needs. Any other `error` names none. */
+export function getMissingHashes(error: unknown): string[] {
+  if (!(error instanceof ApiError) || error.code !== 'missing_objects') return [];
   return (error.body as Schemas['ErrorResponse']).missingHashes ?? [];
 }
 

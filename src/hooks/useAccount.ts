@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -7,6 +5,7 @@ import type { Account } from '@/api/account';
 import type { IconName } from '@/components/ui';
 import type { SessionState } from '@/services/session/session';
 
+import { useGate } from './useGate';
 import { useSession } from './useSession';
 
 /** The last known account, or null for a guest. */
@@ -29,32 +28,7 @@ function isSignedIn({ account, isExpired }: SessionState): boolean {
 export function useSignInGate<Arguments extends unknown[]>(
   action: (...parameters: Arguments) => unknown,
 ): (...parameters: Arguments) => void {
-  const { store } = useSession();
-  const navigation = useNavigation();
-  const deferredParameters = useRef<Arguments | null>(null);
-  const latestAction = useRef(action);
-
-  useEffect(() => {
-    latestAction.current = action;
-  });
-  useEffect(
-    () =>
-      navigation.addListener('focus', () => {
-        const parameters = deferredParameters.current;
-        deferredParameters.current = null;
-        if (parameters && isSignedIn(store.getState())) latestAction.current(...parameters);
-      }),
-    [navigation, store],
-  );
-
-  return (...parameters) => {
-    if (isSignedIn(store.getState())) {
-      latestAction.current(...parameters);
-      return;
-    }
-    deferredParameters.current = parameters;
-    navigation.navigate('SignIn');
-  };
+  return useGate('SignIn', isSignedIn, action);
 }
 
 /** A short sync status for a header. */

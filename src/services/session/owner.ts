@@ -4,6 +4,7 @@ import { createApiClient } from '@/api/client';
 import { findAccount, saveAccountProfile } from '@/database/accountRepository';
 import type { Platform } from '@/platform/platform';
 
+import { createSyncEngine, type SyncEngine } from '../sync/syncEngine';
 import { openWorkspace, type Workspace } from '../workspace';
 import { createGuestCredentials } from './guestCredentials';
 import { getTokenKey } from './ownerRecord';
@@ -14,6 +15,8 @@ import { getTokenKey } from './ownerRecord';
  */
 export interface Owner {
   workspace: Workspace;
+  /** Runs only while the owner is an account. */
+  sync: SyncEngine;
   /** The account as it was stored when the owner was opened. */
   storedAccount: Account | null;
   /** Returns null for a guest. */
@@ -58,9 +61,12 @@ export async function openOwner(
 
   const opening = openWorkspaceAndAccount();
   const [workspace, storedAccount] = await opening;
+  const sync = createSyncEngine(workspace);
+  if (storedAccount) sync.start();
 
   return {
     workspace,
+    sync,
     storedAccount,
     getAccountToken: () => accountToken,
     async attachAccount(account, token) {
@@ -68,9 +74,12 @@ export async function openOwner(
       await platform.secureStore.set(tokenKey, token);
       await workspace.database.write((transaction) => saveAccountProfile(transaction, account));
       accountToken = token;
+      sync.start();
+      workspace.jobs.resume();
     },
     async close() {
       abortController.abort();
+      await sync.stop();
       await workspace.close();
     },
   };

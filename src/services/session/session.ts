@@ -9,6 +9,7 @@ import { createApiClient } from '@/api/client';
 import { saveAccountProfile } from '@/database/accountRepository';
 import type { Platform } from '@/platform/platform';
 
+import type { SyncEngine } from '../sync/syncEngine';
 import type { Workspace } from '../workspace';
 import { openOwner, type Owner } from './owner';
 import { deleteRemovedOwners, readOwnerId, replaceOwnerId } from './ownerRecord';
@@ -16,6 +17,7 @@ import { deleteRemovedOwners, readOwnerId, replaceOwnerId } from './ownerRecord'
 export interface SessionState {
   /** Stays the same on sign-in. Sign-out and deletion replace it with an empty one. */
   workspace: Workspace;
+  sync: SyncEngine;
   /** The last known account, or null for a guest. */
   account: Account | null;
   /** The server has refused the account's token. The data stays until the user signs in again. */
@@ -42,8 +44,8 @@ function isAccountDeletedError(error: unknown): boolean {
   return error instanceof ApiError && error.code === 'account_deleted';
 }
 
-function getInitialState({ workspace, storedAccount }: Owner): SessionState {
-  return { workspace, account: storedAccount, isExpired: false, wasAccountDeleted: false };
+function getInitialState({ workspace, sync, storedAccount }: Owner): SessionState {
+  return { workspace, sync, account: storedAccount, isExpired: false, wasAccountDeleted: false };
 }
 
 export async function openSession(platform: Platform): Promise<Session> {
@@ -93,7 +95,6 @@ export async function openSession(platform: Platform): Promise<Session> {
       }
       await owner.attachAccount(account, token);
       store.setState({ account, isExpired: false, wasAccountDeleted: false });
-      owner.workspace.jobs.resume();
     });
   }
 
