@@ -1,12 +1,19 @@
+import { isToday } from 'date-fns/isToday';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import type { Account } from '@/api/account';
 import type { IconName } from '@/components/ui';
+import { getSyncState, type SyncProgress, type SyncState } from '@/domain/syncState';
+import { formatDate, formatTime } from '@/i18n/formatDate';
 import type { SessionState } from '@/services/session/session';
+import type { SyncEngine } from '@/services/sync/syncEngine';
 
+import { useIsBefore } from './useCountdown';
 import { useGate } from './useGate';
 import { useSession } from './useSession';
+
+const RECENT_SYNC_MS = 60_000;
 
 /** The last known account, or null for a guest. */
 export function useAccount(): Account | null {
@@ -15,6 +22,19 @@ export function useAccount(): Account | null {
 
 export function useIsSessionExpired(): boolean {
   return useStore(useSession().store, (state) => state.isExpired);
+}
+
+export function useSyncEngine(): SyncEngine {
+  return useStore(useSession().store, (state) => state.sync);
+}
+
+export function useSyncProgress<Value>(select: (progress: SyncProgress) => Value): Value {
+  return useStore(useSyncEngine().store, select);
+}
+
+export function useSyncState(): SyncState {
+  const hasAccount = useAccount() !== null;
+  return useSyncProgress((progress) => getSyncState(progress, hasAccount));
 }
 
 function isSignedIn({ account, isExpired }: SessionState): boolean {
@@ -34,5 +54,22 @@ export function useSignInGate<Arguments extends unknown[]>(
 /** A short sync status for a header. */
 export function useSyncSubtitle(): { icon: IconName; text: string } {
   const { t } = useTranslation('account');
-  return { icon: 'smartphone', text: t('subtitle.local') };
+  const syncState = useSyncState();
+  const failure = useSyncProgress((progress) => progress.failure);
+  const lastSyncedAt = useSyncProgress((progress) => progress.lastSyncedAt);
+  const isRecent = useIsBefore(lastSyncedAt ? Date.parse(lastSyncedAt) + RECENT_SYNC_MS : 0);
+
+  if (syncState === 'local') return { icon: 'smartphone', text: t('subtitle.local') };
+  if (syncState === 'error') {
+    return {
+      icon: 'cloud-off',
+      text: t(failure === 'offline' ? 'subtitle.offline' : 'subtitle.error'),
+    };
+  }
+  if (syncState === 'uploading' || !lastSyncedAt) {
+    return { icon: 'refresh-cw', text: t('subtitle.syncing') };
+  }
+  if (isRecent) return { icon: 'cloud', text: t('subtitle.syncedJustNow') };
+  const time = isToday(lastSyncedAt) ? formatTime(lastSyncedAt) : formatDate(lastSyncedAt);
+  return { icon: 'cloud', text: t('subtitle.syncedAt', { time }) };
 }

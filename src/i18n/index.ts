@@ -5,6 +5,7 @@ import { account } from './locales/account';
 import { common } from './locales/common';
 import { exporting } from './locales/exporting';
 import { library } from './locales/library';
+import { me } from './locales/me';
 import { mistakes } from './locales/mistakes';
 import { papers } from './locales/papers';
 import { recovery } from './locales/recovery';
@@ -18,6 +19,7 @@ export const namespaces = {
   common,
   exporting,
   library,
+  me,
   mistakes,
   papers,
   recovery,

@@ -1,4 +1,4 @@
-import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, not, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { randomUUID } from 'expo-crypto';
 
@@ -10,15 +10,16 @@ import {
   layouts,
   mistakes,
   pages,
+  pageSources,
   papers,
   pendingBlanks,
   syncedTables,
   tombstones,
   touchUps,
 } from '../schema';
+import { REPAIR_VERSION } from './repairs';
 import { SYNC_TABLE_NAMES } from './syncRows';
-
-type SyncedTable = (typeof syncedTables)[SyncTableName];
+import { matchEditedPaper, matchEditedRow } from './unsyncedRows';
 
 export async function insertTombstones(
   transaction: Executor,
@@ -33,19 +34,18 @@ function matchPurged(executor: Executor, column: SQLiteColumn, tableName: SyncTa
   return inArray(column, executor.select({ id: tombstones.id }).from(tombstones).where(isOfTable));
 }
 
-/** Matches a row that is dirty, or whose touch-up or layout is. */
-function matchEdited(executor: Executor, table: SyncedTable): SQL | undefined {
-  const childConditions = [touchUps, layouts].map((child) =>
-    inArray(table.id, executor.select({ id: child.id }).from(child).where(eq(child.isDirty, true))),
-  );
-  return or(eq(table.isDirty, true), ...childConditions);
-}
-
 async function changePageId(transaction: Executor, oldId: string, paperId: string): Promise<void> {
   const id = randomUUID();
   await transaction.update(pages).set({ id, paperId }).where(eq(pages.id, oldId));
   await transaction.update(touchUps).set({ id, targetId: id }).where(eq(touchUps.id, oldId));
   await transaction.update(layouts).set({ id, pageId: id }).where(eq(layouts.id, oldId));
+  await transaction.update(pageSources).set({ pageId: id }).where(eq(pageSources.pageId, oldId));
+  await transaction
+    .update(mistakes)
+    .set({ sourcePageId: id, ...REPAIR_VERSION })
+    .where(
+      and(eq(mistakes.sourcePageId, oldId), not(matchPurged(transaction, mistakes.id, 'mistakes'))),
+    );
 }
 
 async function changePaperId(transaction: Executor, oldId: string): Promise<void> {
@@ -80,10 +80,6 @@ async function changeMistakeId(transaction: Executor, oldId: string): Promise<vo
 
 /** The server never accepts a purged id again, so a row with unsynced edits gets a new one. */
 async function recoverEditedRows(transaction: Executor): Promise<void> {
-  const paperIdsOfEditedPages = transaction
-    .select({ id: pages.paperId })
-    .from(pages)
-    .where(matchEdited(transaction, pages));
   const editedPapers = await transaction
     .select({ id: papers.id })
     .from(papers)
@@ -91,7 +87,7 @@ async function recoverEditedRows(transaction: Executor): Promise<void> {
       and(
         matchPurged(transaction, papers.id, 'papers'),
         eq(papers.deleted, false),
-        or(eq(papers.isDirty, true), inArray(papers.id, paperIdsOfEditedPages)),
+        matchEditedPaper(transaction),
       ),
     );
   for (const { id } of editedPapers) await changePaperId(transaction, id);
@@ -103,7 +99,7 @@ async function recoverEditedRows(transaction: Executor): Promise<void> {
       and(
         matchPurged(transaction, mistakes.id, 'mistakes'),
         eq(mistakes.deleted, false),
-        matchEdited(transaction, mistakes),
+        matchEditedRow(transaction, mistakes),
       ),
     );
   for (const { id } of editedMistakes) await changeMistakeId(transaction, id);

@@ -66,7 +66,14 @@ export const account = defineTranslations({
       resend: 'Send a new code',
       resent: 'A new code is on its way.',
     },
-    subtitle: { local: 'Saved on this phone' },
+    subtitle: {
+      local: 'Saved on this phone',
+      syncing: 'syncing…',
+      syncedJustNow: 'synced just now',
+      syncedAt: 'synced {{time}}',
+      offline: 'offline, saved on this phone',
+      error: 'not synced yet',
+    },
     help: {
       help: 'Help',
       privacy: 'Privacy Policy',
@@ -142,7 +149,14 @@ export const account = defineTranslations({
       resend: '重新获取验证码',
       resent: '新的验证码已发出。',
     },
-    subtitle: { local: '已保存在本机' },
+    subtitle: {
+      local: '已保存在本机',
+      syncing: '同步中…',
+      syncedJustNow: '刚刚已同步',
+      syncedAt: '{{time}} 已同步',
+      offline: '离线，已保存在本机',
+      error: '尚未同步',
+    },
     help: {
       help: '使用帮助',
       privacy: '隐私政策',

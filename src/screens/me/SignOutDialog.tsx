@@ -1,0 +1,70 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Column, ConfirmDialog, Icon, Row, Text, useToast, type IconName } from '@/components/ui';
+import { useSession } from '@/hooks/useSession';
+import { signOutIfSynced, type UnsyncedWork } from '@/services/session/safeSignOut';
+
+const WORK_ICONS: Record<UnsyncedWork['kind'], IconName> = {
+  papers: 'file-text',
+  mistakes: 'target',
+  otherChanges: 'edit-3',
+  pendingPages: 'clock',
+  draftPhotos: 'camera',
+};
+
+function UnsyncedWorkList({ work }: { work: UnsyncedWork[] }) {
+  const { t } = useTranslation('me');
+  return (
+    <Column gap={8} padding={14} radius="button" background="warningSoft">
+      {work.map(({ kind, count }) => (
+        <Row key={kind} gap={10}>
+          <Icon name={WORK_ICONS[kind]} size={17} color="warning" />
+          <Text variant="control" color="warning">
+            {t(`signOut.unsynced.${kind}`, { count })}
+          </Text>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+/** The first confirmation syncs. If work would still be lost, the dialog names it and asks again. */
+export function SignOutDialog({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation('me');
+  const session = useSession();
+  const showToast = useToast();
+  const [unsyncedWork, setUnsyncedWork] = useState<UnsyncedWork[]>([]);
+  const isWarning = unsyncedWork.length > 0;
+
+  const signOut = useMutation({
+    mutationFn: () => (isWarning ? session.signOut().then(() => []) : signOutIfSynced(session)),
+    onSuccess(remainingWork) {
+      if (remainingWork.length > 0) {
+        setUnsyncedWork(remainingWork);
+        return;
+      }
+      onClose();
+      showToast({ message: t('signOut.done'), tone: 'success' });
+    },
+  });
+
+  return (
+    <ConfirmDialog
+      visible
+      icon={isWarning ? 'alert-triangle' : 'log-out'}
+      destructive={isWarning}
+      title={t(isWarning ? 'signOut.warningTitle' : 'signOut.title')}
+      message={t(isWarning ? 'signOut.warningMessage' : 'signOut.message')}
+      confirmLabel={t(isWarning ? 'signOut.discard' : 'signOut.confirm')}
+      cancelLabel={t('signOut.stay')}
+      busy={signOut.isPending}
+      error={signOut.isError ? t('actionFailed') : null}
+      onConfirm={signOut.mutate}
+      onCancel={onClose}
+    >
+      {isWarning && <UnsyncedWorkList work={unsyncedWork} />}
+    </ConfirmDialog>
+  );
+}
