@@ -1,7 +1,19 @@
-import { Device, dropRequest, syncInOrder } from '@testing/devices';
+import { seedPaper } from '@dev/controls/pageControls';
+import { Device, dropRequest, syncInOrder, type Interceptor } from '@testing/devices';
+import { createTestImage } from '@testing/images';
 import { startTestServer } from '@testing/server';
-import { addPaper, listTitles, readImage } from '@testing/syncedRows';
+import {
+  addAttempt,
+  addFolder,
+  addMistake,
+  addPaper,
+  addTouchUp,
+  listTitles,
+  readImage,
+} from '@testing/syncedRows';
 import { waitUntil } from '@testing/waitUntil';
+
+import { signOutIfSynced } from './safeSignOut';
 
 const server = startTestServer();
 
@@ -148,14 +160,14 @@ describe('sign-out', () => {
     await phone.sync();
     const { ownerId } = tablet.workspace;
     let signingOut: Promise<void> | undefined;
-
-    await tablet.sync(async (route, send) => {
+    const delayResponse: Interceptor = async (_route, send) => {
       const response = await send();
       signingOut ??= tablet.session.signOut();
       await waitUntil(() => expect(tablet.state.account).toBeNull());
       return response;
-    });
-    await signingOut;
+    };
+
+    await tablet.runOnline(() => tablet.state.sync.syncNow().then(() => signingOut), delayResponse);
 
     expect([await listTitles(tablet), await listImageFiles(tablet, ownerId)]).toEqual([[], []]);
   });
@@ -168,6 +180,34 @@ describe('sign-out', () => {
     await signOut(phone);
     const secondRecipient = await phone.signIn();
     expect([await listTitles(phone), await listTitlesOnServer(secondRecipient)]).toEqual([[], []]);
+  });
+});
+
+describe('a safe sign-out', () => {
+  test('uploads the unsynced papers first', async () => {
+    const [phone, recipient] = await openSignedInDevice();
+    await addPaper(phone, 'Algebra');
+    await phone.runOnline(() => signOutIfSynced(phone.session));
+    expect([phone.state.account, await listTitlesOnServer(recipient)]).toEqual([null, ['Algebra']]);
+  });
+
+  test('without a connection keeps the account and names what would be lost', async () => {
+    const [phone, recipient] = await openSignedInDevice();
+    const paper = await addPaper(phone, 'Algebra');
+    const mistakeId = await addMistake(phone);
+    await phone.sync();
+    await addTouchUp(phone, paper);
+    await addAttempt(phone, mistakeId);
+    await addFolder(phone, 'Finals');
+    await seedPaper(phone, {}, [{ original: createTestImage() }]);
+
+    expect(await signOutIfSynced(phone.session)).toEqual([
+      { kind: 'papers', count: 2 },
+      { kind: 'mistakes', count: 1 },
+      { kind: 'otherChanges', count: 1 },
+      { kind: 'pendingPages', count: 1 },
+    ]);
+    expect(phone.state.account?.email).toBe(recipient);
   });
 });
 

@@ -1,0 +1,134 @@
+import { getTestCode, signInWithTestCode } from '@dev/controls/accountControls';
+import { seedPaper } from '@dev/controls/pageControls';
+import { seedDraft } from '@dev/controls/scanControls';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createTestImage } from '@testing/images';
+import { renderApp } from '@testing/renderApp';
+import { startTestServer } from '@testing/server';
+import { createTestPlatform, openTestSession, type TestSession } from '@testing/session';
+import { openBrowserAsync } from 'expo-web-browser';
+
+import { getInitialState } from '@/navigation/getInitialState';
+import { preferencesStore } from '@/services/preferences';
+
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({})) }));
+
+const server = startTestServer();
+
+beforeEach(() => preferencesStore.setState(preferencesStore.getInitialState()));
+
+function openOnlineSession(): Promise<TestSession> {
+  return openTestSession(createTestPlatform(server.apiUrl));
+}
+
+async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function requestCode(phoneNumber: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText('Phone number'), phoneNumber);
+  await pressButton('Send code');
+}
+
+describe('Welcome', () => {
+  test('is shown until the user chooses to go without an account', async () => {
+    expect(getInitialState().routes).toEqual([{ name: 'Welcome' }]);
+    renderApp((await openTestSession()).session, 'Welcome');
+    await pressButton('Use without account');
+    expect(getInitialState().routes).toEqual([{ name: 'Tabs' }]);
+  });
+
+  test('asks for a number when the field is empty', async () => {
+    renderApp((await openTestSession()).session, 'Welcome');
+    await requestCode(' ');
+    expect(await screen.findByText('Enter your phone number.')).toBeOnTheScreen();
+  });
+
+  test('keeps the number when the server is unreachable', async () => {
+    renderApp((await openTestSession()).session, 'Welcome');
+    await requestCode('13800130001');
+    await screen.findByText(/^Can’t reach Reblank/);
+    expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('13800130001');
+  });
+
+  test('shows the wait when codes are requested too often', async () => {
+    const { session } = await openOnlineSession();
+    await session.requestCode({ channel: 'phone', recipient: '13800130002' });
+    renderApp(session, 'Welcome');
+    await requestCode('13800130002');
+    expect(await screen.findByText(/^Too many tries\. Try again in \d:\d\d\.$/)).toBeOnTheScreen();
+  });
+});
+
+describe('the code screen', () => {
+  async function openCodeScreen(phoneNumber: string): Promise<[TestSession, string]> {
+    const context = await openOnlineSession();
+    renderApp(context.session, 'SignIn');
+    await requestCode(phoneNumber);
+    await screen.findByText('Enter your code');
+    return [context, await getTestCode(context, phoneNumber)];
+  }
+
+  test('signs in with a pasted message', async () => {
+    const [{ session }, code] = await openCodeScreen('13800130003');
+    fireEvent.changeText(screen.getByLabelText('Six-digit code'), `Your code is ${code}.`);
+    await screen.findByRole('tab', { name: 'Me' });
+    expect(session.store.getState().account?.phone).toBe('+8613800130003');
+  });
+
+  test('says that a wrong code is not valid', async () => {
+    const [, code] = await openCodeScreen('13800130004');
+    fireEvent.changeText(
+      screen.getByLabelText('Six-digit code'),
+      code === '000000' ? '111111' : '000000',
+    );
+    expect(await screen.findByText('Code not valid')).toBeOnTheScreen();
+  });
+});
+
+describe('Me', () => {
+  test('saves the chosen appearance', async () => {
+    renderApp((await openTestSession()).session, 'Tabs', { screen: 'Me' });
+    await pressButton(/Appearance/);
+    fireEvent.press(await screen.findByRole('radio', { name: /Dark/ }));
+    expect(preferencesStore.getState().appearance).toBe('dark');
+  });
+
+  test('opens the server’s privacy page', async () => {
+    renderApp((await openTestSession()).session, 'Tabs', { screen: 'Me' });
+    await pressButton(/Help and privacy/);
+    await pressButton(/Privacy Policy/);
+    expect(openBrowserAsync).toHaveBeenCalledWith('http://127.0.0.1:1/privacy?lang=en');
+  });
+
+  test('deletes a guest’s data', async () => {
+    const context = await openTestSession();
+    await seedPaper(context, {}, [{ original: createTestImage(), processed: createTestImage() }]);
+    renderApp(context.session, 'Tabs', { screen: 'Me' });
+    await screen.findByLabelText('Papers: 1');
+    await pressButton(/Delete data on this phone/);
+    await pressButton('Delete everything');
+    await screen.findByText('Your data was deleted.');
+    expect(await screen.findByLabelText('Papers: 0')).toBeOnTheScreen();
+  });
+
+  test('names an unfinished scan instead of signing out', async () => {
+    const context = await openOnlineSession();
+    await signInWithTestCode(context);
+    await seedDraft(context, [createTestImage()]);
+    renderApp(context.session, 'Tabs', { screen: 'Me' });
+    await pressButton(/Sign out/);
+    await pressButton('Sync and sign out');
+    expect(await screen.findByText('1 photo in an unfinished scan')).toBeOnTheScreen();
+    expect(context.session.store.getState().account).not.toBeNull();
+  });
+});
+
+test('the deletion of the account closes the open screens and says why', async () => {
+  const context = await openOnlineSession();
+  await signInWithTestCode(context);
+  renderApp(context.session, 'SignIn');
+  await act(context.session.deleteAccount);
+  expect(await screen.findByText('Your account and its data were deleted.')).toBeOnTheScreen();
+  expect(await screen.findByRole('tab', { name: 'Me' })).toBeOnTheScreen();
+});
