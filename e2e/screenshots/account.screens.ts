@@ -11,6 +11,7 @@ import { API_URL } from '../support/addresses';
 import { expect, SAMPLE_PAGE, test, type App } from '../support/app';
 import { advanceServerTime } from '../support/processor';
 import { saveScreenshots } from '../support/screenshots';
+import { grantVip } from '../support/vip';
 
 const SESSION_LIFETIME_SECONDS = 181 * 86_400;
 
@@ -90,6 +91,8 @@ test('Me', async ({ app }) => {
   for (const route of heldUploads) await route.continue();
   await page.unrouteAll();
   await saveWhenVisible(app, 'All synced', 'me-synced');
+  await grantVip(app);
+  await saveWhenVisible(app, 'Annual', 'me-vip');
 
   await app.getButton('Delete account and data').click();
   await saveWhenVisible(app, 'Delete your account?', 'me-delete-account');

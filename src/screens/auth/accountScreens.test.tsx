@@ -6,6 +6,7 @@ import { createTestImage } from '@testing/images';
 import { renderApp } from '@testing/renderApp';
 import { startTestServer } from '@testing/server';
 import { createTestPlatform, openTestSession, type TestSession } from '@testing/session';
+import { makeVip } from '@testing/vip';
 import { openBrowserAsync } from 'expo-web-browser';
 
 import { getInitialState } from '@/navigation/getInitialState';
@@ -87,6 +88,13 @@ describe('the code screen', () => {
 });
 
 describe('Me', () => {
+  test('shows a member’s badge', async () => {
+    const { session } = await openTestSession();
+    makeVip(session);
+    renderApp(session, 'Tabs', { screen: 'Me' });
+    expect(await screen.findByText('VIP')).toBeOnTheScreen();
+  });
+
   test('saves the chosen appearance', async () => {
     renderApp((await openTestSession()).session, 'Tabs', { screen: 'Me' });
     await pressButton(/Appearance/);
