@@ -41,7 +41,7 @@ test('acceptance 01: a scanned page is saved under Unfiled, blank again', async 
   await app.launch({ isFreshInstall: true });
   await app.getButton('Use without account').click();
   await scanPhoto(app);
-  await app.getButton('Continue').click();
+  await app.getButton('Agree and continue').click();
   await expect(app.page.getByRole('slider', { name: 'Before and after' })).toBeVisible();
   await app.page.getByRole('textbox', { name: 'Title' }).fill('Unit 3 test');
   await app.getButton('Save paper').click();

@@ -19,3 +19,7 @@ jest.mock('expo-crypto', () => {
     randomUUID: () => webcrypto.randomUUID(),
   };
 });
+
+// Expo's URL creates object URLs through a native module.
+const { createObjectURL, revokeObjectURL } = require('node:url').URL;
+Object.assign(URL, { createObjectURL, revokeObjectURL });

@@ -4,7 +4,7 @@ import { confirmAdjust, importPhotos } from '../support/scan';
 import { saveScreenshots } from '../support/screenshots';
 import { moveFingers } from '../support/touch';
 
-const PHOTO_PATHS = ['sample-original.jpg', 'answered-page.jpg'].map(getFixturePath);
+const PHOTO_PATHS = ['sample-original.jpg', 'sample-blank.jpg'].map(getFixturePath);
 const SPOTS = [
   { x: 0.78, y: 0.22, width: 0.05, height: 0.03 },
   { x: 0.56, y: 0.48, width: 0.08, height: 0.04 },

@@ -84,6 +84,12 @@ export const test = base.extend<{ app: App }>({
   app: async ({ page }, provide) => {
     const uncaughtErrors: string[] = [];
     page.on('pageerror', (error) => uncaughtErrors.push(error.stack ?? error.message));
+    // React and Skia log the errors that they catch while rendering.
+    page.on('console', (message) => {
+      if (message.type() === 'error' && /^\w*Error/.test(message.text())) {
+        uncaughtErrors.push(message.text());
+      }
+    });
     await provide(new App(page));
     expect(uncaughtErrors).toEqual([]);
   },

@@ -31,10 +31,14 @@ export function MeasuredArea({ children, ...props }: MeasuredAreaProps) {
 }
 
 /** Fits an image of `imageSize` in `container`, inside the screen margins. */
-export function createViewportFrame(container: Size, imageSize: Size): ViewportFrame {
+export function createViewportFrame(
+  container: Size,
+  imageSize: Size,
+  verticalMargin: number = spacing.card,
+): ViewportFrame {
   const available = {
     width: Math.max(1, container.width - 2 * spacing.screen),
-    height: Math.max(1, container.height - 2 * spacing.card),
+    height: Math.max(1, container.height - 2 * verticalMargin),
   };
   return { container, page: fitSize(imageSize, available) };
 }

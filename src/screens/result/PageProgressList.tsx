@@ -8,12 +8,7 @@ import type { Page } from '@/services/pages/pages';
 
 const ROW_HEIGHT = 39;
 const VISIBLE_ROW_COUNT = 3;
-const STATUS_PROGRESS: Record<PageStatus, number> = {
-  pending: 0,
-  processing: 0.4,
-  done: 1,
-  failed: 0,
-};
+const CURRENT_SEGMENT_FILL = 0.4;
 
 function StatusIcon({ status }: { status: PageStatus }) {
   if (status === 'done') return <IconTile round icon="check" tone="solid" size={22} />;
@@ -31,7 +26,7 @@ interface PageProgressListProps {
 export function PageProgressList({ pages, currentIndex, title }: PageProgressListProps) {
   const { t } = useTranslation(['result', 'common']);
   const scrollRef = useRef<ScrollView>(null);
-  const progress = pages.reduce((sum, page) => sum + STATUS_PROGRESS[page.status], 0);
+  const progress = pages.filter((page) => page.status === 'done').length + CURRENT_SEGMENT_FILL;
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: Math.max(0, currentIndex - 1) * (ROW_HEIGHT + 1) });

@@ -5,11 +5,11 @@ import {
   DashPathEffect,
   FilterMode,
   Group,
-  Image,
   MipmapMode,
   Picture,
   Rect,
   RoundedRect,
+  type SkImage,
 } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
@@ -24,7 +24,6 @@ import { useTheme } from '@/theme';
 
 import type { Drawing } from './useDrawingGesture';
 
-const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
 const SPOT_MARGIN = 6;
 
 interface BrushCanvasProps {
@@ -37,8 +36,26 @@ interface BrushCanvasProps {
   showsOriginal: boolean;
 }
 
-function SpotOutline({ zoom: { viewport, frame }, spot }: { zoom: Zoom; spot: Rectangle }) {
-  const { colors } = useTheme();
+/** Skia's `Image` ignores mipmaps, which makes thin print break up when the page is zoomed out. */
+function MipmappedImage({ image }: { image: SkImage }) {
+  const picture = useMemo(
+    () =>
+      createPicture((canvas) =>
+        canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear),
+      ),
+    [image],
+  );
+  return <Picture picture={picture} />;
+}
+
+interface SpotOutlineProps {
+  zoom: Zoom;
+  spot: Rectangle;
+  /** Skia's renderer has no access to the theme context. */
+  color: string;
+}
+
+function SpotOutline({ zoom: { viewport, frame }, spot, color }: SpotOutlineProps) {
   const outline = useDerivedValue(() => {
     const { scale, x, y } = viewport.get();
     const pageWidth = frame.page.width * scale;
@@ -52,7 +69,7 @@ function SpotOutline({ zoom: { viewport, frame }, spot }: { zoom: Zoom; spot: Re
     return { rect, rx: 10, ry: 10 };
   });
   return (
-    <RoundedRect rect={outline} style="stroke" strokeWidth={2.5} color={colors.vipStrong}>
+    <RoundedRect rect={outline} style="stroke" strokeWidth={2.5} color={color}>
       <DashPathEffect intervals={[9, 5]} />
     </RoundedRect>
   );
@@ -99,15 +116,15 @@ export function BrushCanvas({
     <Canvas style={frame.container}>
       <Group transform={transform}>
         <Group clip={bounds}>
-          <Image image={processed} rect={bounds} sampling={SAMPLING} />
+          <MipmappedImage image={processed} />
           <Picture picture={strokesPicture} />
           <Picture picture={activePicture} />
-          {showsOriginal && <Image image={original} rect={bounds} sampling={SAMPLING} />}
+          {showsOriginal && <MipmappedImage image={original} />}
           <Rect rect={bounds} color={colors.pageDimming} />
         </Group>
         <Rect rect={bounds} style="stroke" strokeWidth={0} color={colors.border} />
       </Group>
-      {spot && <SpotOutline zoom={zoom} spot={spot} />}
+      {spot && <SpotOutline zoom={zoom} spot={spot} color={colors.vipStrong} />}
       <Circle c={cursorCenter} r={cursorRadius} color={colors.brand} opacity={0.2} />
       <Circle
         c={cursorCenter}

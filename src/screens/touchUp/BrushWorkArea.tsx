@@ -24,6 +24,8 @@ import { SpotStepper } from './SpotStepper';
 import { useDrawingGesture } from './useDrawingGesture';
 import type { SpotReview } from './useSpotReview';
 
+/** The whole page fits between the two rows of floating controls. */
+const CONTROL_ROW_HEIGHT = 60;
 const BUTTON_ZOOM_FACTOR = 3;
 const FLOATING_CONTROL_PROPS = {
   variant: 'neutral',
@@ -56,8 +58,9 @@ export function BrushWorkArea({
   spotReview,
 }: BrushWorkAreaProps) {
   const { t } = useTranslation('result');
-  const zoom = useZoom(createViewportFrame(container, getImageSize(images.processed)), 2);
-  const { viewport, frame } = zoom;
+  const frame = createViewportFrame(container, getImageSize(images.processed), CONTROL_ROW_HEIGHT);
+  const zoom = useZoom(frame, 2);
+  const { viewport } = zoom;
   const drawing = useDrawingGesture(zoom, brush, strokes, onStroke);
   const [showsOriginal, setShowsOriginal] = useState(false);
   const center = { x: container.width / 2, y: container.height / 2 };
@@ -103,7 +106,7 @@ export function BrushWorkArea({
           />
         </Column>
       </GestureDetector>
-      <Row align="flex-start" justify="space-between" style={[styles.overlay, { top: 12 }]}>
+      <Row align="flex-start" justify="space-between" style={[styles.overlay, { top: 10 }]}>
         {zoom.isZoomed ? (
           <Minimap zoom={zoom} imageHash={previewHash} />
         ) : (
@@ -126,7 +129,7 @@ export function BrushWorkArea({
           onAccessibilityAction={() => setShowsOriginal(!showsOriginal)}
         />
       </Row>
-      <Row justify="center" style={[styles.overlay, { bottom: 12 }]}>
+      <Row justify="center" style={[styles.overlay, { bottom: 8 }]}>
         <SpotStepper review={spotReview} />
       </Row>
     </>
