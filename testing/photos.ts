@@ -1,10 +1,11 @@
 import { Skia, TileMode, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
 
 import type { Point, Quad, Rectangle } from '@/domain/geometry';
-import { renderImage } from '@/imaging/canvas';
+import { getImageSize, renderImage } from '@/imaging/canvas';
 import { readPixels } from '@/imaging/drawing';
 import { createHomography } from '@/imaging/perspective';
 import { scaleQuad } from '@/imaging/quad';
+import type { PhotoFile } from '@/platform/photos';
 
 export const TEST_PHOTO_SIZE = { width: 240, height: 320 };
 
@@ -58,4 +59,10 @@ export function createTestPhoto(options: PhotoOptions = {}): SkImage {
 export function getColor(image: SkImage, { x, y }: Point): number[] {
   const index = Math.floor(y * image.height()) * image.width() + Math.floor(x * image.width());
   return Array.from(readPixels(image).slice(4 * index, 4 * index + 3));
+}
+
+/** Returns `image` as a PNG from the photo library. */
+export function createPhotoFile(image: SkImage): PhotoFile {
+  const uri = `data:image/png;base64,${Buffer.from(image.encodeToBytes()).toString('base64')}`;
+  return { uri, ...getImageSize(image), mayBeTransparent: true };
 }

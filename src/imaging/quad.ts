@@ -35,7 +35,6 @@ export function mapQuad(quad: Quad, transform: (corner: Point, index: number) =>
 }
 
 export function scaleQuad(quad: Quad, { width, height }: Size): Quad {
-  'worklet';
   return mapQuad(quad, ({ x, y }) => ({ x: x * width, y: y * height }));
 }
 

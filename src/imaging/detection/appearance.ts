@@ -14,9 +14,9 @@ const INK_DISTANCES = [4, 7, 10, 14, 18, 23, 28];
 /** A surface darker than this, relative to the page, is the desk and not paper in shadow. */
 const MIN_PAPER_BRIGHTNESS_RATIO = 0.6;
 const OVERSHOOT_SPAN = 24;
-const OVERSHOOT_PENALTY = 0.3;
+const OVERSHOOT_PENALTY = 0.45;
 /** Three real sides must be clear: in a photo that the page fills, a wrong side cuts off questions. */
-const CUT_OFF_PAGE_FACTOR = 0.7;
+const CUT_OFF_PAGE_FACTOR = 0.6;
 
 interface SideAppearance {
   /** 1 if the inside is brighter or bluer than the outside along the whole side, -1 if the reverse. */

@@ -113,7 +113,11 @@ function Adjust({ navigation, sheets, confirmation }: AdjustProps) {
     <>
       <PlainHeader
         title={t(`adjustTitles.${panel}`)}
-        subtitle={t('pagePosition', { number: formatPageNumbers(sheets, index), pageCount })}
+        subtitle={t('pagePosition', {
+          number: formatPageNumbers(sheets, index),
+          count: countPages([sheet]),
+          pageCount,
+        })}
         onBack={navigation.goBack}
         actions={
           <>

@@ -4,6 +4,7 @@ import type { Rectangle } from '@/domain/geometry';
 import type { Sheet } from '@/domain/scan';
 import { useImageUri } from '@/hooks/useImageUri';
 import { rotateSize } from '@/imaging/quad';
+import { radii } from '@/theme';
 
 /** The sheet's photo, rotated and then positioned to fill `bounds` within its parent. */
 export function SheetPhoto({ sheet, bounds }: { sheet: Sheet; bounds: Rectangle }) {
@@ -21,6 +22,7 @@ export function SheetPhoto({ sheet, bounds }: { sheet: Sheet; bounds: Rectangle 
         top: bounds.y + (bounds.height - height) / 2,
         width,
         height,
+        borderRadius: radii.page,
         transform: [{ rotate: `${sheet.rotation}deg` }],
       }}
     />

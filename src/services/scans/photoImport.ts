@@ -1,3 +1,4 @@
+import { isDiskFullError } from '@/domain/diskFull';
 import type { Size } from '@/domain/geometry';
 import { MAX_PHOTO_MEGAPIXELS, PhotoRefusedError, type Sheet } from '@/domain/scan';
 import { decodeImage, encodeJpeg, getImageSize } from '@/imaging/canvas';
@@ -24,8 +25,9 @@ export async function consumeUri(platform: Platform, uri: string): Promise<Uint8
   return bytes;
 }
 
-/** Returns the focal length in units of the photo's long edge. iOS and Android name the tag differently. */
+/** Returns the focal length in units of the photo's long edge. */
 function readFocalLength({ exif }: PhotoFile): number | null {
+  // iOS and Android name the tag differently.
   const millimeters = Number(exif?.FocalLenIn35mmFilm ?? exif?.FocalLengthIn35mmFilm);
   return millimeters > 0 ? millimeters / (FULL_FRAME_DIAGONAL_MM * SENSOR_LONG_EDGE_RATIO) : null;
 }
@@ -52,7 +54,7 @@ export async function storePhoto({ platform, images }: Storage, photo: PhotoFile
     throw new PhotoRefusedError('tooLarge');
   }
   const convertedUri = await convertPhoto(photo, MAX_SOURCE_LONG_EDGE).catch((cause: unknown) => {
-    throw new PhotoRefusedError('unreadable', { cause });
+    throw isDiskFullError(cause) ? cause : new PhotoRefusedError('unreadable', { cause });
   });
   const converted = await consumeUri(platform, convertedUri);
   const bytes = photo.mayBeTransparent ? flattenOnWhite(converted) : converted;

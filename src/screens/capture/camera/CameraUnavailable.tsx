@@ -18,7 +18,7 @@ import {
   type IconName,
 } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useSession';
-import { useTheme } from '@/theme';
+import { spacing, useTheme } from '@/theme';
 
 const PICTURE_SIZE = { width: 180, height: 232 };
 const BRACKET_PATH =
@@ -75,19 +75,27 @@ interface CameraUnavailableProps {
   /** Omitted if no photo can be imported. */
   onImport?: () => void;
   onRetry: () => void;
-  /** Content above the buttons. */
-  children?: ReactNode;
+  modePicker?: ReactNode;
+  /** The outcome of earlier imports, which takes the picture's space. */
+  importStatus?: ReactNode;
 }
 
 export function CameraUnavailable(props: CameraUnavailableProps) {
-  const { reason, isImporting, onClose, onImport, onRetry, children } = props;
+  const { reason, isImporting, onClose, onImport, onRetry, modePicker, importStatus } = props;
   const { t } = useTranslation(['scan', 'common']);
   const { platform } = useWorkspace();
   return (
     <>
       <PlainHeader onClose={onClose} />
-      <ScrollBody gap={28} contentContainerStyle={{ justifyContent: 'center', paddingBottom: 8 }}>
-        <BlockedCameraPicture />
+      <ScrollBody
+        gap={22}
+        contentContainerStyle={{ justifyContent: 'center', paddingTop: 0, paddingBottom: 0 }}
+      >
+        {importStatus ? (
+          <Column gap={spacing.betweenButtons}>{importStatus}</Column>
+        ) : (
+          <BlockedCameraPicture />
+        )}
         <Column gap={8} paddingX={16}>
           <Text role="heading" variant="title" align="center">
             {t(`camera.${reason}.title`)}
@@ -105,7 +113,7 @@ export function CameraUnavailable(props: CameraUnavailableProps) {
         )}
       </ScrollBody>
       <BottomPanel background="transparent" shadow={undefined}>
-        {children}
+        {onImport && modePicker}
         {onImport && (
           <Button
             variant="neutral"

@@ -57,10 +57,16 @@ export function PhotoSource({
         onClose={props.onClose}
         onImport={canImport && canAdd ? onImport : undefined}
         onRetry={() => setHasCameraFailed(false)}
-      >
-        {failureBanner}
-        {continueButton}
-      </CameraUnavailable>
+        modePicker={props.modePicker}
+        importStatus={
+          (failureBanner || continueButton) && (
+            <>
+              {failureBanner}
+              {continueButton}
+            </>
+          )
+        }
+      />
     );
   }
   return (

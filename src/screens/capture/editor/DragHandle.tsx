@@ -82,10 +82,11 @@ export function DragHandle({
       if (dragged) outline.set(dragged);
     })
     .onFinalize(() => {
-      if (!startOutline.get()) return;
+      const start = startOutline.get();
+      if (!start) return;
       startOutline.set(null);
       activeHandle.set(null);
-      scheduleOnRN(onChange, outline.get());
+      if (outline.get() !== start) scheduleOnRN(onChange, outline.get());
     });
 
   const positionStyle = useAnimatedStyle(() => {

@@ -1,0 +1,89 @@
+import sharp from 'sharp';
+
+import { expect, SAMPLE_PAGE, test } from '../support/app';
+import {
+  choosePhotos,
+  confirmAdjust,
+  createPhotoFile,
+  DESK_PHOTO,
+  holdHandle,
+  importPhotos,
+  takePhoto,
+  waitForCamera,
+} from '../support/scan';
+import { saveScreenshots } from '../support/screenshots';
+
+test('Capture and Adjust', async ({ app }) => {
+  await app.launch();
+  await app.control('setPreferences', { hasSeenUploadNotice: false });
+  await app.getButton('Scan').click();
+  await takePhoto(app, 1);
+  await takePhoto(app, 2);
+  await takePhoto(app, 3);
+  await saveScreenshots(app, 'capture');
+
+  await app.getButton('Continue with 3 pages').click();
+  await app.page.getByRole('tab', { name: 'Page 2' }).click();
+  await saveScreenshots(app, 'adjust');
+  await holdHandle(app, 'Bottom right corner', { x: 3, y: 3 });
+  await saveScreenshots(app, 'adjust-magnifier');
+  await app.page.mouse.up();
+
+  await app.getButton('Reorder pages').click();
+  await saveScreenshots(app, 'adjust-reorder');
+  await app.getButton('Done').click();
+  await app.getButton('Delete page').click();
+  await saveScreenshots(app, 'adjust-delete');
+  await app.getButton('Cancel').click();
+  await confirmAdjust(app);
+  await saveScreenshots(app, 'adjust-upload-notice');
+
+  await app.restart();
+  await app.getButton('Scan').click();
+  await saveScreenshots(app, 'capture-unfinished');
+  await app.control('seedDraft', Array(17).fill(SAMPLE_PAGE.original));
+  await app.getButton('Continue scan').click();
+  await waitForCamera(app);
+  await saveScreenshots(app, 'capture-full');
+});
+
+test('a split sheet and a blurred photo', async ({ app }) => {
+  const sheet = await sharp(SAMPLE_PAGE.original)
+    .extend({ right: 1240 })
+    .composite([{ input: Buffer.from(SAMPLE_PAGE.original), gravity: 'east' }])
+    .toBuffer();
+  const blurredPhoto = await sharp(DESK_PHOTO).blur(2.5).toBuffer();
+  await app.launch();
+  await importPhotos(app, [createPhotoFile(sheet), createPhotoFile(blurredPhoto)]);
+  await app.getButton('Split A3').click();
+  await saveScreenshots(app, 'adjust-split');
+
+  await app.getButton('Done').click();
+  await app.page.getByRole('tab', { name: 'Page 3' }).click();
+  await app.getButton('Rotate').click();
+  await saveScreenshots(app, 'adjust-blurred');
+  await app.getButton('Back').click();
+  await waitForCamera(app);
+  await saveScreenshots(app, 'capture-blurred');
+  await app.getButton('Retake it').click();
+  await waitForCamera(app);
+  await saveScreenshots(app, 'capture-retake');
+});
+
+test.describe('without the camera permission', () => {
+  test.use({ permissions: [] });
+
+  test('Camera denied', async ({ app }) => {
+    await app.launch();
+    await app.getButton('Scan').click();
+    await expect(app.getText('Allow the camera to scan')).toBeVisible();
+    await saveScreenshots(app, 'camera-denied');
+
+    await choosePhotos(app, [
+      createPhotoFile(Buffer.from('not an image')),
+      createPhotoFile(DESK_PHOTO),
+    ]);
+    await expect(app.getButton('Continue with 1 page')).toBeEnabled();
+    await saveScreenshots(app, 'camera-denied-import-failed');
+  });
+});
