@@ -8,10 +8,19 @@ const DATE_PATTERNS = {
   zh: { thisYear: 'M月d日', otherYear: 'yyyy年M月d日' },
 };
 
+function getPatterns(): { thisYear: string; otherYear: string } {
+  return DATE_PATTERNS[i18n.language === 'zh' ? 'zh' : 'en'];
+}
+
 /** Formats a date in the app's language: "5 Jan", with the year unless it is the current one. */
 export function formatDate(date: Date | string): string {
-  const patterns = DATE_PATTERNS[i18n.language === 'zh' ? 'zh' : 'en'];
+  const patterns = getPatterns();
   return format(date, isThisYear(date) ? patterns.thisYear : patterns.otherYear);
+}
+
+/** Formats a date without its year, where space is short. */
+export function formatMonthDay(date: Date | string): string {
+  return format(date, getPatterns().thisYear);
 }
 
 export function formatTime(date: Date | string): string {

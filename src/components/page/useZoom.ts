@@ -50,12 +50,16 @@ export function useZoom(frame: ViewportFrame, panPointerCount: 1 | 2 = 1): Zoom 
     viewport.set(withTiming({ scale, x, y }, { duration: ZOOM_DURATION_MS }));
   }
 
-  const pinch = Gesture.Pinch().onChange((event) => {
-    // The focal point jumps to the remaining finger when the other one lifts.
-    if (event.numberOfPointers < 2) return;
-    const focus = { x: event.focalX, y: event.focalY };
-    viewport.set(zoomViewport(viewport.get(), focus, event.scaleChange, frame));
-  });
+  // The pinch event's own focal point jumps to the remaining finger when the other one lifts.
+  const pinchCenter = useSharedValue({ x: 0, y: 0 });
+  const pinch = Gesture.Pinch()
+    .onTouchesMove(({ allTouches: [first, second] }) => {
+      if (!first || !second) return;
+      pinchCenter.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+    })
+    .onChange(({ scaleChange }) => {
+      viewport.set(zoomViewport(viewport.get(), pinchCenter.get(), scaleChange, frame));
+    });
 
   const pan = Gesture.Pan()
     .enabled(isZoomed || panPointerCount === 2)
