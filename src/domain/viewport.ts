@@ -1,6 +1,7 @@
 import { clamp, type Point, type Rectangle, type Size } from './geometry';
 
 export const MAX_ZOOM = 8;
+const OVERSCROLL = 60;
 
 /** A page inside its container, in points. `page` is its size at scale 1. */
 export interface ViewportFrame {
@@ -13,29 +14,28 @@ export interface Viewport extends Point {
   scale: number;
 }
 
-/** Centres a page that fits. A larger one may move until `overscroll` points show beside it. */
+/**
+ * Lets each edge of the page move inwards as far as its position at scale 1, so that a pinch never
+ * drifts, and up to `OVERSCROLL` further, out from under the controls that float over the page.
+ */
 function constrainOffset(
   offset: number,
+  scale: number,
   pageLength: number,
   containerLength: number,
-  overscroll: number,
 ): number {
   'worklet';
-  const centred = (containerLength - pageLength) / 2;
-  const range = Math.max(0, overscroll - centred);
-  return clamp(offset, centred - range, centred + range);
+  const centeredOffset = (containerLength - pageLength * scale) / 2;
+  const range = (pageLength * (scale - 1)) / 2 + clamp(scale - 1, 0, 1) * OVERSCROLL;
+  return clamp(offset, centeredOffset - range, centeredOffset + range);
 }
 
-export function constrainViewport(viewport: Viewport, frame: ViewportFrame): Viewport {
+export function constrainViewport({ scale, x, y }: Viewport, frame: ViewportFrame): Viewport {
   'worklet';
-  const { container, page } = frame;
-  const { scale } = viewport;
-  // Zoomed in, the page's edges can be moved out from under the controls that float over it.
-  const overscroll = clamp(scale - 1, 0, 1) * 100;
   return {
     scale,
-    x: constrainOffset(viewport.x, page.width * scale, container.width, overscroll),
-    y: constrainOffset(viewport.y, page.height * scale, container.height, overscroll),
+    x: constrainOffset(x, scale, frame.page.width, frame.container.width),
+    y: constrainOffset(y, scale, frame.page.height, frame.container.height),
   };
 }
 
