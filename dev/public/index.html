@@ -24,6 +24,17 @@
       video {
         transform: none !important;
       }
+      /* A phone's Chinese fallback font follows the weight of the bundled font. */
+      @font-face {
+        font-family: PlusJakartaSans_700Bold;
+        src: local('Noto Sans CJK SC Bold'), local('PingFang SC Semibold');
+        unicode-range: U+2E80-9FFF, U+FF00-FFEF;
+      }
+      @font-face {
+        font-family: PlusJakartaSans_800ExtraBold;
+        src: local('Noto Sans CJK SC Bold'), local('PingFang SC Semibold');
+        unicode-range: U+2E80-9FFF, U+FF00-FFEF;
+      }
     </style>
     <script src="/canvaskit.js"></script>
   </head>
