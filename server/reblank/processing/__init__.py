@@ -1,0 +1,1 @@
+"""Image processing: an image in, a result out. Independent of Flask and SQLAlchemy."""

@@ -1,0 +1,51 @@
+"""Replaces handwriting with the print or paper underneath it."""
+
+import cv2
+import numpy as np
+
+from reblank.processing.erase.preprocessing import Image, get_darkest_channel
+from reblank.processing.erase.strokes import find_dark_pixels
+
+GROWTH_KERNEL = np.ones((3, 3), np.uint8)
+FILL_KERNEL = np.ones((9, 9), np.uint8)
+# A predicted share of print below the first value is dropped; above the second it is kept whole.
+PRINT_SHARE_RANGE = (0.25, 0.7)
+# Darkness below the first value becomes white; above the second it is unchanged.
+PAPER_DARKNESS_RANGE = (22, 40)
+
+
+def create_erase_mask(page: Image, ink_logits: Image) -> Image:
+    """Return the handwriting's pixels and the pale ones next to them."""
+    is_ink = ink_logits > 0
+    is_near_ink = cv2.dilate(is_ink.view(np.uint8), GROWTH_KERNEL).view(bool)
+    mask: Image = is_ink | (is_near_ink & ~find_dark_pixels(page))
+    return mask
+
+
+def restore_print(page: Image, mask: Image, print_share_logits: Image) -> Image:
+    """Return `page` with only the predicted print left inside `mask`."""
+    rows, columns = np.nonzero(mask)
+    darkness = 255 - page[rows, columns].astype(np.float32)
+    share = 1 / (1 + np.exp(-print_share_logits[:, rows, columns].T.clip(-20, 20)))
+    low, high = PRINT_SHARE_RANGE
+    stroke_darkness = darkness * ((share - low) / (high - low)).clip(0, 1)
+    # A pale fill is a small share of a dark stroke, so it is taken from the surroundings.
+    fill_darkness = 255 - cv2.morphologyEx(page, cv2.MORPH_CLOSE, FILL_KERNEL)[rows, columns]
+    fill_darkness = np.minimum(fill_darkness, darkness * share * 1.2)
+    restored = page.copy()
+    restored[rows, columns] = 255 - np.maximum(stroke_darkness, fill_darkness)
+    return restored
+
+
+def repaint_page(page: Image, restored: Image, mask: Image) -> Image:
+    """Lighten the full-size `page` to the smaller `restored` image inside `mask`."""
+    size = page.shape[1::-1]
+    full_mask = cv2.resize(mask.view(np.uint8), size, interpolation=cv2.INTER_NEAREST_EXACT)
+    return cv2.copyTo(cv2.max(page, cv2.resize(restored, size)), full_mask, page.copy())
+
+
+def whiten_paper(page: Image) -> Image:
+    """Turn the paper's grain and faint show-through white."""
+    factors = np.interp(255 - np.arange(256), PAPER_DARKNESS_RANGE, (0, 255)).astype(np.uint8)
+    factor = cv2.cvtColor(cv2.LUT(get_darkest_channel(page), factors), cv2.COLOR_GRAY2BGR)
+    return cv2.bitwise_not(cv2.multiply(cv2.bitwise_not(page), factor, scale=1 / 255))

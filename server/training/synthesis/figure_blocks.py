@@ -1,0 +1,276 @@
+"""Figures, pictures, tables and writing grids. Each `add_` function fills `area` of the sheet."""
+
+from collections.abc import Callable
+from dataclasses import replace
+
+import cv2
+import numpy as np
+
+from training.synthesis import text
+from training.synthesis.assets import choose_image
+from training.synthesis.geometry import Box, choose_weighted, create_noise, interpolate_spline
+from training.synthesis.marks import draw_hatching
+from training.synthesis.sheet import Sheet, mix_with_white
+from training.synthesis.text_blocks import add_brackets, add_prose
+
+
+def print_label(sheet: Sheet, point: np.ndarray) -> None:
+    rng = sheet.rng
+    is_letter = rng.random() < 0.6
+    label = (
+        rng.choice("ABCDEFOPxyt") if is_letter else text.create_number(rng) + rng.choice(text.UNITS)
+    )
+    style = replace(sheet.style, latin_font=sheet.italic_font) if is_letter else sheet.style
+    sheet.print_text(label, *point, style.scale(rng.uniform(0.65, 1)), is_centered=True)
+
+
+def print_arrow(sheet: Sheet, start: np.ndarray, end: np.ndarray) -> None:
+    direction = (end - start) / (np.linalg.norm(end - start) + 1) * sheet.em * 0.4
+    side = direction[::-1] * (0.3, -0.3)
+    sheet.print_line([start, end])
+    sheet.print_fill([end, end - direction + side, end - direction - side], sheet.color)
+
+
+def print_polygon(sheet: Sheet, box: Box) -> None:
+    rng = sheet.rng
+    apex = rng.uniform(0, 0.6)
+    shapes = ([(0, 1), (1, 1), (apex, 0)], [(0, 1), (1, 1), (rng.uniform(0.7, 1), 0), (apex, 0)])
+    vertices = box.map_points(rng.choice(shapes))
+    if rng.random() < 0.3:
+        circle = Box(*box.center, 0, 0).grow(min(box[2:]) / 2).get_ellipse()
+        vertices = circle[sorted(rng.sample(range(40), 4))]
+        sheet.print_line(circle)
+    if rng.random() < 0.3:
+        color = rng.choice((sheet.color, sheet.accent_color))
+        sheet.print_fill(vertices[:3], mix_with_white(color, rng.uniform(0.15, 0.8)))
+    sheet.print_line([*vertices, vertices[0]], width=rng.choice((1, 2, 2, 3)))
+    for index, vertex in enumerate(vertices):
+        print_label(sheet, vertex + np.sign(vertex - box.center) * sheet.em * 0.4 + (0, 10))
+        if rng.random() < 0.5:
+            share = rng.random()
+            foot = vertices[index - 1] * share + vertices[index - 2] * (1 - share)
+            sheet.print_line([vertex, foot], dash_length=rng.choice((0, 0, 8)))
+
+
+def print_solid(sheet: Sheet, box: Box) -> None:
+    if sheet.rng.random() < 0.35:
+        top = box._replace(width=box.width * 0.6, height=box.height * 0.25)
+        sheet.print_line(top.get_ellipse())
+        base = top._replace(y=box.bottom - top.height)
+        sheet.print_line([top.get_ellipse()[0], *base.get_ellipse(0, 0.5), (top.x, top.center[1])])
+        sheet.print_line(base.get_ellipse(0.5, 0.5), dash_length=7)
+    else:
+        front = box.map_points([(0, 0.3), (0.7, 0.3), (0.7, 1), (0, 1), (0, 0.3)])
+        back = np.add(front, (box.width * 0.25, -box.height * 0.28))
+        sheet.print_line(front)
+        sheet.print_line([front[0], *back[:3], front[2]])
+        sheet.print_line([front[1], back[1]])
+        sheet.print_line([back[0], back[3], back[2], back[3], front[3]], dash_length=7)
+    print_label(sheet, box.map_points((0.35, 1 + sheet.em / box.height)))
+
+
+def print_graph(sheet: Sheet, box: Box) -> None:
+    rng = sheet.rng
+    origin_x, origin_y = rng.choice(((0, 1), (0, 1), (0.4, 0.6)))
+    for axis in ([(0, origin_y), (1, origin_y)], [(origin_x, 1), (origin_x, 0)]):
+        start, end = box.map_points(axis)
+        print_arrow(sheet, start, end)
+        print_label(sheet, end + sheet.em * np.float32([0.4, 0.7]))
+    for x in np.linspace(0.15, 0.8, rng.choice((0, 3, 6))):
+        tick = box.map_points((x, origin_y))
+        sheet.print_line([tick, tick - (0, 8)])
+        label = str(rng.randrange(30))
+        sheet.print_text(label, tick[0], tick[1] + 26, sheet.style.scale(0.7), is_centered=True)
+    for _ in range(rng.randint(1, 2)):
+        points = box.map_points(
+            [(x, rng.random()) for x in np.linspace(0, 0.85, rng.randint(2, 4))]
+        )
+        style = rng.choice(("curve", "curve", "segments", "bars"))
+        if style == "bars":
+            for x, y in points:
+                bar = Box(x + 8, y, box.width / 9, box.y + box.height * origin_y - y).get_outline()
+                sheet.print_fill(bar, mix_with_white(sheet.choose_line_color(), rng.random()))
+                sheet.print_line(bar)
+        else:
+            curve = interpolate_spline(points, 12) if style == "curve" else points
+            sheet.print_line(curve, sheet.choose_line_color(), rng.randint(1, 3))
+            corners = [(box.x, points[1][1]), points[1], (points[1][0], box.bottom)]
+            sheet.print_line(corners, width=1, dash_length=7)
+
+
+def print_squares(sheet: Sheet, box: Box) -> None:
+    """Print squared paper or the net of a solid."""
+    rng = sheet.rng
+    size, density = sheet.em * rng.uniform(0.6, 1.5), rng.choice((0.5, 1))
+    color, dash_length = sheet.choose_line_color(), rng.choice((0, 0, 0, 5))
+    for x in np.arange(box.x, box.right - size, size):
+        for y in np.arange(box.y, box.bottom - size, size):
+            if rng.random() < density:
+                outline = Box(x, y, size, size).get_outline()
+                if rng.random() < 0.08:
+                    sheet.print_fill(outline, mix_with_white(color, 0.5))
+                sheet.print_line(outline, color, dash_length=dash_length)
+
+
+def print_diagram(sheet: Sheet, box: Box) -> None:
+    """Print a labelled frame or speech bubble with arrows, a brace and hatching."""
+    rng = sheet.rng
+    bubble = box._replace(height=min(box.height * 0.5, sheet.em * 2.5))
+    outline = rng.choice((bubble.get_outline, bubble.get_ellipse))()
+    if rng.random() < 0.3:
+        ripple = 1 + 0.12 * np.abs(np.sin(np.linspace(0, 10 * np.pi, 82)))[:, None]
+        outline = (interpolate_spline(bubble.get_ellipse(), 2)[:82] - bubble.center) * ripple
+        outline += bubble.center
+    sheet.print_line(outline, sheet.choose_line_color(), dash_length=rng.choice((0, 0, 8)))
+    label = sheet.create_phrase(2)
+    sheet.print_text(
+        label, *np.add(bubble.center, (0, 10)), sheet.style.scale(0.8), is_centered=True
+    )
+    print_arrow(sheet, bubble.map_points((0.5, 1)), box.map_points((rng.random(), 0.8)))
+    if rng.random() < 0.5:
+        brace = [
+            (0, 0.8),
+            (0.06, 0.88),
+            (0.44, 0.9),
+            (0.5, 1),
+            (0.5, 1),
+            (0.56, 0.9),
+            (0.94, 0.88),
+            (1, 0.8),
+        ]
+        sheet.print_line(interpolate_spline(box.map_points(brace)))
+    else:
+        sheet.print_line(box.map_points([(0, 0.9), (1, 0.9)]))
+        for x in np.arange(0.05, 1, 10 / box.width):
+            sheet.print_line(box.map_points([(x, 0.9), (x - 0.05, 1)]), width=1)
+
+
+def load_clip_art(sheet: Sheet, box: Box) -> np.ndarray:
+    picture = choose_image(sheet.rng, "clip_art")
+    scale = min(box.width / picture.shape[1], box.height / picture.shape[0])
+    return cv2.resize(picture, None, fx=scale, fy=scale, interpolation=cv2.INTER_AREA)
+
+
+def print_clip_art(sheet: Sheet, box: Box) -> None:
+    rng = sheet.rng
+    count = rng.choice((1, 1, 1, 3))
+    picture = load_clip_art(sheet, box._replace(width=box.width / count))
+    if rng.random() < 0.45:
+        picture = cv2.cvtColor(cv2.cvtColor(picture, cv2.COLOR_BGR2GRAY), cv2.COLOR_GRAY2BGR)
+    for index in range(count):
+        sheet.print_picture(picture, box.x + index * picture.shape[1], box.y)
+
+
+def print_line_art(sheet: Sheet, box: Box) -> None:
+    rng = sheet.rng
+    picture = load_clip_art(sheet, box)
+    edges = cv2.morphologyEx(picture, cv2.MORPH_GRADIENT, np.ones((rng.choice((2, 2, 3)),) * 2))
+    coverage = cv2.convertScaleAbs(edges.max(axis=2), alpha=rng.uniform(1.2, 4))
+    if rng.random() < 0.3:  # Stippled shading.
+        is_dot = create_noise(rng, coverage.shape, 2.5) * 70 > picture.min(axis=2)
+        coverage[is_dot] = 220
+    sheet.print_coverage(coverage, box.x, box.y, sheet.color)
+
+
+def print_photograph(sheet: Sheet, box: Box) -> None:
+    """Print a textured picture that stands for a photograph or a painting."""
+    rng = sheet.rng
+    subject = load_clip_art(sheet, box)
+    shape = subject.shape
+    tone = sum(create_noise(rng, shape[:2], size) * rng.uniform(0, 25) for size in (2, 6, 18, 60))
+    colors = create_noise(rng, shape, rng.uniform(20, 90)) * rng.uniform(0, 40)
+    picture = (rng.uniform(90, 230) + tone[..., None] + colors) * (subject / 300 + 0.15)
+    if rng.random() < 0.5:
+        picture[:] = picture.mean(axis=2, keepdims=True)
+    sheet.print_picture(np.uint8(picture.clip(0, 255)), box.x, box.y)
+
+
+def annotate_figure(sheet: Sheet, box: Box) -> None:
+    rng, writer = sheet.rng, sheet.pupil
+    if rng.random() < 0.07:
+        draw_hatching(writer, box.grow(-min(box[2:]) * rng.uniform(0.1, 0.35)))
+    for _ in range(rng.choice((0, 0, 1, 2, 4))):
+        points = box.map_points([(rng.random(), rng.random()) for _ in range(rng.randint(2, 3))])
+        if rng.random() < 0.55:
+            writer.write_text(text.create_short_answer(rng, False), *points[0], scale=0.8)
+        else:
+            writer.draw_freehand(points, rng.uniform(0.6, 1.5))
+
+
+def fill_with_figures(sheet: Sheet, area: Box, weights: dict[Callable, float]) -> None:
+    rng = sheet.rng
+    x = area.x
+    if rng.random() < 0.4:
+        text_area = area._replace(width=area.width * rng.uniform(0.3, 0.55))
+        rng.choice((add_prose, add_brackets))(sheet, text_area)
+        x = text_area.right + sheet.em * 2
+    while x < area.right - sheet.em * 3:
+        height = max(sheet.em * 2, (area.height - sheet.em * 1.5) * rng.uniform(0.6, 1))
+        box = Box(x, area.y + sheet.em * 0.6, height * rng.uniform(0.9, 1.6), height)
+        choose_weighted(rng, weights)(sheet, box)
+        annotate_figure(sheet, box)
+        x = box.right + sheet.em * rng.uniform(0.8, 2)
+
+
+def add_figures(sheet: Sheet, area: Box) -> None:
+    weights = {print_polygon: 3, print_solid: 2, print_graph: 3, print_squares: 2, print_diagram: 2}
+    fill_with_figures(sheet, area, weights)
+
+
+def add_line_art(sheet: Sheet, area: Box) -> None:
+    fill_with_figures(sheet, area, {print_line_art: 4, print_diagram: 1})
+
+
+def add_pictures(sheet: Sheet, area: Box) -> None:
+    fill_with_figures(sheet, area, {print_clip_art: 3, print_photograph: 1.5})
+
+
+def add_table(sheet: Sheet, area: Box) -> None:
+    rng = sheet.rng
+    width, height = sheet.em * rng.uniform(2.2, 7), sheet.em * rng.uniform(1.3, 2.3)
+    color = sheet.choose_line_color()
+    header_fill = mix_with_white(sheet.accent_color, rng.choice((0, 0, 0.2, 0.35)))
+    for row_index, y in enumerate(np.arange(area.y + 8, area.bottom - height, height)):
+        for column_index, x in enumerate(np.arange(area.x, area.right - width, width)):
+            cell = Box(x, y, width, height)
+            if row_index == 0:
+                sheet.print_fill(cell.get_outline(), header_fill)
+            sheet.print_line(cell.get_outline(), color)
+            if row_index == 0 or column_index == 0 or rng.random() < 0.3:
+                content = rng.choice((sheet.create_phrase(1), text.create_number(rng)))
+                baseline = cell.center[1] + sheet.em * 0.35
+                sheet.print_text(content, cell.center[0], baseline, is_centered=True)
+            else:
+                sheet.write_answer(text.create_short_answer(rng, sheet.is_english), cell)
+
+
+def add_writing_grid(sheet: Sheet, area: Box) -> None:
+    """Add squares with guide lines under pinyin, holding written or model characters."""
+    rng = sheet.rng
+    size = sheet.em * rng.uniform(1.4, 2.4)
+    color, layout = sheet.choose_line_color(), rng.choice(("cross", "cross", "plain", "brackets"))
+    for y in np.arange(area.y + sheet.em * 1.2, area.bottom - size * 0.7, size + sheet.em * 1.4):
+        x = area.x
+        while x < area.right - size:
+            cell = Box(x, y, size, size)
+            pinyin_style = sheet.style.scale(0.8)
+            sheet.print_text(
+                text.create_pinyin(rng), cell.center[0], y - 9, pinyin_style, is_centered=True
+            )
+            if layout == "brackets":
+                sheet.print_text("(", x - 6, cell.center[1] + 12)
+                sheet.print_text(")", cell.right - 6, cell.center[1] + 12)
+            else:
+                sheet.print_line(cell.get_outline(), color)
+            if layout == "cross":
+                for guide in ([(0, 0.5), (1, 0.5)], [(0.5, 0), (0.5, 1)]):
+                    sheet.print_line(cell.map_points(guide), color, 1, dash_length=4)
+            character = text.create_chinese(rng, 1)[0]
+            if rng.random() < 0.15:
+                style = replace(sheet.style, chinese_font="gkai00mp.ttf", size=size * 0.8)
+                sheet.print_text(character, cell.center[0], y + size * 0.8, style, is_centered=True)
+            else:
+                sheet.write_answer(
+                    character, cell, size * rng.uniform(0.5, 0.7) / sheet.pupil.height
+                )
+            x += size + sheet.em * (0.7 if layout == "brackets" or rng.random() < 0.3 else 0)

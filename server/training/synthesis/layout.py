@@ -1,0 +1,95 @@
+"""Fills a sheet with blocks, then marks it."""
+
+from random import Random
+
+from training.synthesis import figure_blocks, marks, sparse_blocks, text, text_blocks
+from training.synthesis.geometry import Box, choose_weighted
+from training.synthesis.sheet import Sheet
+
+SHEET_SIZE_PX = 1024
+
+# Each kind of block with the function that adds it and its sampling weight.
+BLOCKS = {
+    "brackets": (text_blocks.add_brackets, 4.0),
+    "answer_lines": (text_blocks.add_answer_lines, 1.8),
+    "boxes_and_circles": (text_blocks.add_boxes_and_circles, 1.2),
+    "sums": (text_blocks.add_sums, 2.2),
+    "options": (text_blocks.add_options, 1.1),
+    "prose": (text_blocks.add_prose, 2.0),
+    "kai": (text_blocks.add_kai_text, 1.1),
+    "symbols": (text_blocks.add_symbol_runs, 0.8),
+    "working": (text_blocks.add_working, 2.8),
+    "ruled_lines": (text_blocks.add_ruled_lines, 0.9),
+    "cursive": (text_blocks.add_photographed_cursive, 0.3),
+    "typeset_exam": (text_blocks.add_typeset_exam, 1.6),
+    "headings": (text_blocks.add_heading, 0.9),
+    "tinted_fills": (text_blocks.add_tinted_panel, 0.7),
+    "scattered": (sparse_blocks.add_scattered_items, 3.0),
+    "figures": (figure_blocks.add_figures, 2.2),
+    "line_art": (figure_blocks.add_line_art, 1.2),
+    "pictures": (figure_blocks.add_pictures, 1.1),
+    "tables": (figure_blocks.add_table, 0.8),
+    "writing_grids": (figure_blocks.add_writing_grid, 0.9),
+}
+
+
+def mark_answers(sheet: Sheet) -> None:
+    rng = sheet.rng
+    mark_probability = rng.choice((0, 0.08, 0.2, 0.45))
+    for box in sheet.answer_boxes:
+        if rng.random() < mark_probability:
+            choose_weighted(rng, marks.ANSWER_MARKS)(sheet.marker, box)
+        if rng.random() < 0.06:
+            choose_weighted(rng, marks.CORRECTION_MARKS)(sheet.pupil, box)
+            answer = text.create_short_answer(rng, sheet.is_english)
+            baseline = box.bottom + sheet.em * rng.choice((-1, 1))
+            rng.choice(sheet.writers).write_text(answer, box.center[0], baseline)
+
+
+def annotate_print(sheet: Sheet) -> None:
+    rng = sheet.rng
+    count = min(len(sheet.text_boxes), rng.choice((0, 2, 4, 7, 13)))
+    for box in rng.sample(sheet.text_boxes, count):
+        writer = sheet.pupil if rng.random() < 0.7 else sheet.marker
+        if rng.random() < 0.6:
+            width = min(box.width, sheet.em * rng.choice((1, 2, 4)))
+            choose_weighted(rng, marks.PRINT_MARKS)(writer, box._replace(width=width))
+        else:
+            create_note = rng.choice((text.create_working_line, text.create_short_answer))
+            baseline = box.bottom + sheet.em * rng.uniform(-1.1, 1)
+            note = create_note(rng, sheet.is_english)
+            scale, is_sideways = rng.uniform(0.6, 1.3), rng.random() < 0.08
+            writer.write_text(note, box.center[0], baseline, scale=scale, is_sideways=is_sideways)
+    for _ in range(rng.choice((0, 0, 0, 2, 4))):
+        x, y = rng.uniform(0, SHEET_SIZE_PX), rng.uniform(0, SHEET_SIZE_PX)
+        box = Box(x, y, sheet.em * rng.uniform(2, 6), sheet.em * rng.uniform(2, 5))
+        choose_weighted(rng, sparse_blocks.SCRATCH_MARKS)(sheet.pupil, box)
+    if rng.random() < 0.07:
+        x, writer = rng.uniform(0, SHEET_SIZE_PX), rng.choice(sheet.writers)
+        for index, character in enumerate(text.create_chinese(rng, 6)):
+            writer.write_text(character, x, 200 + index * writer.height * 1.4)
+    if sheet.text_boxes and rng.random() < 0.07:
+        highlighter = sheet.create_writer("highlighter")
+        sheet.writers.append(highlighter)
+        for box in rng.choices(sheet.text_boxes, k=5):
+            marks.draw_highlight(highlighter, box)
+
+
+def create_sheet(rng: Random, block_kind: str | None = None) -> Sheet:
+    """Return an answered sheet of random blocks, or of `block_kind` only."""
+    sheet = Sheet(rng, (SHEET_SIZE_PX, SHEET_SIZE_PX), rng.choice((32, 36, 40)))
+    weights = {kind: weight for kind, (_, weight) in BLOCKS.items()}
+    y = rng.uniform(0, sheet.em)
+    left = rng.uniform(0, 2.5) * sheet.em
+    while y < SHEET_SIZE_PX - sheet.em * 2:
+        area = Box(
+            left, y, SHEET_SIZE_PX - left, sheet.line_pitch * rng.randint(2, 4) + sheet.em / 2
+        )
+        add_block, _ = BLOCKS[block_kind or choose_weighted(rng, weights)]
+        add_block(sheet, area)
+        y = area.bottom
+    mark_answers(sheet)
+    annotate_print(sheet)
+    if block_kind is None and rng.random() < 0.06:
+        sheet.writers = []
+    return sheet

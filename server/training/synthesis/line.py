@@ -1,0 +1,120 @@
+"""One line of print, built from left to right, with the answers written into its blanks."""
+
+from dataclasses import replace
+
+from training.synthesis import text
+from training.synthesis.geometry import Box, choose_weighted
+from training.synthesis.sheet import Sheet, TextStyle
+
+BRACKET_WEIGHTS = {"()": 6, "（）": 5, "[]": 0.3}
+
+
+class Line:
+    def __init__(self, sheet: Sheet, x: float, baseline: float, style: TextStyle) -> None:
+        self.sheet = sheet
+        self.rng = sheet.rng
+        self.em = style.size
+        self.x = x
+        self.baseline = baseline
+        self.style = style
+
+    def add_text(self, content: str, style: TextStyle | None = None, rise: float = 0) -> Box:
+        box = self.sheet.print_text(content, self.x, self.baseline - rise, style or self.style)
+        self.x = box.right
+        return box
+
+    def reserve_slot(self, width: float) -> Box:
+        slot = Box(self.x, self.baseline - self.em * 0.88, width, self.em)
+        self.x += width
+        return slot
+
+    def add_phrase(self) -> None:
+        rng = self.rng
+        box = self.add_text(self.sheet.create_phrase(rng.randint(1, 4)))
+        if rng.random() < 0.03:
+            y = box.bottom + self.em * 0.1
+            self.sheet.print_line([(box.x, y), (box.right, y)], self.style.color)
+        elif rng.random() < 0.03:
+            self.sheet.print_text("·", box.x + self.em / 2, box.bottom + self.em * 0.5, self.style)
+        if rng.random() < 0.35:
+            self.add_punctuation()
+
+    def add_punctuation(self) -> None:
+        english = (", ", ". ", "? ", ": ", "! ", "'s ")
+        chinese = ("，", "，", "。", "。", "、", "？", "：", "；", ",", ".")
+        self.add_text(self.rng.choice(english if self.sheet.is_english else chinese))
+
+    def add_quantity(self) -> None:
+        rng = self.rng
+        self.add_text(f" {text.create_number(rng)} {rng.choice(text.UNITS)}")
+        if rng.random() < 0.2:
+            self.add_text(rng.choice("23"), self.style.scale(0.62), self.em * 0.38)
+
+    def add_formula(self) -> None:
+        rng = self.rng
+        italic = replace(self.style, latin_font=self.sheet.italic_font)
+        for _ in range(rng.randint(1, 3)):
+            self.add_text(
+                rng.choice(("x", "y", "a", "b", "f", "v", "t", "k", "ABC", "F", "l")), italic
+            )
+            if rng.random() < 0.45:
+                rise = self.em * rng.choice((0.4, 0.4, -0.15))
+                self.add_text(rng.choice("1223n"), self.style.scale(0.62), rise)
+            self.add_text(rng.choice(("+", "−", "=", " = ", "<", ">", "//", ",", "(2)", "≥")))
+        self.add_text(text.create_number(rng))
+
+    def add_expression(self) -> None:
+        self.add_text(text.create_expression(self.rng, self.rng.randint(2, 3)))
+
+    def add_fraction(self) -> None:
+        rng, sheet = self.rng, self.sheet
+        style = self.style.scale(rng.uniform(0.75, 1))
+        has_blank = rng.random() < 0.2
+        slot = self.reserve_slot(self.em * (2.4 if has_blank else 1.3))
+        y = self.baseline - self.em * 0.33
+        sheet.print_line([(slot.x + 3, y), (slot.right - 3, y)], style.color)
+        for baseline in (y - style.size * 0.22, y + style.size * 0.92):
+            if has_blank and rng.random() < 0.6:
+                sheet.print_text("(      )", slot.center[0], baseline, style, is_centered=True)
+                inner = slot._replace(y=baseline - style.size * 0.85).grow(-0.1 * self.em)
+                sheet.write_answer(str(rng.randint(1, 30)), inner, 0.8)
+            else:
+                number = str(rng.randint(1, rng.choice((9, 40))))
+                sheet.print_text(number, slot.center[0], baseline, style, is_centered=True)
+
+    def add_symbols(self) -> None:
+        rng = self.rng
+        self.add_text("".join(rng.choices(rng.sample(text.SYMBOLS, 3), k=rng.randint(1, 6))))
+
+    def add_bracket_blank(self) -> None:
+        rng = self.rng
+        opening, closing = choose_weighted(rng, BRACKET_WEIGHTS)
+        answer = text.create_short_answer(rng, self.sheet.is_english)
+        self.add_text(opening)
+        slot = self.reserve_slot(self.em * rng.uniform(0.9, 2.2 + 0.25 * len(answer)))
+        self.add_text(closing + rng.choice(("", "", "。", "，", rng.choice(text.UNITS))))
+        self.sheet.write_answer(answer, slot)
+
+    def add_underlined_blank(self) -> None:
+        rng = self.rng
+        answer = text.create_short_answer(rng, self.sheet.is_english)
+        slot = self.reserve_slot(self.em * rng.uniform(2, 3.5 + 0.6 * len(answer)))
+        self.sheet.print_line([(slot.x, slot.bottom), (slot.right, slot.bottom)], self.style.color)
+        lift = (self.sheet.pupil.height - self.em) / 2 + rng.uniform(0, 0.15) * self.em
+        self.sheet.write_answer(answer, slot._replace(y=slot.y - lift))
+        if rng.random() < 0.5:
+            self.add_punctuation()
+
+    def add_shaped_blank(self) -> None:
+        """Add a printed box or circle that holds a digit or a sign."""
+        rng = self.rng
+        size = self.em * rng.uniform(0.9, 1.6)
+        slot = Box(*self.reserve_slot(size + self.em * 0.2).center, 0, 0).grow(size / 2)
+        is_circle = rng.random() < 0.5
+        outline = slot.get_ellipse() if is_circle else slot.get_outline()
+        self.sheet.print_line(outline, self.sheet.choose_line_color())
+        answer = rng.choice("<>=<>=+−×÷") if is_circle else str(rng.randrange(rng.choice((10, 40))))
+        self.sheet.write_answer(answer, slot, rng.uniform(0.7, 0.99))
+
+    def add_option_label(self, index: int, pattern: str) -> None:
+        self.add_text(pattern.format("ABCD"[index % 4]))

@@ -1,0 +1,126 @@
+"""Marks that pupils and teachers add around and across text."""
+
+import numpy as np
+
+from training.synthesis.geometry import Box, draw_polyline, interpolate_spline, warp_points
+from training.synthesis.writer import SUPERSAMPLING, Writer
+
+
+def draw_tick(writer: Writer, box: Box) -> None:
+    rng = writer.rng
+    size = writer.em * rng.choice((1, 1.5, 2.5, 4, 7)) * rng.uniform(0.8, 1.3)
+    height = size * rng.uniform(0.5, 1)
+    bounds = Box(
+        box.center[0] - size * rng.uniform(0, 0.4), box.bottom - height * 0.8, size, height
+    )
+    corner = (rng.uniform(0.1, 0.3), 1)
+    turn = [corner, corner] if rng.random() < 0.5 else [corner]
+    points = [(0, rng.uniform(0.5, 0.85)), *turn, (0.6, rng.uniform(0.45, 0.7)), (1.1, 0)]
+    writer.draw_freehand(interpolate_spline(bounds.map_points(points)))
+
+
+def draw_cross(writer: Writer, box: Box) -> None:
+    bounds = Box(*box.center, 0, 0).grow(writer.em * writer.rng.uniform(0.4, 1.3))
+    writer.draw_freehand(bounds.map_points([(0, writer.rng.uniform(0, 0.3)), (1, 1)]), 1.5)
+    writer.draw_freehand(bounds.map_points([(1, 0), (writer.rng.uniform(-0.3, 0.2), 1.1)]), 1.5)
+
+
+def draw_circle(writer: Writer, box: Box) -> None:
+    rng = writer.rng
+    bounds = box.grow(writer.em * rng.uniform(0.1, 0.55))
+    ellipse = bounds.get_ellipse(rng.random(), rng.uniform(0.88, 1.25))
+    drift = np.linspace((0, 0), (rng.gauss(0, 5), rng.gauss(0, 5)), len(ellipse))
+    writer.draw_freehand(ellipse + drift, 1.4)
+
+
+def draw_frame(writer: Writer, box: Box) -> None:
+    writer.draw_freehand(box.grow(writer.em * 0.15).get_outline())
+
+
+def draw_underline(writer: Writer, box: Box) -> None:
+    rng = writer.rng
+    x = np.arange(box.x, box.right + writer.em * rng.uniform(0.5, 8), 3)
+    y = box.bottom + writer.em * rng.uniform(0, 0.3) + (x - box.x) * rng.gauss(0, 0.012)
+    if rng.random() < 0.25:
+        phases = np.cumsum([rng.uniform(0.6, 1.4) for _ in x]) * rng.uniform(12, 35) / writer.em
+        y += np.sin(phases) * writer.em * rng.uniform(0.05, 0.13)
+    writer.draw_freehand(np.stack([x, y], axis=1), rng.uniform(0.5, 1.2))
+
+
+def draw_strike(writer: Writer, box: Box) -> None:
+    rng = writer.rng
+    for _ in range(rng.choice((1, 1, 2, 3))):
+        ends = [(-0.1, rng.uniform(0, 1.1)), (1.1, rng.uniform(0, 1.1))]
+        writer.draw_freehand(box.map_points(ends))
+
+
+def draw_scribble(writer: Writer, box: Box) -> None:
+    rng = writer.rng
+    count = rng.randint(5, 16)
+    points = [
+        (index / count + rng.gauss(0, 0.1), index % 2 + rng.gauss(0, 0.15))
+        for index in range(count)
+    ]
+    points = np.float32(points)[:, :: rng.choice((1, -1))]
+    bounds = box._replace(width=min(box.width, writer.em * 2.5))
+    writer.draw_freehand(interpolate_spline(bounds.map_points(points)))
+
+
+def draw_connector(writer: Writer, box: Box) -> None:
+    """Draw a long line that leaves `box`, with or without an arrowhead."""
+    rng = writer.rng
+    start = np.float32([box.center[0], box.bottom])
+    offset = np.float32([rng.gauss(0, 4), rng.gauss(0, 3)]) * writer.em
+    bend = offset[::-1] * (rng.gauss(0, 0.12), rng.gauss(0, 0.12))
+    end = start + offset
+    writer.draw_freehand(interpolate_spline([start, start + offset / 2 + bend, end]))
+    if rng.random() < 0.4:
+        direction = offset / (np.linalg.norm(offset) + 1) * writer.em * 0.4
+        side = direction[::-1] * (0.6, -0.6)
+        writer.draw_freehand([end - direction + side, end, end - direction - side], 0.5)
+
+
+def draw_divider(writer: Writer, box: Box) -> None:
+    """Draw a long, nearly straight line that separates pieces of working."""
+    rng = writer.rng
+    offset = np.float32([rng.gauss(0, 0.05), 1])[:: rng.choice((1, -1))] * rng.uniform(3, 12)
+    writer.draw_freehand(offset * [[-writer.em], [writer.em]] / 2 + box.center, rng.uniform(0.4, 1))
+
+
+def draw_hatching(writer: Writer, box: Box) -> None:
+    rng = writer.rng
+    draw_frame(writer, box)
+    lean = box.height * rng.uniform(0.2, 0.8)
+    for x in np.arange(box.x, box.right - lean, writer.em * rng.uniform(0.3, 0.9)):
+        top = (x + lean + rng.gauss(0, 4), box.y + rng.gauss(3, 5))
+        writer.draw_freehand([top, (x + rng.gauss(0, 4), box.bottom + rng.gauss(-3, 5))])
+
+
+def draw_star(writer: Writer, box: Box) -> None:
+    angles = np.arange(6) * 0.8 * np.pi + writer.rng.random()
+    points = np.stack([np.cos(angles), np.sin(angles)], axis=1)
+    writer.draw_freehand(points * writer.em * writer.rng.uniform(0.5, 1.1) + (box.x, box.y), 2)
+
+
+def draw_score(writer: Writer, box: Box) -> None:
+    rng = writer.rng
+    text = rng.choice((f"−{rng.randint(1, 9)}", str(rng.randint(60, 100)), "A", "?", "优", "B+"))
+    writer.write_text(text, box.right, box.bottom + writer.em, scale=rng.uniform(1.2, 3.2))
+
+
+def draw_highlight(writer: Writer, box: Box) -> None:
+    rng = writer.rng
+    stroke = box.map_points(np.linspace((0, rng.gauss(0.5, 0.15)), (1, rng.gauss(0.5, 0.15)), 12))
+    stroke = warp_points(rng, stroke, writer.em * 0.12, writer.em * 4) * SUPERSAMPLING
+    thickness = int(writer.em * rng.uniform(0.55, 1) * SUPERSAMPLING)
+    draw_polyline(writer.coverage, stroke, rng.uniform(180, 255), thickness)
+
+
+# Marks with their sampling weights, by what they are drawn on.
+ANSWER_MARKS = {draw_tick: 7, draw_cross: 1.6, draw_circle: 1, draw_strike: 1, draw_score: 1}
+CORRECTION_MARKS = {draw_scribble: 2, draw_strike: 2, draw_circle: 0.6, draw_cross: 0.4}
+PRINT_MARKS = {
+    draw_underline: 4, draw_circle: 2.5, draw_strike: 1.6, draw_tick: 1.6, draw_cross: 0.8,
+    draw_connector: 1.3, draw_frame: 0.5, draw_star: 0.25, draw_scribble: 0.25,
+    draw_divider: 0.7,
+}  # fmt: skip

@@ -1,0 +1,166 @@
+"""A sheet of paper: its print layer and the people who write on it."""
+
+from dataclasses import dataclass, replace
+from random import Random
+
+import cv2
+import numpy as np
+from numpy.typing import ArrayLike, NDArray
+
+from training.synthesis import fonts, text
+from training.synthesis.geometry import Box, Color, choose_weighted, draw_polyline, resample_stroke
+from training.synthesis.writer import Writer
+
+PUPIL_PEN_WEIGHTS = {"pencil": 28, "black": 32, "print_tone": 22, "blue": 11, "red": 7}
+MARKER_PEN_WEIGHTS = {"red": 70, "blue": 8, "black": 11, "pencil": 11}
+ACCENT_COLORS = (
+    (210, 150, 20), (170, 80, 20), (130, 30, 220), (40, 40, 200), (70, 140, 30), (30, 120, 235),
+    (50, 60, 160), (150, 50, 110), (225, 170, 60), (110, 110, 110),
+)  # fmt: skip
+WHITE = (255.0, 255.0, 255.0)
+FIRST_CJK_CHARACTER = "\u2190"
+
+
+@dataclass(frozen=True)
+class TextStyle:
+    chinese_font: str
+    latin_font: str
+    size: float
+    color: Color
+    tracking: float = 0.0
+
+    def scale(self, factor: float) -> "TextStyle":
+        return replace(self, size=self.size * factor)
+
+
+def mix_with_white(color: Color, strength: float) -> Color:
+    return tuple(255 - (255 - value) * strength for value in color)
+
+
+class Sheet:
+    def __init__(self, rng: Random, shape: tuple[int, int], em: int) -> None:
+        self.rng = rng
+        self.em = em
+        self.image = np.full((*shape, 3), 255, np.uint8)
+        self.is_english = rng.random() < 0.18
+        self.is_traditional = rng.random() < 0.12
+        self.accent_color = tuple(
+            min(255, max(0, value + rng.gauss(0, 18))) for value in rng.choice(ACCENT_COLORS)
+        )
+        self.color = (rng.triangular(0, 135, 25),) * 3
+        self.style = TextStyle(
+            choose_weighted(
+                rng, fonts.KAI_FONTS if rng.random() < 0.25 else fonts.SONG_AND_HEI_FONTS
+            ),
+            choose_weighted(rng, fonts.LATIN_FONTS),
+            em,
+            self.color,
+            rng.choice((0, 0, 0, 0.03, 0.08, 0.2)),
+        )
+        self.italic_font = choose_weighted(rng, fonts.ITALIC_FONTS)
+        self.line_width = rng.choice((1, 1, 1, 2))
+        self.line_pitch = em * rng.uniform(1.15 if self.is_english else 1.35, 2.4)
+        self.answer_probability = rng.choice((0.6, 0.9, 1, 1))
+        self.pupil = self.create_writer(choose_weighted(rng, PUPIL_PEN_WEIGHTS))
+        self.marker = self.create_writer(choose_weighted(rng, MARKER_PEN_WEIGHTS))
+        self.writers = [self.pupil, self.marker]
+        self.text_boxes: list[Box] = []
+        self.answer_boxes: list[Box] = []
+
+    def create_writer(self, pen_type: str) -> Writer:
+        return Writer(self.rng, self.image.shape[:2], self.em, pen_type, self.color)
+
+    def create_phrase(self, word_count: int) -> str:
+        if self.is_english:
+            return text.create_english(self.rng, word_count) + " "
+        if self.is_traditional:
+            traditional = text.create_traditional_chinese(self.rng, word_count)
+            return traditional + text.create_chinese(self.rng, word_count // 2)
+        return text.create_chinese(self.rng, word_count)
+
+    def choose_line_color(self) -> Color:
+        color = self.accent_color if self.rng.random() < 0.2 else self.color
+        return mix_with_white(color, self.rng.choice((1, 1, 0.8, 0.55)))
+
+    def get_region(self, x: int, y: int, shape: tuple[int, ...]) -> tuple[NDArray, tuple]:
+        """Return the part of the sheet under an image of `shape` at `x`, `y`, and its slices."""
+        region = self.image[max(y, 0) : max(y + shape[0], 0), max(x, 0) : max(x + shape[1], 0)]
+        top, left = max(-y, 0), max(-x, 0)
+        return region, np.s_[top : top + region.shape[0], left : left + region.shape[1]]
+
+    def print_coverage(self, coverage: NDArray[np.uint8], x: float, y: float, color: Color) -> None:
+        region, slices = self.get_region(int(x), int(y), coverage.shape)
+        if region.size:
+            alpha = coverage[slices] * np.float32(1 / 255)
+            solid = np.tile(np.uint8(color), (*region.shape[:2], 1))
+            region[:] = cv2.blendLinear(solid, region, alpha, 1 - alpha)
+
+    def print_picture(self, picture: NDArray[np.uint8], x: float, y: float) -> None:
+        region, slices = self.get_region(int(x), int(y), picture.shape)
+        np.minimum(region, picture[slices], out=region)
+
+    def print_text(
+        self,
+        content: str,
+        x: float,
+        baseline: float,
+        style: TextStyle | None = None,
+        *,
+        is_centered: bool = False,
+    ) -> Box:
+        style = style or self.style
+        size = int(style.size) // 2 * 2
+        coverage = np.zeros((size * 2, (size * 3 // 2) * (len(content) + 2)), np.uint8)
+        cursor = float(size)
+        for character in content:
+            is_cjk = character >= FIRST_CJK_CHARACTER and character != "−"
+            font_name = style.chinese_font if is_cjk else style.latin_font
+            glyph = fonts.render_character(character, font_name, size)
+            region = coverage[size * 3 // 2 + glyph.top :, round(cursor) + glyph.left :]
+            region = region[: glyph.coverage.shape[0], : glyph.coverage.shape[1]]
+            np.maximum(region, glyph.coverage[: len(region), : region.shape[1]], out=region)
+            cursor += glyph.advance + style.tracking * size * (1 if is_cjk else 0.4)
+        width = cursor - size
+        x -= width / 2 if is_centered else 0
+        coverage = coverage[:, : int(cursor) + size // 2]
+        self.print_coverage(coverage, x - size, baseline - size * 3 // 2, style.color)
+        box = Box(x, baseline - size * 0.85, width, size)
+        self.text_boxes.append(box)
+        return box
+
+    def print_line(
+        self,
+        points: ArrayLike,
+        color: Color | None = None,
+        width: int | None = None,
+        dash_length: float = 0,
+    ) -> None:
+        segments = [points]
+        if dash_length:
+            samples = resample_stroke(points, dash_length / 2)
+            segments = [samples[index : index + 3] for index in range(0, len(samples) - 1, 4)]
+        for segment in segments:
+            draw_polyline(self.image, segment, color or self.color, width or self.line_width)
+
+    def print_fill(self, points: ArrayLike, color: Color) -> None:
+        cv2.fillPoly(self.image, [np.int32(points)], color, cv2.LINE_AA)
+
+    def write_answer(self, answer: str, slot: Box, scale: float = 1.0) -> None:
+        """Write `answer` in and often across `slot`, unless the pupil skips the question."""
+        rng = self.rng
+        if rng.random() > self.answer_probability:
+            return
+        writer = self.marker if rng.random() < 0.06 else self.pupil
+        baseline = slot.center[1] + writer.height * scale / 2 + rng.gauss(0, 0.13 * self.em)
+        if answer.isdigit() and len(answer) > 1 and scale == 1 and rng.random() < 0.12:
+            box = writer.write_fraction(
+                answer[0], answer[1:], slot.center[0] - self.em / 2, baseline
+            )
+        else:
+            box = writer.write_text(
+                answer, slot.x, baseline, scale=scale, centered_width=slot.width
+            )
+        if rng.random() < 0.06:
+            correction = text.create_short_answer(rng, self.is_english)[: len(answer)]
+            writer.write_text(correction, slot.x, baseline, scale=scale, centered_width=slot.width)
+        self.answer_boxes.append(box)

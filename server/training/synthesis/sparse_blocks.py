@@ -1,0 +1,102 @@
+"""Blocks in which handwriting or print stands alone, with no text around it to compare."""
+
+from itertools import pairwise
+
+import numpy as np
+
+from training.synthesis import marks, text
+from training.synthesis.geometry import Box, choose_weighted, interpolate_spline
+from training.synthesis.line import Line
+from training.synthesis.sheet import Sheet
+from training.synthesis.text_blocks import PROSE_PARTS, choose_block_style
+from training.synthesis.writer import Writer
+
+
+def write_large_answer(writer: Writer, box: Box) -> None:
+    rng = writer.rng
+    answer = rng.choice((rng.choice("ABCDABCDE"), text.create_short_answer(rng, False)))
+    writer.write_text(answer, box.x, box.center[1] + writer.em / 2, scale=rng.uniform(0.9, 2.2))
+
+
+def write_equation_start(writer: Writer, box: Box) -> None:
+    """Write a column of equals signs, each some way before its value."""
+    rng = writer.rng
+    for baseline in np.arange(box.y + writer.em, box.bottom, writer.height * 1.7):
+        sign = writer.write_text("=", box.x + rng.gauss(0, 4), baseline)
+        x = sign.right + writer.em * rng.uniform(0.2, 1.6)
+        writer.write_text(text.create_number(rng), x, baseline)
+
+
+def draw_shading(writer: Writer, box: Box) -> None:
+    """Draw the dense back-and-forth strokes that hide a mistake."""
+    rng = writer.rng
+    count = rng.randint(8, 24)
+    points = [
+        (index % 2 + rng.gauss(0, 0.15), rng.gauss(index / count, 0.1)) for index in range(count)
+    ]
+    bounds = box._replace(height=writer.em * rng.uniform(0.4, 1.3))
+    stroke = interpolate_spline(bounds.map_points(points))
+    stroke[:, 1] += (stroke[:, 0] - box.x) * rng.gauss(-0.1, 0.2)
+    writer.draw_freehand(stroke)
+
+
+def draw_sketch(writer: Writer, box: Box) -> None:
+    """Draw a freehand geometric figure with its labels."""
+    rng = writer.rng
+    shapes = (
+        [(0, 1), (1, 1), (rng.random(), 0), (0, 1)],
+        [(0, 0), (1, 0), (1, 1), (0, 1), (0, 0)],
+        [(0, 0), (0, 1), (1, 1)],
+    )
+    corners = box.map_points(rng.choice(shapes))
+    for start, end in pairwise(corners):
+        ends = [point + np.float32([rng.gauss(0, 4), rng.gauss(0, 4)]) for point in (start, end)]
+        for _ in range(rng.choice((1, 1, 1, 2))):
+            writer.draw_freehand(ends, rng.uniform(0.7, 1.6))
+        if rng.random() < 0.5:
+            writer.write_text(rng.choice("ABCDxy234"), *start, scale=0.8)
+    if rng.random() < 0.6:
+        curve = box.map_points([(x, rng.random()) for x in (0, 0.5, 1)])
+        writer.draw_freehand(interpolate_spline(curve))
+
+
+SCRATCH_MARKS = {
+    write_large_answer: 6, write_equation_start: 1.6, draw_shading: 1.2, draw_sketch: 1.8,
+    marks.draw_cross: 1, marks.draw_tick: 1, marks.draw_score: 0.6, marks.draw_divider: 0.7,
+    marks.draw_hatching: 0.3,
+}  # fmt: skip
+
+
+def print_column_sum(sheet: Sheet, box: Box) -> None:
+    rng = sheet.rng
+    for index, prefix in enumerate(("  ", rng.choice("+−×"))):
+        digits = " ".join(str(rng.randint(10, 999)))
+        sheet.print_text(f"{prefix} {digits}", box.x, box.y + sheet.em * (1 + 1.1 * index))
+    y = box.y + sheet.em * 2.35
+    sheet.print_line([(box.x, y), (box.x + sheet.em * 3.5, y)])
+    sheet.write_answer(text.create_number(rng), Box(box.x, y + 6, sheet.em * 3.5, sheet.em))
+
+
+def print_fragment(sheet: Sheet, box: Box) -> None:
+    rng = sheet.rng
+    line = Line(sheet, box.x, box.y + sheet.em * rng.uniform(1, 2), choose_block_style(sheet))
+    if rng.random() < 0.4:
+        pattern = rng.choice(("{}", "{}.", "({})", "{}×{}", "A", "B", "C.", "D", "— {} —", "图 {}"))
+        line.add_text(pattern.format(rng.randint(1, 12), rng.randint(1, 9)))
+    else:
+        choose_weighted(rng, PROSE_PARTS | {Line.add_expression: 6})(line)
+
+
+def add_scattered_items(sheet: Sheet, area: Box) -> None:
+    rng = sheet.rng
+    x = area.x
+    while x < area.right - sheet.em * 2:
+        height = area.height * rng.uniform(0.5, 0.9)
+        y = rng.uniform(area.y, area.bottom - height)
+        box = Box(x, y, sheet.em * rng.uniform(2, 4.5), height)
+        if rng.random() < 0.6:
+            writer = sheet.pupil if rng.random() < 0.8 else sheet.marker
+            choose_weighted(rng, SCRATCH_MARKS)(writer, box)
+        else:
+            choose_weighted(rng, {print_fragment: 6, print_column_sum: 1})(sheet, box)
+        x = box.right + sheet.em * rng.uniform(0, 2)
