@@ -8,6 +8,7 @@ from werkzeug.serving import make_server
 from dev.app import create_dev_app
 from dev.databases import create_database_if_absent, drop_database
 from dev.fake_processor import SwitchableProcessor
+from dev.library_seed import seed_library
 from dev.settings import DevSettings
 from reblank.jobs.page_processor import PageProcessor
 from reblank.logs import configure_logging
@@ -24,11 +25,14 @@ def cli() -> None:
 
 
 @cli.command("prepare")
-def prepare_database() -> None:
+@click.option("--seed/--no-seed", default=True, help="Add the sample papers to an empty library.")
+def prepare_database(seed: bool) -> None:
     """Create the database if it is absent, migrate it and seed it."""
     settings = DevSettings()
     create_database_if_absent(settings.database_url)
     upgrade_database(settings.database_url)
+    if seed:
+        seed_library(create_services(settings))
 
 
 @cli.command("drop")

@@ -1,9 +1,7 @@
 import { useEffect } from 'react';
 
-import { NetworkError } from '@/api/apiError';
 import { subscribeToResume } from '@/services/connectivity';
-import type { Session } from '@/services/session/session';
-import { refreshEntitlement } from '@/services/vip/entitlement';
+import { refreshEntitlementInBackground } from '@/services/vip/entitlement';
 
 import { useAccount } from './useAccount';
 import { useSession } from './useSession';
@@ -12,13 +10,6 @@ import { useSession } from './useSession';
 const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
 // Allows for a device clock that is ahead of the server's.
 const EXPIRY_MARGIN_MS = 2000;
-
-function refreshInBackground(session: Session): void {
-  refreshEntitlement(session).catch((error: unknown) => {
-    // Being offline is expected: the refresh runs again when the connection returns.
-    if (!(error instanceof NetworkError)) console.warn('The entitlement refresh failed', error);
-  });
-}
 
 /**
  * Mounted once, at the root. Refreshes the entitlement at launch, at sign-in, on resume, when the
@@ -32,7 +23,7 @@ export function useEntitlementRefresh(): void {
 
   useEffect(() => {
     if (!accountId) return;
-    const refresh = () => refreshInBackground(session);
+    const refresh = () => refreshEntitlementInBackground(session);
     const { billing } = session.store.getState().workspace.platform;
     const unsubscribers = [subscribeToResume(refresh), billing.subscribeToPurchases(refresh)];
     refresh();
@@ -43,7 +34,7 @@ export function useEntitlementRefresh(): void {
     if (!vipUntil) return;
     const delay = Date.parse(vipUntil) + EXPIRY_MARGIN_MS - Date.now();
     if (delay <= 0 || delay > MAX_TIMER_DELAY_MS) return;
-    const timer = setTimeout(() => refreshInBackground(session), delay);
+    const timer = setTimeout(() => refreshEntitlementInBackground(session), delay);
     return () => clearTimeout(timer);
   }, [session, vipUntil]);
 }

@@ -77,7 +77,7 @@ class PlayStoreVerifier:
 
     def __init__(self, settings: PlayStoreSettings) -> None:
         self._settings = settings
-        self._credentials = Credentials.from_service_account_file(
+        self._credentials = Credentials.from_service_account_file(  # type: ignore[no-untyped-call]
             settings.service_account_path, scopes=[OAUTH_SCOPE]
         )
         self._credentials_lock = Lock()

@@ -66,12 +66,14 @@ def get_library_preview(id: UUID) -> Response:
     return create_public_image_response(id, PREVIEW_FILE_NAME)
 
 
-@blueprint.get("/library/<uuid:id>/pages/<int(max=999):index>")
+@blueprint.get("/library/<uuid:id>/pages/<int:index>")
 @blueprint.auth_required(token_auth)
 @blueprint.doc(responses=describe_binary_response("The page", JPEG_MEDIA_TYPE))
 def get_library_page(id: UUID, index: int) -> Response:
     """Download a page at full size. `index` starts at 0. Needs VIP."""
     require_vip()
+    if index >= len(get_entry(get_session(), id).page_sizes):
+        raise ApiError(404, ErrorCode.NOT_FOUND, "index is past the paper's last page.")
     return Response(read_file(id, get_page_file_name(index)), mimetype=JPEG_MEDIA_TYPE)
 
 

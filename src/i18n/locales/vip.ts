@@ -4,6 +4,7 @@ export const vip = defineTranslations({
   en: {
     badge: 'Reblank VIP',
     headline: 'Practise without limits',
+    expiredHeadline: 'Pick up where you left off',
     memberHeadline: 'Everything is unlocked',
     restore: 'Restore purchases',
     restoring: 'Restoring…',
@@ -37,7 +38,7 @@ export const vip = defineTranslations({
     trialTerms: '{{length}} free, then {{price}} until you cancel.',
     paidTerms: '{{price}} until you cancel.',
     renewalTerms:
-      'Renews automatically through your app store account. Cancel there at least 24 hours before the trial or the period ends.',
+      'Renews automatically unless you cancel in your app store at least 24 hours before the period ends.',
     terms: 'Terms',
     privacy: 'Privacy',
     welcome: 'VIP is on. Everything is unlocked.',
@@ -45,7 +46,7 @@ export const vip = defineTranslations({
       title: 'Can’t reach the app store',
       message: 'Prices come from your app store. Check your connection and try again.',
     },
-    expired: 'Your VIP ended on {{date}}. Your papers are all still here.',
+    expired: 'VIP ended on {{date}}',
     results: {
       cancelled: { title: 'Purchase cancelled', message: 'You weren’t charged.' },
       pending: {
@@ -94,8 +95,9 @@ export const vip = defineTranslations({
   },
   zh: {
     badge: '再练卷 VIP',
-    headline: '放开练，\n不设限',
-    memberHeadline: '全部功能\n已解锁',
+    headline: '放开练，不设限',
+    expiredHeadline: '续费，接着练',
+    memberHeadline: '功能全部解锁',
     restore: '恢复购买',
     restoring: '正在恢复…',
     benefits: {
@@ -128,7 +130,7 @@ export const vip = defineTranslations({
       title: '无法连接应用商店',
       message: '价格由应用商店提供，请检查网络后重试。',
     },
-    expired: '你的 VIP 已于{{date}}到期，试卷都还在。',
+    expired: 'VIP 已于{{date}}到期',
     results: {
       cancelled: { title: '已取消购买', message: '没有产生任何扣费。' },
       pending: { title: '等待付款确认', message: '付款通过后，VIP 会自动开通。' },

@@ -68,7 +68,7 @@ export function MembershipView({ account, onClose }: { account: Account; onClose
 
   return (
     <>
-      <PaywallHeader headline={t('memberHeadline')} onClose={onClose} />
+      <PaywallHeader badge={t('badge')} headline={t('memberHeadline')} onClose={onClose} />
       <ScrollBody gap={spacing.card}>
         <SubscriptionCard account={account} />
         <SectionHeader title={t('member.included')} />

@@ -97,7 +97,8 @@ export function OfferView({ onClose }: { onClose: () => void }) {
   return (
     <>
       <PaywallHeader
-        headline={t('headline')}
+        badge={expiredAt ? t('expired', { date: formatDate(expiredAt) }) : t('badge')}
+        headline={t(expiredAt ? 'expiredHeadline' : 'headline')}
         onClose={onClose}
         actions={
           <HeaderPill
@@ -109,9 +110,6 @@ export function OfferView({ onClose }: { onClose: () => void }) {
         }
       />
       <ScrollBody gap={spacing.card} contentContainerStyle={{ paddingBottom: spacing.card }}>
-        {expiredAt && (
-          <StatusBanner icon="clock" message={t('expired', { date: formatDate(expiredAt) })} />
-        )}
         <BenefitGrid />
         {isPending && <SkeletonList rowCount={VIP_PLANS.length} rowHeight={PLAN_CARD_HEIGHT} />}
         {isError && (
@@ -142,7 +140,7 @@ export function OfferView({ onClose }: { onClose: () => void }) {
           </>
         )}
       </ScrollBody>
-      <BottomPanel paddingTop={12}>
+      <BottomPanel>
         <PurchaseNotice flow={flow} />
         {selectedProduct && <PurchaseControls product={selectedProduct} flow={flow} />}
         {isError && (

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Column, GradientHeader, Icon, Row, SamplePaper, Text, VipBadge } from '@/components/ui';
 
 const ILLUSTRATION_WIDTH = 128;
+/** On a shorter screen, or with larger text, the full header would hide the plans. */
+const MIN_FULL_HEADER_WINDOW_HEIGHT = 740;
 
 /** Two blank papers and a medal, which extend past the header's edges. */
 function Illustration() {
@@ -33,24 +35,35 @@ function Illustration() {
 }
 
 interface PaywallHeaderProps {
+  badge: string;
   headline: string;
   actions?: ReactNode;
   onClose: () => void;
 }
 
-export function PaywallHeader({ headline, actions, onClose }: PaywallHeaderProps) {
-  const { t } = useTranslation('vip');
+export function PaywallHeader({ badge, headline, actions, onClose }: PaywallHeaderProps) {
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_FULL_HEADER_WINDOW_HEIGHT;
   return (
     <GradientHeader gradient="auth" onClose={onClose} actions={actions}>
-      <Row gap={16} align="flex-end">
-        <Column flex={1} gap={10} align="flex-start" paddingBottom={6}>
-          <VipBadge locked={false} label={t('badge')} />
-          <Text role="heading" variant="display" color="onHeader" maxFontSizeMultiplier={1.2}>
+      {isCompact ? (
+        <Row wrap gap={8} justify="space-between">
+          <Text role="heading" variant="heading" color="onHeader">
             {headline}
           </Text>
-        </Column>
-        <Illustration />
-      </Row>
+          <VipBadge locked={false} label={badge} />
+        </Row>
+      ) : (
+        <Row gap={12}>
+          <Column flex={1} gap={10} align="flex-start">
+            <VipBadge locked={false} label={badge} />
+            <Text role="heading" variant="display" color="onHeader">
+              {headline}
+            </Text>
+          </Column>
+          <Illustration />
+        </Row>
+      )}
     </GradientHeader>
   );
 }

@@ -1,3 +1,4 @@
+import { NetworkError } from '@/api/apiError';
 import { refreshSubscriptions, submitReceipt } from '@/api/billing';
 import type { Purchase } from '@/platform/billing';
 
@@ -41,4 +42,11 @@ export async function refreshEntitlement(session: Session): Promise<void> {
   await recordUnfinishedPurchases(workspace);
   await refreshSubscriptions(workspace.api);
   await session.refreshAccount();
+}
+
+export function refreshEntitlementInBackground(session: Session): void {
+  refreshEntitlement(session).catch((error: unknown) => {
+    // Being offline is expected: the refresh runs again when the connection returns.
+    if (!(error instanceof NetworkError)) console.warn('The entitlement refresh failed', error);
+  });
 }
