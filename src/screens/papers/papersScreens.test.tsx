@@ -1,0 +1,126 @@
+import { seedPaper } from '@dev/controls/pageControls';
+import { seedFolder } from '@dev/controls/paperControls';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createTestImage } from '@testing/images';
+import { layOutMeasuredAreas, renderApp } from '@testing/renderApp';
+import { openTestSession, type TestSession } from '@testing/session';
+import { captureRef } from 'react-native-view-shot';
+
+import type { NewPaper } from '@/database/paperWriter';
+import { findPaper } from '@/services/papers/papers';
+
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
+
+let device: TestSession;
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  jest.mocked(captureRef).mockResolvedValue(Buffer.from(createTestImage()).toString('base64'));
+  device = await openTestSession();
+});
+
+async function addPaper(paper: Partial<NewPaper> = {}): Promise<string> {
+  const image = createTestImage();
+  const pages = [{ original: image, processed: image }];
+  return (await seedPaper(device, { title: 'Algebra', ...paper }, pages)).paperId;
+}
+
+async function press(name: string | RegExp, role: 'button' | 'radio' | 'checkbox' = 'button') {
+  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1)!);
+}
+
+describe('Papers tab', () => {
+  test('without papers it offers to scan one', async () => {
+    renderApp(device.session, 'Tabs');
+    expect(await screen.findByRole('button', { name: 'Scan your first paper' })).toBeVisible();
+  });
+
+  test('a search without matches offers to clear the filters', async () => {
+    await addPaper();
+    renderApp(device.session, 'Tabs');
+    fireEvent.changeText(await screen.findByLabelText('Search by title'), 'optics');
+    await press('Clear filters');
+    expect(await screen.findByText('Algebra')).toBeVisible();
+  });
+
+  test('a duplicate folder name is refused beside the field, which keeps its text', async () => {
+    await seedFolder(device, 'Tests');
+    renderApp(device.session, 'Tabs');
+    await press('New folder');
+    fireEvent.changeText(screen.getByLabelText('Folder name'), 'ＴＥＳＴＳ');
+    await press('Create');
+    expect(await screen.findByText('That name is already in use.')).toBeVisible();
+    expect(screen.getByLabelText('Folder name')).toHaveDisplayValue('ＴＥＳＴＳ');
+  });
+});
+
+test('selected papers are deleted after one confirmation', async () => {
+  const selectedPaperIds = [await addPaper(), await addPaper()];
+  renderApp(device.session, 'PaperList', { selectedPaperIds });
+  await press('Delete');
+  expect(await screen.findByText('Delete 2 papers?')).toBeVisible();
+  await press('Delete');
+  expect(await screen.findByText('No papers yet')).toBeVisible();
+});
+
+describe('Paper Detail', () => {
+  test('the version control shows the original', async () => {
+    renderApp(device.session, 'PaperDetail', { paperId: await addPaper() });
+    await layOutMeasuredAreas();
+    await press('Original', 'radio');
+    expect(await screen.findByLabelText('Original, page 1')).toBeVisible();
+  });
+
+  test('Move can create the destination folder', async () => {
+    const paperId = await addPaper();
+    renderApp(device.session, 'PaperDetail', { paperId });
+    await press('Move');
+    await press('New folder');
+    fireEvent.changeText(screen.getByLabelText('Folder name'), 'Finals');
+    await press('Create');
+    await screen.findByText('Moved to Finals');
+    expect(await findPaper(device.workspace, paperId)).toMatchObject({ folderName: 'Finals' });
+  });
+});
+
+describe('Export sheet', () => {
+  async function openExportSheet(paperId: string) {
+    renderApp(device.session, 'PaperDetail', { paperId });
+    await press('Export');
+  }
+
+  test('the allowance falls after an export', async () => {
+    await openExportSheet(await addPaper());
+    await press('E-mail');
+    await waitFor(() => expect(screen.queryByText('Quality')).toBeNull());
+    await press('Export');
+    expect(await screen.findByText('2 of 3 free exports left today')).toBeVisible();
+  });
+
+  test('Save PDF is offered when printing is unavailable', async () => {
+    device.platform.output.behaviors.print = 'unavailable';
+    await openExportSheet(await addPaper());
+    await screen.findByText('Quality');
+    await press('Print');
+    await press('Save PDF');
+    await screen.findByText('PDF saved');
+    expect(device.platform.output.deliveries).toMatchObject([
+      { channel: 'save', name: 'Algebra.pdf' },
+    ]);
+  });
+
+  test('a full disk is named as the cause', async () => {
+    device.platform.cache.isFull = true;
+    await openExportSheet(await addPaper());
+    await press('Share PDF');
+    expect(await screen.findByText(/out of storage/)).toBeVisible();
+  });
+
+  test('a page that is not erased yet disables sharing until the user chooses', async () => {
+    await openExportSheet((await seedPaper(device, {}, [{ original: createTestImage() }])).paperId);
+    expect(await screen.findByRole('button', { name: 'Share PDF' })).toBeDisabled();
+    await press('Include with answers', 'radio');
+    expect(screen.getByRole('button', { name: 'Share PDF' })).toBeEnabled();
+  });
+});
