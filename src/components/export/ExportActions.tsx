@@ -51,7 +51,7 @@ interface ExportActionsProps {
 
 /** The buttons that send an export, or its progress, under the result of the last attempt. */
 export function ExportActions({
-  controller: { state, start, cancel },
+  controller: { state, errorMessage, start, cancel },
   fileType,
   canPrint,
   primaryChannel = 'share',
@@ -81,8 +81,8 @@ export function ExportActions({
 
   return (
     <Column gap={spacing.betweenButtons}>
-      {state.status === 'failed' && (
-        <StatusBanner tone="danger" title={t('error.title')} message={state.message} />
+      {errorMessage !== null && (
+        <StatusBanner tone="danger" title={t('error.title')} message={errorMessage} />
       )}
       {offersSave && (
         <StatusBanner

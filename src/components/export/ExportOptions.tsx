@@ -20,6 +20,7 @@ import { spacing } from '@/theme';
 const FORMATS: { format: ExportFormat; icon: IconName }[] = [
   { format: 'pdf', icon: 'file' },
   { format: 'jpg', icon: 'image' },
+  { format: 'word', icon: 'file-text' },
 ];
 
 interface ChoiceProps<Value> {
@@ -39,17 +40,20 @@ function OptionGroup({ label, children }: { label: string; children: ReactNode }
   );
 }
 
-export function FormatOptions({ value, onChange }: ChoiceProps<ExportFormat>) {
+export function FormatOptions({ value, isVip, onChange }: ChoiceProps<ExportFormat>) {
   const { t } = useTranslation('exporting');
   return (
     <OptionGroup label={t('format.label')}>
       {FORMATS.map(({ format, icon }) => {
-        const color = format === value ? 'primaryText' : 'text';
+        const isLocked = format === 'word' && !isVip;
+        const idleColor = isLocked ? 'textSecondary' : 'text';
+        const color = format === value ? 'primaryText' : idleColor;
         return (
           <OptionCard
             key={format}
             label={t(`format.${format}`)}
             selected={format === value}
+            locked={isLocked}
             onPress={() => onChange(format)}
             direction="column"
             flex={1}
@@ -60,9 +64,13 @@ export function FormatOptions({ value, onChange }: ChoiceProps<ExportFormat>) {
             <Text variant="strong" color={color}>
               {t(`format.${format}`)}
             </Text>
-            <Text variant="tool" color="textSecondary" align="center">
-              {t(`format.${format}Hint`)}
-            </Text>
+            {isLocked ? (
+              <VipBadge />
+            ) : (
+              <Text variant="tool" color="textSecondary" align="center">
+                {t(`format.${format}Hint`)}
+              </Text>
+            )}
           </OptionCard>
         );
       })}
@@ -79,16 +87,8 @@ interface TextOptionProps {
 }
 
 function TextOption({ label, selected, locked, ...props }: TextOptionProps) {
-  const { t } = useTranslation('common');
   return (
-    <OptionCard
-      label={locked ? `${label}, ${t('vip')}` : label}
-      selected={selected}
-      locked={locked}
-      flex={1}
-      gap={6}
-      {...props}
-    >
+    <OptionCard label={label} selected={selected} locked={locked} flex={1} gap={6} {...props}>
       <Text variant="control" color={selected ? 'primaryText' : 'textSecondary'} flex={1}>
         {label}
       </Text>

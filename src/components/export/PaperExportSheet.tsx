@@ -14,6 +14,7 @@ import {
 } from '@/domain/exportPlan';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { useIsVip, useVipGate } from '@/hooks/useVip';
+import { useWordErrorMessage } from '@/hooks/useWord';
 import {
   createPaperExportJob,
   listPapersWithPages,
@@ -54,13 +55,18 @@ export function PaperExportSheet({
   const [version, setVersion] = useState(initialVersion);
   const [policy, setPolicy] = useState<UnfinishedPagePolicy | null>(null);
   const selectHd = useVipGate(() => setPrefersHd(true));
+  const selectWord = useVipGate(() => setFormat('word'));
+  const getWordErrorMessage = useWordErrorMessage();
   const query = useLocalQuery(['exportPapers', paperIds], (workspace) =>
     listPapersWithPages(workspace, paperIds),
   );
 
   const papers = query.data ?? [];
-  const plan = planExport(papers, version, policy);
-  const hd = isVip && prefersHd;
+  // A Word file comes from recognised text, so the choices about page images do not apply.
+  const isWord = format === 'word';
+  const imageVersion = isWord ? 'original' : version;
+  const hd = isVip && prefersHd && !isWord;
+  const plan = planExport(papers, imageVersion, policy);
   const getTitle = (titled: readonly { title: string }[]) =>
     (titled.length === 1 && titled[0]?.title) || t('severalPapers', { number: titled.length });
   const versionModes = papers.map(({ mode }) => mode).filter(hasTwoVersions);
@@ -68,11 +74,8 @@ export function PaperExportSheet({
   const controller = useExport({
     async createJob(workspace, channel) {
       // Read again: signing in on the Paywall replaces the workspace before this call.
-      const latestPlan = planExport(
-        await listPapersWithPages(workspace, paperIds),
-        version,
-        policy,
-      );
+      const latestPapers = await listPapersWithPages(workspace, paperIds);
+      const latestPlan = planExport(latestPapers, imageVersion, policy);
       return createPaperExportJob(workspace, {
         title: getTitle(latestPlan.papers),
         plan: latestPlan,
@@ -82,13 +85,14 @@ export function PaperExportSheet({
         captureWatermark: () => captureWatermark(watermarkRef),
       });
     },
+    getErrorMessage: getWordErrorMessage,
     onExported() {
       onClose();
       onExported?.();
     },
   });
   const isRunning = controller.state.status === 'running';
-  const fileCount = { pdf: 1, jpg: plan.pageCount }[format];
+  const fileCount = { pdf: 1, jpg: plan.pageCount, word: plan.papers.length }[format];
 
   return (
     <>
@@ -109,7 +113,21 @@ export function PaperExportSheet({
               gap={12}
               style={{ opacity: isRunning ? 0.5 : 1, pointerEvents: isRunning ? 'none' : 'auto' }}
             >
-              {versionModes.length > 0 && (
+              {intent !== 'print' && (
+                <FormatOptions
+                  value={format}
+                  isVip={isVip}
+                  onChange={(chosen) => (chosen === 'word' ? selectWord() : setFormat(chosen))}
+                />
+              )}
+              {!isWord && (
+                <QualityOptions
+                  value={hd}
+                  isVip={isVip}
+                  onChange={(isHd) => (isHd ? selectHd() : setPrefersHd(false))}
+                />
+              )}
+              {!isWord && versionModes.length > 0 && (
                 <VersionControl
                   mode={versionModes.includes('erase') ? 'erase' : 'notes'}
                   value={version}
@@ -123,14 +141,6 @@ export function PaperExportSheet({
                   onChange={setPolicy}
                 />
               )}
-              {intent !== 'print' && (
-                <FormatOptions value={format} isVip={isVip} onChange={setFormat} />
-              )}
-              <QualityOptions
-                value={hd}
-                isVip={isVip}
-                onChange={(isHd) => (isHd ? selectHd() : setPrefersHd(false))}
-              />
               {isVip ? (
                 <UnlimitedExportNote />
               ) : (
@@ -143,7 +153,7 @@ export function PaperExportSheet({
             <ExportActions
               controller={controller}
               fileType={fileCount > 1 ? 'zip' : format}
-              canPrint
+              canPrint={!isWord}
               primaryChannel={intent === 'print' ? 'print' : 'share'}
               disabled={plan.problem !== null}
             />

@@ -13,7 +13,7 @@ import type { Workspace } from '@/services/workspace';
 export type ExportState =
   | { status: 'idle' | 'notPrinted' }
   | { status: 'running'; fraction: number }
-  | { status: 'failed'; error: unknown; message: string };
+  | { status: 'failed'; error: unknown };
 
 interface ExportOptions {
   createJob(workspace: Workspace, channel: OutputChannel): Promise<ExportJob>;
@@ -24,6 +24,8 @@ interface ExportOptions {
 
 export interface ExportController {
   state: ExportState;
+  /** Why the last attempt failed, in the user's words. */
+  errorMessage: string | null;
   start(channel: OutputChannel): void;
   cancel(): void;
 }
@@ -32,6 +34,11 @@ function getErrorKey(error: unknown): 'diskFull' | 'offline' | 'share' | 'email'
   if (error instanceof OutputUnavailableError) return error.channel === 'email' ? 'email' : 'share';
   if (error instanceof NetworkError) return 'offline';
   return isDiskFullError(error) ? 'diskFull' : 'unknown';
+}
+
+function toFailureState(error: unknown): ExportState {
+  const isPrintFailure = error instanceof OutputUnavailableError && error.channel === 'print';
+  return isPrintFailure ? { status: 'notPrinted' } : { status: 'failed', error };
 }
 
 /** Runs one export at a time, after the Paywall if it exceeds the free limits. */
@@ -47,14 +54,6 @@ export function useExport({
   const activeRun = useRef<AbortController | null>(null);
 
   useEffect(() => () => activeRun.current?.abort(), []);
-
-  function toFailureState(error: unknown): ExportState {
-    if (error instanceof OutputUnavailableError && error.channel === 'print') {
-      return { status: 'notPrinted' };
-    }
-    const message = getErrorMessage?.(error) ?? t(`error.${getErrorKey(error)}`);
-    return { status: 'failed', error, message };
-  }
 
   async function runExport(channel: OutputChannel, onVipRequired?: () => void): Promise<void> {
     if (activeRun.current) return;
@@ -84,6 +83,10 @@ export function useExport({
 
   return {
     state,
+    errorMessage:
+      state.status === 'failed'
+        ? (getErrorMessage?.(state.error) ?? t(`error.${getErrorKey(state.error)}`))
+        : null,
     start: (channel) => void runExport(channel, () => runAfterPaywall(channel)),
     cancel() {
       activeRun.current?.abort();

@@ -1,5 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+
+import { motion } from '@/theme';
 
 import { Button } from './Button';
 import { Sheet } from './Sheet';
@@ -47,6 +50,13 @@ function NameForm({
   const [name, setName] = useState(initialValue);
   const [errorMessage, setErrorMessage] = useState<string>();
   const [isSaving, setIsSaving] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+
+  // Focusing an input while its sheet is still moving leaves the sheet at the wrong offset.
+  useEffect(() => {
+    const timer = setTimeout(() => inputRef.current?.focus(), motion.sheetDuration + 100);
+    return () => clearTimeout(timer);
+  }, []);
 
   async function submitName() {
     if (isSaving) return;
@@ -63,7 +73,7 @@ function NameForm({
   return (
     <>
       <TextField
-        autoFocus
+        ref={inputRef}
         selectTextOnFocus
         label={label}
         placeholder={placeholder}

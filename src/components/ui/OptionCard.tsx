@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { Column } from './Box';
 import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -12,12 +14,13 @@ interface OptionCardProps extends TouchableProps {
 
 /** One choice of a radio group. */
 export function OptionCard({ label, selected, locked = false, ...props }: OptionCardProps) {
+  const { t } = useTranslation('common');
   const idleBackground = locked ? 'surfaceMuted' : 'surface';
   const idleBorderColor = locked ? 'surfaceMuted' : 'border';
   return (
     <Touchable
       role="radio"
-      aria-label={label}
+      aria-label={locked ? `${label}, ${t('vip')}` : label}
       aria-checked={selected}
       direction="row"
       align="center"

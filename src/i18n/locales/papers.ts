@@ -19,6 +19,7 @@ export const papers = defineTranslations({
     print: 'Print',
     move: 'Move',
     moveTo: 'Move to',
+    moveToFolder: 'Move to {{name}}',
     moved: 'Moved to {{name}}',
     empty: {
       title: 'No papers yet',
@@ -42,13 +43,13 @@ export const papers = defineTranslations({
       rename: 'Rename folder',
       delete: 'Delete folder',
       deleteTitle: 'Delete “{{name}}”?',
-      deleteMessage: 'Its papers are kept. They move to Unfiled.',
+      deleteMessage: 'Its papers aren’t deleted. You’ll find them in Unfiled.',
       deleted: 'Folder deleted',
       showAll: 'Show all {{number}}',
       showFewer: 'Show fewer',
       emptyTitle: 'Nothing here yet',
       emptyMessage: 'Move papers here, or choose this folder when you save a scan.',
-      emptyAction: 'Choose papers to move',
+      emptyAction: 'Add papers',
     },
     deletion: {
       title_one: 'Delete this paper?',
@@ -103,6 +104,7 @@ export const papers = defineTranslations({
     print: '打印',
     move: '移动',
     moveTo: '移动到',
+    moveToFolder: '移到“{{name}}”',
     moved: '已移到“{{name}}”',
     empty: {
       title: '还没有试卷',
@@ -132,7 +134,7 @@ export const papers = defineTranslations({
       showFewer: '收起',
       emptyTitle: '这里还是空的',
       emptyMessage: '把试卷移到这里，或在保存扫描时选择这个文件夹。',
-      emptyAction: '选择要移动的试卷',
+      emptyAction: '添加试卷',
     },
     deletion: {
       title_other: '删除 {{count}} 份试卷？',

@@ -6,8 +6,12 @@ import { Stack } from '../Stack';
 
 export type PaperParamList = {
   PaperDetail: { paperId: string };
-  /** With `selectedPaperIds`, the list opens in selection mode. */
-  PaperList: PaperFilter & { selectedPaperIds?: string[] };
+  PaperList: PaperFilter & {
+    /** Opens the list in selection mode. */
+    selectedPaperIds?: string[];
+    /** Makes moving to this folder the only action on the selection. */
+    destinationFolderId?: string;
+  };
 };
 
 export const paperScreens = (

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
-  EmptyState,
   GradientHeader,
   HeaderPill,
   IconButton,
@@ -15,9 +14,10 @@ import {
 import { useFolders } from '@/hooks/usePapers';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { EmptyFolder } from './components/EmptyFolder';
 import { FolderMenu } from './components/FolderMenu';
 import { NoResults, PaperListView } from './components/PaperListView';
-import { SelectionPanel } from './components/SelectionPanel';
+import { MoveToFolderPanel, SelectionPanel } from './components/SelectionPanel';
 import { SubjectFilter } from './components/SubjectFilter';
 import { usePaperBrowser } from './usePaperBrowser';
 
@@ -26,17 +26,18 @@ export function PaperListScreen({ navigation, route }: ScreenProps<'PaperList'>)
   const { t } = useTranslation(['papers', 'common']);
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
-  const { selectedPaperIds: initialSelection, ...filter } = route.params;
+  const { selectedPaperIds: initialSelection, destinationFolderId, ...filter } = route.params;
   const browser = usePaperBrowser(filter);
   const folders = useFolders();
   const [selection, setSelection] = useState(initialSelection && new Set(initialSelection));
 
   const folder = folders.data?.find(({ id }) => id === filter.folderId);
+  const destination = folders.data?.find(({ id }) => id === destinationFolderId);
   const isFolderDeleted = Boolean(filter.folderId) && folders.isSuccess && !folder;
   const matchingIds = browser.query.data?.paperIds ?? [];
   const isSelecting = selection !== undefined;
   const isAllSelected = matchingIds.length > 0 && matchingIds.every((id) => selection?.has(id));
-  const isFiltered = browser.subject !== undefined || browser.isSearching;
+  const { isFiltered, isEmpty } = browser;
 
   useEffect(() => {
     if (isFolderDeleted && isFocused) navigation.goBack();
@@ -55,28 +56,12 @@ export function PaperListScreen({ navigation, route }: ScreenProps<'PaperList'>)
     setSelection(toggled);
   }
 
-  const searchField = (
+  const panelProps = { paperIds: [...(selection ?? [])], onDone: endSelection };
+  const searchField = !isEmpty && (
     <SearchField label={t('search')} value={browser.search} onChangeText={browser.setSearch} />
   );
   const titleWithoutFolder = filter.folderId === null ? t('folder.unfiled') : t('allPapers');
   const title = filter.folderId ? folder?.name : titleWithoutFolder;
-  const emptyFolder = (
-    <EmptyState
-      compact
-      icon="folder"
-      title={t('folder.emptyTitle')}
-      message={t(filter.folderId ? 'folder.emptyMessage' : 'empty.message')}
-      action={
-        filter.folderId
-          ? {
-              label: t('folder.emptyAction'),
-              icon: 'check-square',
-              onPress: () => navigation.push('PaperList', { selectedPaperIds: [] }),
-            }
-          : { label: t('scan'), icon: 'camera', onPress: () => navigation.navigate('Capture') }
-      }
-    />
-  );
 
   return (
     <Screen>
@@ -119,8 +104,16 @@ export function PaperListScreen({ navigation, route }: ScreenProps<'PaperList'>)
       )}
       <PaperListView
         query={browser.query}
-        header={<SubjectFilter value={browser.subject} onChange={browser.setSubject} />}
-        emptyState={isFiltered ? <NoResults onClearFilters={browser.clearFilters} /> : emptyFolder}
+        header={
+          isEmpty ? null : <SubjectFilter value={browser.subject} onChange={browser.setSubject} />
+        }
+        emptyState={
+          isFiltered ? (
+            <NoResults onClearFilters={browser.clearFilters} />
+          ) : (
+            <EmptyFolder folderId={filter.folderId} />
+          )
+        }
         selectedIds={selection}
         bottomInset={isSelecting ? 0 : insets.bottom}
         onPaperPress={({ id }) =>
@@ -129,7 +122,8 @@ export function PaperListScreen({ navigation, route }: ScreenProps<'PaperList'>)
         onPaperLongPress={({ id }) => togglePaper(id)}
         onLoadMore={browser.loadMore}
       />
-      {selection && <SelectionPanel paperIds={[...selection]} onDone={endSelection} />}
+      {selection && destination && <MoveToFolderPanel {...panelProps} folder={destination} />}
+      {selection && !destinationFolderId && <SelectionPanel {...panelProps} />}
     </Screen>
   );
 }

@@ -117,7 +117,7 @@ export function PapersScreen() {
         query={query}
         header={listHeader}
         emptyState={
-          subject || isSearching ? (
+          browser.isFiltered ? (
             <NoResults onClearFilters={browser.clearFilters} />
           ) : (
             <NoPapers compact />

@@ -11,6 +11,9 @@ interface PaperBrowser {
   search: string;
   subject: Subject | undefined;
   isSearching: boolean;
+  isFiltered: boolean;
+  /** True when there is no paper even without a search or a subject. */
+  isEmpty: boolean;
   query: UseQueryResult<PaperList>;
   setSearch(search: string): void;
   setSubject(subject: Subject | undefined): void;
@@ -33,6 +36,9 @@ export function usePaperBrowser(initialFilter: PaperFilter, previewLimit?: numbe
     isSearching ? limit : (previewLimit ?? limit),
   );
 
+  const isFiltered = isSearching || subject !== undefined;
+  const isEmpty = !isFiltered && !query.isPlaceholderData && query.data?.paperIds.length === 0;
+
   function changeFilter(changes: Partial<typeof state>): void {
     setState((current) => ({ ...current, ...changes, limit: PAGE_SIZE }));
   }
@@ -41,6 +47,8 @@ export function usePaperBrowser(initialFilter: PaperFilter, previewLimit?: numbe
     search,
     subject,
     isSearching,
+    isFiltered,
+    isEmpty,
     query,
     setSearch: (newSearch) => changeFilter({ search: newSearch }),
     setSubject: (newSubject) => changeFilter({ subject: newSubject }),

@@ -262,6 +262,10 @@ describe('free allowance', () => {
     await expect(exportPapers({ hd: true })).rejects.toThrow('hd=true');
   });
 
+  test('Word is refused', async () => {
+    await expect(exportPapers({ format: 'word' })).rejects.toThrow('kind=word');
+  });
+
   test('a VIP has no limit', async () => {
     await seedExportRecords(null, 3);
     expect(await exportPapers({ isVip: true })).toMatchObject({ name: 'Quiz.pdf' });

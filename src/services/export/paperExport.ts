@@ -5,12 +5,16 @@ import { renderStandardImage } from '@/imaging/exportImage';
 import { readFinalImage } from '../pages/finalImage';
 import { listPages, type Page } from '../pages/pages';
 import type { Storage } from '../storage';
+import { buildPaperDocx } from '../word/docxExport';
+import type { Workspace } from '../workspace';
 import { checkpoint, type BuildContext } from './buildContext';
 import type { ExportJob } from './deliverExport';
 import { bundleFiles, createExportFile, type ExportFile } from './exportFile';
 import { buildPagePdf } from './pagePdf';
 
-export type ExportFormat = 'pdf' | 'jpg';
+export type ExportFormat = 'pdf' | 'jpg' | 'word';
+
+const EXPORT_KINDS = { pdf: 'pdf', jpg: 'image', word: 'word' } as const;
 
 export interface PaperWithPages extends Paper {
   pages: Page[];
@@ -66,16 +70,34 @@ async function renderPages(
   return files;
 }
 
-export function createPaperExportJob(storage: Storage, request: PaperExportRequest): ExportJob {
+async function buildWordFiles(
+  workspace: Workspace,
+  { papers }: ExportPlan,
+  { signal, onProgress }: BuildContext,
+): Promise<ExportFile[]> {
+  const files: ExportFile[] = [];
+  for (const [index, { id, title }] of papers.entries()) {
+    const bytes = await buildPaperDocx(workspace, id, {
+      signal,
+      onProgress: (fraction) => onProgress((index + fraction) / papers.length),
+    });
+    files.push(createExportFile(title, 'docx', bytes));
+  }
+  return files;
+}
+
+export function createPaperExportJob(workspace: Workspace, request: PaperExportRequest): ExportJob {
   const { title, plan, format, hd, isVip } = request;
   return {
-    kind: format === 'pdf' ? 'pdf' : 'image',
+    kind: EXPORT_KINDS[format],
     hd,
     isVip,
     exportCount: plan.papers.length,
     async buildFile(context) {
       if (plan.problem) throw new Error(`Cannot export a plan with problem=${plan.problem}`);
-      const pageFiles = await renderPages(storage, request, context);
+      if (format === 'word')
+        return bundleFiles(title, await buildWordFiles(workspace, plan, context));
+      const pageFiles = await renderPages(workspace, request, context);
       if (format === 'jpg') return bundleFiles(title, pageFiles);
       const jpegs = pageFiles.map(({ bytes }) => bytes);
       return createExportFile(title, 'pdf', await buildPagePdf(title, jpegs));

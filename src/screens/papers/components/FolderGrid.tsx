@@ -26,8 +26,8 @@ const TILE_HEIGHT = 90;
 const MAX_COLLAPSED_TILES = 5;
 /** The newest paper lies on top. */
 const PREVIEW_STYLES = [
-  { right: 6, bottom: -22, zIndex: 1, transform: [{ rotate: '7deg' }] },
-  { right: 32, bottom: -30, transform: [{ rotate: '-8deg' }] },
+  { right: 4, bottom: -18, zIndex: 1, transform: [{ rotate: '7deg' }] },
+  { right: 27, bottom: -28, transform: [{ rotate: '-8deg' }] },
 ];
 
 function FolderTile({ summary, onPress }: { summary: FolderSummary; onPress: () => void }) {
@@ -52,7 +52,7 @@ function FolderTile({ summary, onPress }: { summary: FolderSummary; onPress: () 
         <StoredThumbnail
           key={index}
           hash={hash}
-          width={52}
+          width={48}
           shadow="floating"
           style={[{ position: 'absolute' }, PREVIEW_STYLES[index]]}
         />

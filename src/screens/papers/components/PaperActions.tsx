@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { FolderSheet } from '@/components/papers/FolderPicker';
 import { ConfirmDialog, useToast } from '@/components/ui';
 import { useLocalMutation } from '@/hooks/useLocalQuery';
-import type { Folder } from '@/services/papers/folders';
-import { deletePapers, movePapers } from '@/services/papers/papers';
+import { deletePapers } from '@/services/papers/papers';
+
+import { useMovePapers } from './useMovePapers';
 
 // Each of these is open while it is mounted.
 
@@ -25,20 +26,8 @@ export function MovePapersSheet({
   onDone,
   onClose,
 }: MovePapersSheetProps) {
-  const { t } = useTranslation(['papers', 'common']);
-  const showToast = useToast();
-  const move = useLocalMutation(movePapers);
-
-  async function moveToFolder(folder: Folder | null) {
-    try {
-      await move.mutateAsync({ paperIds, folderId: folder?.id ?? null });
-      showToast({ message: t('moved', { name: folder?.name ?? t('folder.unfiled') }) });
-      onDone?.();
-    } catch {
-      showToast({ tone: 'error', message: t('common:saveFailed') });
-    }
-  }
-
+  const { t } = useTranslation('papers');
+  const moveToFolder = useMovePapers(paperIds, onDone);
   return (
     <FolderSheet
       title={t('moveTo')}

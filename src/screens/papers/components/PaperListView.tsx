@@ -24,7 +24,7 @@ export function NoResults({ onClearFilters }: { onClearFilters: () => void }) {
 
 interface PaperListViewProps {
   query: UseQueryResult<PaperList>;
-  header: ReactElement;
+  header: ReactElement | null;
   emptyState: ReactElement;
   /** Makes the rows checkboxes. */
   selectedIds?: ReadonlySet<string>;

@@ -31,6 +31,8 @@ interface PaperRowProps {
 /** One row of a virtualised list. Together the rows form a card. */
 export function PaperRow({ paper, isFirst, isLast, selected, ...pressProps }: PaperRowProps) {
   const { t } = useTranslation('common');
+  const isUnfinished = paper.unfinishedPageCount > 0;
+  const date = formatDate(paper.createdAt);
   const topRadius = isFirst ? radii.card : 0;
   const bottomRadius = isLast ? radii.card : 0;
   return (
@@ -66,12 +68,12 @@ export function PaperRow({ paper, isFirst, isLast, selected, ...pressProps }: Pa
           </Text>
           <Row wrap style={{ columnGap: 8, rowGap: 3 }}>
             <SubjectBadge subject={paper.subject} />
-            <Text variant="caption" color="textMuted">
-              {`${t('pageCount', { count: paper.pageCount })} · ${formatDate(paper.createdAt)}`}
-            </Text>
-            {paper.unfinishedPageCount > 0 && (
+            {isUnfinished && (
               <JobStatusBadge status={paper.failedPageCount > 0 ? 'failed' : 'pending'} />
             )}
+            <Text variant="caption" color="textMuted">
+              {isUnfinished ? date : `${t('pageCount', { count: paper.pageCount })} · ${date}`}
+            </Text>
           </Row>
         </Column>
         {selected === undefined ? (

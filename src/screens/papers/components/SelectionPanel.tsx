@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { PaperExportSheet } from '@/components/export/PaperExportSheet';
 import { BottomPanel, Button, Row, ToolButton } from '@/components/ui';
+import type { Folder } from '@/services/papers/folders';
 
 import { DeletePapersDialog, MovePapersSheet } from './PaperActions';
+import { useMovePapers } from './useMovePapers';
 
 type Action = 'move' | 'delete' | 'export' | 'print';
 
@@ -45,5 +47,25 @@ export function SelectionPanel({ paperIds, onDone }: SelectionPanelProps) {
         <PaperExportSheet {...actionProps} intent={action} onExported={onDone} />
       )}
     </>
+  );
+}
+
+/** Replaces `SelectionPanel` when the papers are selected in order to fill `folder`. */
+export function MoveToFolderPanel({
+  paperIds,
+  folder,
+  onDone,
+}: SelectionPanelProps & { folder: Folder }) {
+  const { t } = useTranslation('papers');
+  const moveToFolder = useMovePapers(paperIds, onDone);
+  return (
+    <BottomPanel>
+      <Button
+        icon="folder"
+        label={t('moveToFolder', { name: folder.name })}
+        disabled={paperIds.length === 0}
+        onPress={() => moveToFolder(folder)}
+      />
+    </BottomPanel>
   );
 }
