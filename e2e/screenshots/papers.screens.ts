@@ -1,5 +1,7 @@
 import { expect, SAMPLE_PAGE, test, type App } from '../support/app';
+import { setFakeProcessor } from '../support/processor';
 import { saveScreenshots } from '../support/screenshots';
+import { grantVip } from '../support/vip';
 
 async function seedPapers(app: App): Promise<void> {
   const midTerms = await app.control('seedFolder', 'Mid-terms', 'math');
@@ -99,4 +101,25 @@ test('paper detail and export', async ({ app }) => {
   await saveScreenshots(app, 'paper-detail-pending');
   await app.getButton('Export').click();
   await saveScreenshots(app, 'export-unfinished');
+});
+
+test('export for a VIP', async ({ app }) => {
+  await app.launch();
+  await grantVip(app);
+  await app.control('seedPaper', {}, [SAMPLE_PAGE, SAMPLE_PAGE]);
+  await app.getText('Math Mid-term Exam').click();
+  await app.getButton('Page options').click();
+  await saveScreenshots(app, 'paper-page-options');
+  await closeSheet(app);
+
+  await app.getButton('Export').click();
+  await app.page.getByRole('radio', { name: 'HD' }).click();
+  await saveScreenshots(app, 'export-vip');
+  await setFakeProcessor(app, { behavior: 'hang' });
+  await app.page.getByRole('radio', { name: 'Word' }).click();
+  await app.getButton('Share Word file').click();
+  await expect(app.getText('Preparing your file')).toBeVisible();
+  await saveScreenshots(app, 'export-progress');
+  await app.getButton('Cancel').click();
+  await setFakeProcessor(app, { behavior: 'succeed' });
 });

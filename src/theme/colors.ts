@@ -31,7 +31,8 @@ export const lightColors = {
   background: '#f8fafc',
   surface: '#ffffff',
   surfaceMuted: '#eef2f7',
-  /** The selected segment of a control on `surfaceMuted`. */
+  /** The track of a segmented control, and its selected segment. */
+  track: '#e4eaf2',
   surfaceRaised: '#ffffff',
   text: '#0f172a',
   textSecondary: '#475569',
@@ -82,6 +83,7 @@ export const darkColors: Record<ColorName, string> = {
   background: '#0b1220',
   surface: '#172133',
   surfaceMuted: '#222e44',
+  track: '#222e44',
   surfaceRaised: '#33425e',
   text: '#f1f5f9',
   textSecondary: '#c2ccda',

@@ -32,7 +32,7 @@ export function SegmentedControl<Value extends string | number>({
       align="stretch"
       paddingX={4}
       radius="field"
-      background="surfaceMuted"
+      background="track"
       {...props}
     >
       {options.map((option) => {
