@@ -41,6 +41,11 @@ function isSignedIn({ account, isExpired }: SessionState): boolean {
   return account !== null && !isExpired;
 }
 
+/** False for a guest and for an expired session. */
+export function useIsSignedIn(): boolean {
+  return useStore(useSession().store, isSignedIn);
+}
+
 /**
  * Returns a function that runs `action`, after SignIn if there is no valid session. If the user
  * leaves SignIn without signing in, the action is dropped.

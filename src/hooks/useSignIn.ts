@@ -30,7 +30,7 @@ export interface SignInStep<Input> {
 
 function useSignInStep<Input, Result>(
   send: (input: Input) => Promise<Result>,
-  onSuccess: (result: Result) => void,
+  onSuccess?: (result: Result) => void,
 ): SignInStep<Input> {
   const [failure, setFailure] = useState<SignInFailure | null>(null);
   const waitSeconds = useCountdown(failure?.retryAt ?? 0);
@@ -41,7 +41,7 @@ function useSignInStep<Input, Result>(
       if (mutation.isPending) return;
       setFailure(null);
       mutation.mutate(input, {
-        onSuccess: (result) => onSuccess(result),
+        onSuccess: (result) => onSuccess?.(result),
         onError: (error) => setFailure(describeSignInFailure(error)),
       });
     },
@@ -66,6 +66,6 @@ export function useCodeRequest(onSent: (sentCode: SentCode) => void): SignInStep
   }, onSent);
 }
 
-export function useCodeVerification(onSignedIn: () => void): SignInStep<CodeVerification> {
-  return useSignInStep(useSession().signIn, onSignedIn);
+export function useCodeVerification(): SignInStep<CodeVerification> {
+  return useSignInStep(useSession().signIn);
 }

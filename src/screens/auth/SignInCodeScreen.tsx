@@ -8,12 +8,12 @@ import { useAccount } from '@/hooks/useAccount';
 import { useCountdown } from '@/hooks/useCountdown';
 import { useCodeRequest, useCodeVerification } from '@/hooks/useSignIn';
 import type { ScreenProps } from '@/navigation/routes';
-import { preferencesStore } from '@/services/preferences';
 
 import { AuthLayout } from './AuthLayout';
 import { CodeInput } from './CodeInput';
 import { useFailureMessage } from './useFailureMessage';
 
+/** The origin screen closes this one, since a sign-in can finish after the user has gone back. */
 export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'>) {
   const { t } = useTranslation(['account', 'common']);
   const { sentCode, origin } = route.params;
@@ -24,11 +24,7 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
   const inputRef = useRef<TextInput>(null);
   const [code, setCode] = useState('');
 
-  const verification = useCodeVerification(() => {
-    preferencesStore.setState({ hasCompletedOnboarding: true });
-    if (origin === 'Welcome') navigation.reset({ routes: [{ name: 'Tabs' }] });
-    else navigation.pop(2);
-  });
+  const verification = useCodeVerification();
   const resend = useCodeRequest((nextSentCode) => {
     navigation.setParams({ sentCode: nextSentCode });
     showToast({ message: t('code.resent'), tone: 'success' });

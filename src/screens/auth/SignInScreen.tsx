@@ -1,10 +1,10 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Account } from '@/api/account';
 import { Button, Column, FieldError, IconButton, IconTile, Row, Text } from '@/components/ui';
 import { formatRecipient } from '@/domain/signIn';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount, useIsSignedIn } from '@/hooks/useAccount';
 import { useCodeRequest, type SentCode } from '@/hooks/useSignIn';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -50,6 +50,15 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
   // The account at mount, so that the form does not change while the screen closes.
   const [expiredAccount] = useState(useAccount());
   const variant = expiredAccount ? 'renewal' : 'signIn';
+  const isSignedIn = useIsSignedIn();
+
+  useEffect(() => {
+    if (!isSignedIn) return;
+    const { routes } = navigation.getState();
+    const ownIndex = routes.findIndex(({ key }) => key === route.key);
+    // Closes the code screen too, if it is open.
+    if (ownIndex > 0) navigation.pop(routes.length - ownIndex);
+  }, [isSignedIn, navigation, route.key]);
 
   function openCodeScreen(sentCode: SentCode): void {
     navigation.navigate('SignInCode', { sentCode, origin: 'SignIn' });

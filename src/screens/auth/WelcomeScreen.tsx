@@ -1,6 +1,8 @@
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppLogo, Button, Row, Text } from '@/components/ui';
+import { useIsSignedIn } from '@/hooks/useAccount';
 import type { ScreenProps } from '@/navigation/routes';
 import { preferencesStore } from '@/services/preferences';
 
@@ -10,11 +12,15 @@ import { RecipientForm } from './RecipientForm';
 
 export function WelcomeScreen({ navigation, route }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation(['account', 'common']);
-
-  function continueAsGuest(): void {
+  const isSignedIn = useIsSignedIn();
+  const completeOnboarding = useCallback(() => {
     preferencesStore.setState({ hasCompletedOnboarding: true });
     navigation.reset({ routes: [{ name: 'Tabs' }] });
-  }
+  }, [navigation]);
+
+  useEffect(() => {
+    if (isSignedIn) completeOnboarding();
+  }, [completeOnboarding, isSignedIn]);
 
   return (
     <AuthLayout
@@ -41,7 +47,12 @@ export function WelcomeScreen({ navigation, route }: ScreenProps<'Welcome'>) {
           navigation.navigate('SignInCode', { sentCode, origin: 'Welcome' })
         }
       />
-      <Button variant="plain" minHeight={44} label={t('welcome.skip')} onPress={continueAsGuest} />
+      <Button
+        variant="plain"
+        minHeight={44}
+        label={t('welcome.skip')}
+        onPress={completeOnboarding}
+      />
       <LegalNotice />
     </AuthLayout>
   );

@@ -135,7 +135,7 @@ describe('Me', () => {
 test('the deletion of the account closes the open screens and says why', async () => {
   const context = await openOnlineSession();
   await signInWithTestCode(context);
-  renderApp(context.session, 'SignIn');
+  renderApp(context.session, 'Paywall');
   await act(context.session.deleteAccount);
   expect(await screen.findByText('Your account and its data were deleted.')).toBeOnTheScreen();
   expect(await screen.findByRole('tab', { name: 'Me' })).toBeOnTheScreen();

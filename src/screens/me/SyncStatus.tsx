@@ -7,6 +7,7 @@ import { formatByteCount } from '@/domain/byteCount';
 import {
   useAccount,
   useIsSessionExpired,
+  useIsSignedIn,
   useSyncEngine,
   useSyncProgress,
   useSyncState,
@@ -71,11 +72,10 @@ function useSyncSummary(): SyncSummary {
 function SyncButton() {
   const { t } = useTranslation(['me', 'account']);
   const navigation = useNavigation();
-  const account = useAccount();
-  const isExpired = useIsSessionExpired();
+  const isSignedIn = useIsSignedIn();
   const { syncNow } = useSyncEngine();
   const isSyncing = useSyncProgress((progress) => progress.isSyncing);
-  if (!account || isExpired) {
+  if (!isSignedIn) {
     return (
       <Button
         size="small"
