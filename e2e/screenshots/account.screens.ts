@@ -1,12 +1,8 @@
+import { randomInt } from 'node:crypto';
+
 import type { Route } from '@playwright/test';
 
-import {
-  createPhoneNumber,
-  enterCode,
-  openMeTab,
-  requestPhoneCode,
-  signInNewAccount,
-} from '../support/account';
+import { createPhoneNumber, enterCode, openMeTab, requestPhoneCode } from '../support/account';
 import { API_URL } from '../support/addresses';
 import { expect, SAMPLE_PAGE, test, type App } from '../support/app';
 import { advanceServerTime } from '../support/processor';
@@ -102,7 +98,7 @@ test('Me', async ({ app }) => {
 test('Me with sync problems', async ({ app, context }) => {
   const { page } = app;
   await app.launch();
-  await signInNewAccount(app);
+  await app.control('signInWithTestCode', `lin.yue${randomInt(100_000)}@example.com`);
   await openMeTab(app);
   await expect(app.getText('All synced')).toBeVisible();
 
@@ -124,13 +120,16 @@ test('Me with sync problems', async ({ app, context }) => {
   await app.getButton('Sign out').click();
   await saveWhenVisible(app, 'Sign out?', 'me-sign-out');
   await app.getButton('Sync and sign out').click();
-  await saveWhenVisible(app, 'Not all is backed up', 'me-sign-out-unsynced');
+  await expect(app.getButton('Sign out and lose it')).toBeEnabled();
+  await saveWhenVisible(app, 'Not backed up yet', 'me-sign-out-unsynced');
   await app.getButton('Stay signed in').click();
 
   await context.setOffline(false);
   await advanceServerTime(app, SESSION_LIFETIME_SECONDS);
   await app.control('syncNow');
+  await expect(app.getText('Sign in again to keep syncing.')).toBeVisible();
+  await expect(app.getText('Sign in again to keep syncing.')).toBeHidden();
   await saveWhenVisible(app, 'Sign-in expired', 'me-expired');
-  await app.getButton('Sign in').first().click();
+  await app.getButton('Sign in').click();
   await saveWhenVisible(app, 'Sign in again', 'sign-in-expired');
 });

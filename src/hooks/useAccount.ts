@@ -1,11 +1,10 @@
-import { isToday } from 'date-fns/isToday';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import type { Account } from '@/api/account';
 import type { IconName } from '@/components/ui';
 import { getSyncState, type SyncProgress, type SyncState } from '@/domain/syncState';
-import { formatDate, formatTime } from '@/i18n/formatDate';
+import { formatSyncTime } from '@/i18n/formatSyncTime';
 import type { SessionState } from '@/services/session/session';
 import type { SyncEngine } from '@/services/sync/syncEngine';
 
@@ -75,6 +74,5 @@ export function useSyncSubtitle(): { icon: IconName; text: string } {
     return { icon: 'refresh-cw', text: t('subtitle.syncing') };
   }
   if (isRecent) return { icon: 'cloud', text: t('subtitle.syncedJustNow') };
-  const time = isToday(lastSyncedAt) ? formatTime(lastSyncedAt) : formatDate(lastSyncedAt);
-  return { icon: 'cloud', text: t('subtitle.syncedAt', { time }) };
+  return { icon: 'cloud', text: t('subtitle.syncedAt', { time: formatSyncTime(lastSyncedAt) }) };
 }

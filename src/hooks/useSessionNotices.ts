@@ -18,7 +18,7 @@ export function useSessionNotices(): void {
 
   const announceExpiry = useEffectEvent(() => {
     const action = { label: t('signIn.action'), onPress: () => navigation.navigate('SignIn') };
-    showToast({ message: t('notices.expired'), action });
+    showToast({ message: t('notices.expired'), tone: 'error', action });
   });
   const announceDeletion = useEffectEvent(() => {
     // The open screens show rows that no longer exist.

@@ -24,8 +24,7 @@ export const me = defineTranslations({
       synced: 'All synced',
       picturesLeft_one: '{{count}} picture left',
       picturesLeft_other: '{{count}} pictures left',
-      today: 'Today',
-      time: '{{date}}, {{time}}',
+      last: 'Last synced {{time}}',
       never: 'No sync yet',
       failures: {
         offline: {
@@ -71,7 +70,7 @@ export const me = defineTranslations({
       message: 'Your papers and mistakes stay in your account and are removed from this phone.',
       confirm: 'Sync and sign out',
       stay: 'Stay signed in',
-      warningTitle: 'Not all is backed up',
+      warningTitle: 'Not backed up yet',
       warningMessage: 'This work is only on this phone. If you sign out now, you lose it.',
       discard: 'Sign out and lose it',
       done: 'You’re signed out.',
@@ -130,8 +129,7 @@ export const me = defineTranslations({
       downloading: '下载中…',
       synced: '已全部同步',
       picturesLeft_other: '还剩 {{count}} 张图片',
-      today: '今天',
-      time: '{{date}} {{time}}',
+      last: '上次同步 {{time}}',
       never: '还没有同步过',
       failures: {
         offline: { title: '当前离线', advice: '内容已保存在本机，联网后会自动同步。' },

@@ -54,10 +54,14 @@ function Illustration({ icon }: { icon: IconName }) {
   return (
     <MeasuredArea>
       {(area) => {
-        const width = Math.min(area.width, area.height / 0.9, MAX_ILLUSTRATION_WIDTH);
+        const width = Math.min(
+          area.width - 2 * spacing.screen,
+          area.height / 0.9,
+          MAX_ILLUSTRATION_WIDTH,
+        );
         if (width < MIN_ILLUSTRATION_WIDTH) return null;
         return (
-          <Column center style={{ position: 'absolute', ...area }}>
+          <Column center flex={1}>
             <PaperIllustration width={width} icon={icon} hasCircle={false} />
           </Column>
         );

@@ -30,11 +30,13 @@ export function LegalNotice() {
       <Text variant="tool" color="textMuted">
         {t('signIn.legalPrefix')}
       </Text>
-      <LegalLink page="terms" />
-      <Text variant="tool" color="textMuted">
-        {t('signIn.legalConjunction')}
-      </Text>
-      <LegalLink page="privacy" />
+      <Row>
+        <LegalLink page="terms" />
+        <Text variant="tool" color="textMuted">
+          {t('signIn.legalConjunction')}
+        </Text>
+        <LegalLink page="privacy" />
+      </Row>
     </Row>
   );
 }

@@ -3,8 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column, ConfirmDialog, Icon, Row, Text, useToast, type IconName } from '@/components/ui';
+import { useIsBefore } from '@/hooks/useCountdown';
 import { useSession } from '@/hooks/useSession';
 import { signOutIfSynced, type UnsyncedWork } from '@/services/session/safeSignOut';
+
+// Offline, the warning replaces the question at once, and a double tap must not confirm both.
+const WARNING_DELAY_MS = 1000;
 
 const WORK_ICONS: Record<UnsyncedWork['kind'], IconName> = {
   papers: 'file-text',
@@ -36,6 +40,8 @@ export function SignOutDialog({ onClose }: { onClose: () => void }) {
   const session = useSession();
   const showToast = useToast();
   const [unsyncedWork, setUnsyncedWork] = useState<UnsyncedWork[]>([]);
+  const [warningEnabledAt, setWarningEnabledAt] = useState(0);
+  const isWarningDelayed = useIsBefore(warningEnabledAt);
   const isWarning = unsyncedWork.length > 0;
 
   const signOut = useMutation({
@@ -43,6 +49,7 @@ export function SignOutDialog({ onClose }: { onClose: () => void }) {
     onSuccess(remainingWork) {
       if (remainingWork.length > 0) {
         setUnsyncedWork(remainingWork);
+        setWarningEnabledAt(Date.now() + WARNING_DELAY_MS);
         return;
       }
       onClose();
@@ -59,7 +66,7 @@ export function SignOutDialog({ onClose }: { onClose: () => void }) {
       message={t(isWarning ? 'signOut.warningMessage' : 'signOut.message')}
       confirmLabel={t(isWarning ? 'signOut.discard' : 'signOut.confirm')}
       cancelLabel={t('signOut.stay')}
-      busy={signOut.isPending}
+      busy={signOut.isPending || isWarningDelayed}
       error={signOut.isError ? t('actionFailed') : null}
       onConfirm={signOut.mutate}
       onCancel={onClose}

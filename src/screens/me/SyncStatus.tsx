@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { isToday } from 'date-fns/isToday';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Column, IconTile, Row, Text, type IconName } from '@/components/ui';
@@ -12,7 +11,7 @@ import {
   useSyncProgress,
   useSyncState,
 } from '@/hooks/useAccount';
-import { formatDate, formatTime } from '@/i18n/formatDate';
+import { formatSyncTime } from '@/i18n/formatSyncTime';
 import type { Tone } from '@/theme';
 
 interface SyncSummary {
@@ -39,11 +38,8 @@ function useSyncSummary(): SyncSummary {
       detail: t('sync.localDetail'),
     };
   }
-  const lastSync = lastSyncedAt
-    ? t('sync.time', {
-        date: isToday(lastSyncedAt) ? t('sync.today') : formatDate(lastSyncedAt),
-        time: formatTime(lastSyncedAt),
-      })
+  const lastSuccess = lastSyncedAt
+    ? t('sync.last', { time: formatSyncTime(lastSyncedAt) })
     : t('sync.never');
 
   const shownFailure = isExpired ? 'unauthorized' : syncState === 'error' && failure;
@@ -54,19 +50,19 @@ function useSyncSummary(): SyncSummary {
       icon: isPause ? 'cloud-off' : 'alert-circle',
       tone: isPause ? 'warning' : 'danger',
       title: t(`sync.failures.${shownFailure}.title`),
-      detail: lastSync,
+      detail: lastSuccess,
       advice: t(`sync.failures.${shownFailure}.advice`, { limit }),
     };
   }
   if (syncState === 'uploading') {
-    const detail = uploadCount > 0 ? t('sync.picturesLeft', { count: uploadCount }) : lastSync;
+    const detail = uploadCount > 0 ? t('sync.picturesLeft', { count: uploadCount }) : lastSuccess;
     return { icon: 'upload-cloud', tone: 'info', title: t('sync.syncing'), detail };
   }
   if (downloadCount > 0) {
     const detail = t('sync.picturesLeft', { count: downloadCount });
     return { icon: 'download-cloud', tone: 'info', title: t('sync.downloading'), detail };
   }
-  return { icon: 'cloud', tone: 'primary', title: t('sync.synced'), detail: lastSync };
+  return { icon: 'cloud', tone: 'primary', title: t('sync.synced'), detail: lastSuccess };
 }
 
 function SyncButton() {
