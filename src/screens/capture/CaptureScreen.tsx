@@ -1,7 +1,7 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Column, PlainHeader, Spinner, StatusBanner, Text } from '@/components/ui';
+import { Button, StatusBanner } from '@/components/ui';
 import { MAX_PAGES_PER_SCAN, type ScanMode } from '@/domain/page';
 import { countPages, countRemainingPages } from '@/domain/scan';
 import { useDraftSheets } from '@/hooks/useDraft';
@@ -14,6 +14,7 @@ import { PhotoSource } from './camera/PhotoSource';
 import { usePhotoIntake } from './camera/usePhotoIntake';
 import { DarkScreen } from './DarkScreen';
 import { DefectBanner } from './DefectBanner';
+import { DirectImport } from './DirectImport';
 import { ModePicker } from './ModePicker';
 import { PageStack } from './PageStack';
 import { QueryFallback } from './QueryFallback';
@@ -53,23 +54,13 @@ function Capture({ navigation, route, sheets }: CaptureProps) {
     else if (isImportOnly) navigation.goBack();
   }
 
-  // The camera's permission is not requested from a user who only came to import.
-  const startImport = useEffectEvent(importPhotos);
-  useEffect(() => {
-    if (isImportOnly) void startImport();
-  }, [isImportOnly]);
-
   if (isImportOnly) {
     return (
-      <>
-        <PlainHeader onClose={navigation.goBack} />
-        <Column center flex={1} gap={12}>
-          <Spinner large />
-          {intake.pendingCount > 0 && (
-            <Text color="textSecondary">{t('adding', { count: intake.pendingCount })}</Text>
-          )}
-        </Column>
-      </>
+      <DirectImport
+        pendingCount={intake.pendingCount}
+        onImport={importPhotos}
+        onClose={navigation.goBack}
+      />
     );
   }
 

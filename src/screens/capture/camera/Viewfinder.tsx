@@ -3,7 +3,12 @@ import * as Haptics from 'expo-haptics';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Animated, { useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MeasuredArea } from '@/components/page/MeasuredArea';
@@ -94,6 +99,7 @@ export function Viewfinder(props: ViewfinderProps) {
     isReady && canShoot && intake.pendingCount === 0,
   );
   const blinkOpacity = useSharedValue(0);
+  const blinkStyle = useAnimatedStyle(() => ({ opacity: blinkOpacity.get() }));
 
   function shoot(): void {
     void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
@@ -123,10 +129,7 @@ export function Viewfinder(props: ViewfinderProps) {
           }
         </MeasuredArea>
         <Animated.View
-          style={[
-            StyleSheet.absoluteFill,
-            { backgroundColor: colors.scrim, opacity: blinkOpacity },
-          ]}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, blinkStyle]}
         />
         <Column
           justify="space-between"
