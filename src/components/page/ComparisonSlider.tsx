@@ -12,6 +12,7 @@ import { getFittedViewport } from '@/domain/viewport';
 import { MIN_TOUCH_SIZE, motion } from '@/theme';
 
 import { createViewportFrame } from './MeasuredArea';
+import { PageImage } from './PageImage';
 import type { PagerSlot } from './PagePager';
 import { getSliderProps } from './sliderAccessibility';
 import { useZoom } from './useZoom';
@@ -75,7 +76,9 @@ export function ComparisonSlider({
       <Animated.View style={[StyleSheet.absoluteFill, styles.clip, clipStyle]}>
         <Animated.View style={[StyleSheet.absoluteFill, clippedContentStyle]}>
           <ZoomLayer zoom={zoom}>
-            <PageSheet
+            <PageImage
+              fullResolution
+              flex={1}
               source={layers.originalHash}
               label={t('result.originalPage', { number: pageNumber })}
             />

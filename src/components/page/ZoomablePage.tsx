@@ -56,7 +56,7 @@ export function ZoomArea({ zoom, onZoomChange, children }: ZoomAreaProps) {
 
 export function PageSheet({ source, label }: { source: ImageSource; label: string }) {
   return (
-    <Column flex={1} radius="page" shadow="page" background="page">
+    <Column flex={1} radius="page" shadow="card" background="page">
       <PageImage fullResolution flex={1} source={source} label={label} />
     </Column>
   );

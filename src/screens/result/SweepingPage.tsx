@@ -71,7 +71,7 @@ export function SweepingPage({ page }: { page: Page }) {
         const pageSize = createViewportFrame(container, page).page;
         return (
           <Column center flex={1}>
-            <Column {...pageSize} radius="page" shadow="page" background="page">
+            <Column {...pageSize} radius="page" shadow="card" background="page">
               <PageImage
                 flex={1}
                 source={page.originalHash}
