@@ -33,7 +33,7 @@ test('an edit is still there after a restart', async ({ app }) => {
 
   await app.restart();
   await app.getButton(/Motion and Speed/).click();
-  await app.getButton(/Word/).click();
+  await app.getButton(/^Edit as a Word document/).click();
 
   await expect(app.getButton(`${LAST_CELL}: 0.3`)).toBeVisible();
 });

@@ -37,7 +37,7 @@ def create_fake_layout() -> LayoutDocument:
         title.model_copy(update={"font_size": 24, "line_height": 32, "heading_level": 1}),
         create_paragraph("Time: 45 minutes · Total: 100 points", alignment="center"),
         create_heading("I. Reading a graph (20 points)"),
-        Figure(picture=draw_graph(), left=270, top=0),
+        Figure(picture=draw_graph(), left=270, top=8),
         create_paragraph("1. The graph shows a journey.", right_indent=215),
         create_paragraph("(a) Find the speed from 0 s to 2 s.", left_indent=20, right_indent=260),
         create_paragraph(

@@ -11,6 +11,8 @@ import { ParagraphView, type ParagraphViewProps } from './ParagraphView';
 import { getPictureSource } from './SegmentView';
 import { TableView } from './TableView';
 
+const TABLE_MARGIN = 5;
+
 export interface EditingState {
   editedParagraphs: ParagraphsById;
   selection: Selection | null;
@@ -72,11 +74,17 @@ export function ColumnView({ blocks, scale, editedParagraphs, selection }: Colum
       }
       views.push(
         block.kind === 'table' ? (
-          <View key={index} style={{ marginTop: block.spaceBefore * scale.width }}>
+          <View
+            key={index}
+            style={{
+              marginTop: Math.max(block.spaceBefore * scale.width, TABLE_MARGIN),
+              marginBottom: TABLE_MARGIN,
+            }}
+          >
             <TableView table={block} scale={scale} renderParagraph={renderParagraph} />
           </View>
         ) : (
-          <View key={index} style={{ marginTop: getSpaceBefore(block, scale) }}>
+          <View key={index} style={{ marginTop: getSpaceBefore(block, scale), zIndex: 1 }}>
             {renderParagraph({ paragraph: block })}
           </View>
         ),

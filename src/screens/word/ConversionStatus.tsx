@@ -25,7 +25,7 @@ import { cancelConversion, retryConversion, type WordPage } from '@/services/wor
 
 import { SweepingPage } from '../result/SweepingPage';
 
-export function PagePhoto({ page }: { page: Page }) {
+function PagePhoto({ page }: { page: Page }) {
   const { t } = useTranslation('word');
   const label = t('editor.photo', { number: page.index + 1 });
   return (

@@ -48,7 +48,7 @@ export function PageEditor(props: PageEditorProps) {
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
-      style={{ flex: 3 }}
+      style={{ flexGrow: 3, flexBasis: 0 }}
       {...scrollHandlers}
     >
       <Column ref={contentRef} collapsable={false} padding={PAGE_MARGIN} gap={14}>

@@ -5,7 +5,6 @@ import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
 import {
-  Column,
   ErrorState,
   GradientHeader,
   IconButton,
@@ -18,12 +17,13 @@ import type { Edit } from '@/services/word/layoutEditor';
 import { hasColumns } from '@/services/word/layoutTree';
 import type { WordPage } from '@/services/word/wordPages';
 
-import { ConversionFailure, ConversionProgress, PagePhoto } from './ConversionStatus';
+import { ConversionFailure, ConversionProgress } from './ConversionStatus';
 import type { Selection } from './EditingContext';
 import { EditorPanel } from './EditorPanel';
 import { HandwritingChoiceView } from './HandwritingChoiceView';
 import { PageChips } from './PageChips';
 import { PageEditor } from './PageEditor';
+import { PhotoPane } from './PhotoPane';
 import { UnsavedEditsGuard } from './UnsavedEditsGuard';
 import { useLayoutEditor } from './useLayoutEditor';
 
@@ -101,11 +101,7 @@ export function PaperEditor({ paper, wordPages, wordPage, onPageChange }: PaperE
     if (layoutQuery.isError) return <ErrorState onRetry={layoutQuery.refetch} />;
     return (
       <>
-        {isPhotoVisible && (
-          <Column flex={2} background="surfaceMuted">
-            <PagePhoto key={page.id} page={page} />
-          </Column>
-        )}
+        {isPhotoVisible && <PhotoPane key={`photo-${page.id}`} page={page} />}
         {layout ? (
           <PageEditor
             key={page.id}

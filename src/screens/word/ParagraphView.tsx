@@ -2,14 +2,16 @@ import { memo } from 'react';
 import { View, type FlexStyle, type ViewStyle } from 'react-native';
 import styled from 'styled-components/native';
 
-import type { Paragraph } from '@/api/word';
-import { splitSegments } from '@/services/word/paragraphEditing';
+import type { Paragraph, Run } from '@/api/word';
+import { getText, splitSegments } from '@/services/word/paragraphEditing';
 import { themes } from '@/theme';
 
 import type { PageScale } from './pageScale';
 import { SegmentView } from './SegmentView';
 
 const SEGMENT_GAP = 8;
+const MAX_SHORT_SEGMENT_LENGTH = 14;
+const MIN_LONG_SEGMENT_WIDTH = 90;
 /** An indent leaves at least this share of the line for the text. */
 const MAX_INDENT = '62%';
 
@@ -44,16 +46,19 @@ export interface ParagraphViewProps {
 /** Returns each segment's flex style: it reaches its tab stop, and wraps if there is no room. */
 function getSegmentStyles(
   paragraph: Paragraph,
-  count: number,
+  segments: Run[][],
   indent: number,
   scale: PageScale,
 ): ViewStyle[] {
+  const count = segments.length;
   if (count === 1) return [{ flex: 1 }];
   const { tabStops } = paragraph;
   const starts = [indent, ...tabStops.map(({ position }) => position)];
   const endsAtRightEdge = tabStops.at(-1)?.alignment === 'right';
-  return Array.from({ length: count }, (_, index): ViewStyle => {
+  return segments.map((runs, index): ViewStyle => {
     if (index === count - 1) {
+      const isLong = !endsAtRightEdge && getText(runs).length > MAX_SHORT_SEGMENT_LENGTH;
+      if (isLong) return { flex: 1, minWidth: MIN_LONG_SEGMENT_WIDTH };
       return { maxWidth: '100%', alignSelf: 'flex-end', marginLeft: endsAtRightEdge ? 'auto' : 0 };
     }
     if (endsAtRightEdge && count === 2) return { flex: 1, marginRight: SEGMENT_GAP };
@@ -72,7 +77,7 @@ export const ParagraphView = memo(function ParagraphView({
 }: ParagraphViewProps) {
   const segments = splitSegments(paragraph);
   const indent = Math.max(0, paragraph.leftIndent + Math.min(0, paragraph.firstLineIndent));
-  const segmentStyles = getSegmentStyles(paragraph, segments.length, indent, scale);
+  const segmentStyles = getSegmentStyles(paragraph, segments, indent, scale);
   const cellStyle = cellLabel ? { flexGrow: 1, paddingHorizontal: 2 } : null;
   return (
     <View

@@ -16,11 +16,18 @@ import { getText, hasStyle } from '@/services/word/paragraphEditing';
 import { useTheme } from '@/theme';
 
 import { useEditingActions } from './EditingContext';
-import { DOCUMENT_FONT, getFontMetrics, scaleBlanks, type PageScale } from './pageScale';
+import {
+  DOCUMENT_FONT,
+  getFontMetrics,
+  getPictureScale,
+  scaleBlanks,
+  type PageScale,
+} from './pageScale';
 
 const MAX_SEGMENT_LENGTH = 5000;
 const SCRIPT_SIZE_RATIO = 0.7;
-const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
+const PLAIN_CHARACTERS = '0123456789+-()abijkmntxyz';
+const RAISED_CHARACTERS = '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁽⁾ᵃᵇⁱʲᵏᵐⁿᵗˣʸᶻ';
 /** Gives an empty last line its height. */
 const ZERO_WIDTH_SPACE = '\u200b';
 
@@ -36,13 +43,17 @@ function getEmphasis(runs: Run[]): TextStyle {
   };
 }
 
-function RunView({ run, fontSize, scale }: { run: Run; fontSize: number; scale: PageScale }) {
+interface RunViewProps {
+  run: Run;
+  paragraph: Paragraph;
+  scale: PageScale;
+}
+
+function RunView({ run, paragraph, scale }: RunViewProps) {
   const { t } = useTranslation('word');
   if (run.kind === 'picture') {
     const { width, height } = run.picture;
-    // A formula keeps its size relative to the text, as long as it is no wider than a few words.
-    const isSmall = Math.max(width, height) * scale.text < 6 * fontSize;
-    const pictureScale = isSmall ? scale.text : scale.width;
+    const pictureScale = getPictureScale(run.picture, paragraph, scale);
     return (
       <Image
         aria-label={t('editor.inlinePicture')}
@@ -52,11 +63,15 @@ function RunView({ run, fontSize, scale }: { run: Run; fontSize: number; scale: 
     );
   }
   const style = { ...getEmphasis([run]), color: run.color ?? undefined };
-  // React Native cannot raise part of a text, but Unicode has raised digits.
-  if (run.script === 'superscript' && /^\d+$/.test(run.text)) {
-    const digits = Array.from(run.text, (digit) => SUPERSCRIPT_DIGITS[Number(digit)]);
-    return <Text style={style}>{digits.join('')}</Text>;
+  // React Native cannot raise part of a text, but Unicode has raised characters.
+  if (run.script === 'superscript') {
+    const raised = Array.from(
+      run.text,
+      (item) => RAISED_CHARACTERS[PLAIN_CHARACTERS.indexOf(item)],
+    );
+    if (raised.every(Boolean)) return <Text style={style}>{raised.join('')}</Text>;
   }
+  const { fontSize } = getFontMetrics(paragraph, scale);
   return (
     <Text style={[style, run.script && { fontSize: fontSize * SCRIPT_SIZE_RATIO }]}>
       {scaleBlanks(run.text, scale)}
@@ -147,7 +162,7 @@ export function SegmentView(props: SegmentViewProps) {
       {/* A fixed line height would clip a picture. */}
       <Text style={[textStyle, hasPicture && { lineHeight: undefined }]}>
         {runs.map((run, runIndex) => (
-          <RunView key={runIndex} run={run} fontSize={fontSize} scale={scale} />
+          <RunView key={runIndex} run={run} paragraph={paragraph} scale={scale} />
         ))}
         {ZERO_WIDTH_SPACE}
       </Text>

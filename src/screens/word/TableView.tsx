@@ -7,10 +7,8 @@ import { useTheme } from '@/theme';
 
 import type { PageScale } from './pageScale';
 import type { ParagraphViewProps } from './ParagraphView';
-import { groupCells, type Axis } from './tableGrid';
+import { getColumnWidths, groupCells, sum, type Axis } from './tableGrid';
 
-/** The narrowest column is at least this many characters wide; a wider table scrolls. */
-const MIN_COLUMN_WIDTH_IN_EMS = 2.5;
 const MIN_ROW_HEIGHT_IN_EMS = 2.1;
 const BORDER_WIDTH = 0.75;
 
@@ -20,18 +18,12 @@ interface TableViewProps {
   renderParagraph: (props: Pick<ParagraphViewProps, 'paragraph' | 'cellLabel'>) => ReactNode;
 }
 
-function sum(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
-
 export function TableView({ table, scale, renderParagraph }: TableViewProps) {
   const { t } = useTranslation('word');
   const borderColor = useTheme().colors.inkPrint;
   const em = Math.min(...table.cells.map((cell) => cell.paragraph.fontSize)) * scale.text;
-  const isOverview = scale.text === scale.width;
-  const minColumnWidth = isOverview ? 0 : MIN_COLUMN_WIDTH_IN_EMS * em;
-  const minRowHeight = isOverview ? 0 : MIN_ROW_HEIGHT_IN_EMS * em;
-  const widths = table.columnWidths.map((width) => Math.max(width * scale.width, minColumnWidth));
+  const minRowHeight = scale.text === scale.width ? 0 : MIN_ROW_HEIGHT_IN_EMS * em;
+  const widths = getColumnWidths(table, scale);
   const heights = table.rowHeights.map((height) => Math.max(height * scale.width, minRowHeight));
 
   function renderCell(cell: TableCell): ReactNode {

@@ -1,10 +1,13 @@
 import { Platform, type TextStyle } from 'react-native';
 
-import type { Paragraph } from '@/api/word';
+import type { Paragraph, Picture } from '@/api/word';
 import { clamp } from '@/domain/geometry';
 
 const READING_FONT_SIZE = 13.5;
-const MAX_FONT_SIZE = 21;
+const MIN_TITLE_FONT_SIZE = 16;
+const LINE_SPACING = 1.65;
+const MAX_FORMULA_HEIGHT_IN_EMS = 3.2;
+const MAX_FORMULA_WIDTH = 180;
 const MAX_WIDTH_SCALE = 1.4;
 
 /** The closest system font to the .docx file's. */
@@ -30,11 +33,16 @@ export function getFontMetrics(
   paragraph: Paragraph,
   scale: PageScale,
 ): Required<Pick<TextStyle, 'fontSize' | 'lineHeight'>> {
-  const fontSize = Math.min(paragraph.fontSize * scale.text, MAX_FONT_SIZE);
-  return {
-    fontSize,
-    lineHeight: fontSize * clamp(paragraph.lineHeight / paragraph.fontSize, 1.4, 1.8),
-  };
+  // A title is not enlarged like the body, so that it still fits on its line.
+  const maxSize = Math.max(MIN_TITLE_FONT_SIZE, paragraph.fontSize * scale.width);
+  const fontSize = Math.min(paragraph.fontSize * scale.text, maxSize);
+  return { fontSize, lineHeight: fontSize * LINE_SPACING };
+}
+
+/** A formula keeps its size relative to the text, and a figure relative to the column. */
+export function getPictureScale(picture: Picture, paragraph: Paragraph, scale: PageScale): number {
+  if (picture.height > MAX_FORMULA_HEIGHT_IN_EMS * paragraph.fontSize) return scale.width;
+  return clamp(MAX_FORMULA_WIDTH / picture.width, scale.width, scale.text);
 }
 
 /** Returns the space above a block, less the height that its enlarged line already adds. */

@@ -1,4 +1,14 @@
-import type { TableCell } from '@/api/word';
+import type { Table, TableCell } from '@/api/word';
+import { clamp } from '@/domain/geometry';
+import { getText } from '@/services/word/paragraphEditing';
+
+import type { PageScale } from './pageScale';
+
+const CELL_PADDING_IN_EMS = 0.5;
+/** A column is wide enough for this much of its text before the text wraps. */
+const MAX_UNWRAPPED_WIDTH_IN_EMS = 3;
+/** Leaves room for the outer borders of a table that fills its column. */
+const OUTER_BORDER_ALLOWANCE = 3;
 
 export type Axis = 'row' | 'column';
 
@@ -25,4 +35,29 @@ export function groupCells(cells: TableCell[], axis: Axis): CellGroup[] {
     }
   }
   return groups;
+}
+
+export function sum(values: number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}
+
+function getMinWidth({ paragraph }: TableCell): number {
+  const characters = Array.from(getText(paragraph.runs));
+  const textWidth = sum(characters.map((character) => (character > '\u2000' ? 1 : 0.55)));
+  return (
+    (clamp(textWidth, 1, MAX_UNWRAPPED_WIDTH_IN_EMS) + CELL_PADDING_IN_EMS) * paragraph.fontSize
+  );
+}
+
+/** Widens the columns that enlarged text would not fit, at the expense of the others. */
+export function getColumnWidths(table: Table, scale: PageScale): number[] {
+  const columns = table.columnWidths.map((width, index) => {
+    const cells = table.cells.filter((cell) => cell.columnIndex === index && cell.columnSpan === 1);
+    const minWidth = Math.max(0, ...cells.map(getMinWidth)) * scale.text;
+    return { minWidth, slack: Math.max(0, width * scale.width - minWidth) };
+  });
+  const tableWidth = sum(table.columnWidths) * scale.width - OUTER_BORDER_ALLOWANCE;
+  const freeWidth = Math.max(0, tableWidth - sum(columns.map(({ minWidth }) => minWidth)));
+  const totalSlack = Math.max(1, sum(columns.map(({ slack }) => slack)));
+  return columns.map(({ minWidth, slack }) => minWidth + (freeWidth * slack) / totalSlack);
 }

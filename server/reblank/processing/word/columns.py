@@ -22,7 +22,8 @@ HEADER_ZONE_RATIO = 0.085
 FOOTER_ZONE_RATIO = 0.9
 MIN_GUTTER_IN_EMS = 0.6
 MIN_SENTENCE_COUNT = 4
-PAGE_NUMBER_PATTERN = re.compile(r"^(?:\W*\d{1,3}\W*){1,2}$|第\s*\d+\s*页|^Page \d+")
+# The recogniser reads the dashes around a page number as 一 at times.
+PAGE_NUMBER_PATTERN = re.compile(r"^(?:[\W一]*\d{1,3}[\W一]*){1,2}$|第\s*\d+\s*页|^Page \d+")
 
 Band = list[list[Element]]
 

@@ -25,8 +25,8 @@ def compose_layout(content: PageContent, picture_scale: float) -> LayoutDocument
     regions = find_regions(content)
     body = _enclose([element for band in regions.bands for column in band for element in column])
     text_area = _enclose(content.elements)
-    left = max(0, text_area.left)
-    right = min(content.bounds.right, text_area.right + round(0.5 * typography.em))
+    left = text_area.left
+    right = text_area.right + round(0.5 * typography.em)
 
     header_top, header, header_bottom = _build_margin_text(regions.header, typography, left, right)
     top_margin = max(header_bottom, to_points(body.top - 0.7 * typography.em))

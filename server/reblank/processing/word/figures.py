@@ -63,13 +63,11 @@ def extract_binding_margins(page: Page) -> list[Crop]:
 def find_drawings(page: Page, fragments: list[Fragment]) -> Drawings:
     """Group the unclaimed ink by proximity and classify each group."""
     em, bounds = page.em, page.bounds
-    components = page.find_ink()
     drawings = Drawings()
     for group in find_components(apply_morphology(page.ink, cv2.MORPH_DILATE, 0.5 * em, 0.5 * em)):
-        members = [item.box for item in components if _is_inside(item.box, group.box)]
-        if not members:
-            continue
-        box = enclose_boxes(members)
+        ink = page.ink[group.box.slices] & group.mask
+        x, y, width, height = cv2.boundingRect(ink.astype(np.uint8))
+        box = Box(x, y, x + width, y + height).translate(group.box.left, group.box.top)
         edge_distance = min(box.left, box.top, bounds.right - box.right, bounds.bottom - box.bottom)
         is_rule = min(box.width, box.height) < 0.7 * em
         if box.width < 3 * em and box.height < 1.5 * em:
@@ -84,7 +82,7 @@ def find_drawings(page: Page, fragments: list[Fragment]) -> Drawings:
             drawings.decorations.append(box)
         else:
             drawings.figures.append(box)
-    drawings.figures = merge_boxes(drawings.figures, 0, 0)
+    drawings.figures = merge_boxes(drawings.figures, em / 2, 0)
     max_area = MAX_DECORATION_AREA_RATIO * bounds.area
     drawings.decorations = [box for box in drawings.decorations if box.area < max_area]
     return drawings
@@ -184,5 +182,6 @@ def _read_punctuation(page: Page, mark: Box, row_boxes: list[Box]) -> list[Fragm
         text = "。"
     else:
         # The enumeration comma is a diagonal stroke.
-        text = "、" if core.trace() > 1.3 * np.fliplr(core).trace() else "."
+        is_diagonal = core.trace() > 1.3 * np.fliplr(core).trace() and core.mean() < 0.6
+        text = "、" if is_diagonal else "."
     return [Fragment(mark, [Phrase(text)], em, mark.bottom)]

@@ -30,14 +30,30 @@ X_HEIGHT_LETTERS = frozenset("acegmnopqrsuvwxyz")
 
 def read_lines(page: Page, engine: OcrEngine, underlines: list[Box]) -> list[Fragment]:
     """Read the ink inside each detected line. Each component belongs to one line."""
-    line_boxes = [box for box in page.line_boxes if box.height < max(2 * box.width, 2 * page.em)]
+    page_components = page.find_ink()
+    is_banner = np.zeros_like(page.ink)
+    for component in page_components:
+        if component.is_banner(page.em):
+            is_banner[component.box.slices] |= component.mask
+    # Sideways text and text on dark artwork stay in their pictures.
+    line_boxes = [
+        box
+        for box in page.line_boxes
+        if box.height < max(2 * box.width, 2 * page.em)
+        and is_banner[box.slices].sum() < 0.25 * box.area
+    ]
     components_by_line: dict[Box, list[Component]] = {}
-    for component in page.find_ink():
+    for component in page_components:
         box = component.box
         # The detector often leaves out the punctuation at the end of a line.
         reach = 0.6 * page.em if max(box.width, box.height) < 0.45 * page.em else 0
-        owners = [line for line in line_boxes if line.expand(reach, 0).contains_center(box)]
-        if not owners or component.is_banner(page.em):
+        x, y = box.center_x, box.center_y
+        owners = [
+            line
+            for line in line_boxes
+            if line.top <= y < line.bottom and line.left - reach <= x < line.right + reach
+        ]
+        if not owners:
             continue
         owner = min(owners, key=lambda line: abs(line.center_y - box.center_y) - line.width / 200)
         if box.get_shared_area(owner.expand(reach, 0)) >= 0.7 * box.area:

@@ -63,7 +63,12 @@ class Box:
         return max(0, self.get_x_overlap(other)) * max(0, self.get_y_overlap(other))
 
     def intersects(self, other: "Box") -> bool:
-        return self.get_x_overlap(other) > 0 and self.get_y_overlap(other) > 0
+        return (
+            self.top < other.bottom
+            and other.top < self.bottom
+            and self.left < other.right
+            and other.left < self.right
+        )
 
     def contains_center(self, other: "Box") -> bool:
         return self.left <= other.center_x < self.right and self.top <= other.center_y < self.bottom

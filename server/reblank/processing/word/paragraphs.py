@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from itertools import pairwise
-from statistics import median_low
+from statistics import median, median_low
 
 from reblank.processing.word.elements import ITEM_NUMBER_PATTERN, SECTION_NUMBER_PATTERN
 from reblank.processing.word.geometry import Box
@@ -131,7 +131,8 @@ def create_paragraph(
     elif not paragraph.tab_stops and not ITEM_NUMBER_PATTERN.match(lines[0].row.text):
         left_gap, right_gap = first_box.left - left_edge, right_edge - first_box.right
         tolerance = (4 if paragraph.heading_level else 1.5) * em
-        if min(left_gap, right_gap) > 2.5 * em and abs(left_gap - right_gap) < tolerance:
+        min_gap = (0.8 if paragraph.heading_level == 1 else 2.5) * em
+        if min(left_gap, right_gap) > min_gap and abs(left_gap - right_gap) < tolerance:
             paragraph.alignment = "center"
         elif right_gap < em and left_gap > (right_edge - left_edge) / 2:
             paragraph.alignment = "right"
@@ -149,8 +150,8 @@ def _get_heading_level(lines: list[Line], typography: Typography) -> int | None:
 
 
 def measure_line_pitch(lines: list[Line]) -> float:
-    """Return the shortest distance between two consecutive baselines, in pixels."""
-    return min(second.row.baseline - first.row.baseline for first, second in pairwise(lines))
+    """Return the usual distance between two consecutive baselines, in pixels."""
+    return median(second.row.baseline - first.row.baseline for first, second in pairwise(lines))
 
 
 def fit_paragraph(paragraph: Paragraph, width: float, line_count: int) -> ParagraphSize:

@@ -1,7 +1,11 @@
 """Layout decisions, tested on elements with known positions and without OCR."""
 
+import numpy as np
+from hypothesis import given, settings
+from hypothesis import strategies as st
+
 from reblank.processing.word.composition import compose_layout
-from reblank.processing.word.elements import Element, Fragment, PageContent, Phrase
+from reblank.processing.word.elements import Blank, Crop, Element, Fragment, PageContent, Phrase
 from reblank.processing.word.geometry import Box
 from reblank.processing.word.layout import LayoutDocument
 from reblank.processing.word.metrics import contains_chinese, measure_text
@@ -96,3 +100,20 @@ def test_page_number_goes_into_the_footer() -> None:
 def test_running_title_goes_into_the_header() -> None:
     layout = compose(create_fragment("Grade 7 physics", 100, 100), *create_list("123", 100))
     assert [get_text(paragraph) for paragraph in layout.header] == ["Grade 7 physics"]
+
+
+@st.composite
+def generate_element(draw: st.DrawFn) -> Element:
+    left, top = draw(st.integers(-3, 1200)), draw(st.integers(-3, 2200))
+    box = Box(left, top, left + draw(st.integers(4, 500)), top + draw(st.integers(4, 200)))
+    text = draw(st.sampled_from(["(", ")", "A.", "12", "一、填空", "。", "posi-", SENTENCE]))
+    image = np.zeros((box.height, box.width, 3), np.uint8)
+    fragment = Fragment(box, [Phrase(text, stroke_width=2)], box.height, box.bottom)
+    elements: list[Element] = [fragment, Blank(box), Crop(box, image, draw(st.booleans()))]
+    return draw(st.sampled_from(elements))
+
+
+@settings(max_examples=150, deadline=None, derandomize=True)
+@given(st.lists(generate_element(), max_size=25))
+def test_text_survives_any_arrangement_of_other_elements(elements: list[Element]) -> None:
+    assert "Marker" in compose(create_fragment("Marker", 800, 1200), *elements).model_dump_json()
