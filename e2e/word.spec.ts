@@ -25,7 +25,7 @@ test('an edit is still there after a restart', async ({ app }) => {
   await app.launch();
   await grantVip(app);
   await setFakeProcessor(app, { behavior: 'succeed' });
-  await openWordEditor(app);
+  await openWordEditor(app, 1, 'word');
   await startConversion(app);
   await app.getButton(LAST_CELL).click();
   await app.page.keyboard.type('0.3');

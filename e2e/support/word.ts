@@ -1,11 +1,17 @@
 import { strFromU8, unzipSync } from 'fflate';
 
+import type { PaperMode } from '@/domain/page';
+
 import { expect, SAMPLE_PAGE, type App } from './app';
 
-/** Opens the Word Editor on a new paper whose pages are already erased. */
-export async function openWordEditor(app: App, pageCount = 1): Promise<void> {
+/** Opens the Word Editor on a new paper whose pages need no erasing. */
+export async function openWordEditor(
+  app: App,
+  pageCount = 1,
+  mode: PaperMode = 'erase',
+): Promise<void> {
   const pages = Array.from({ length: pageCount }, () => SAMPLE_PAGE);
-  const paper = { title: 'Motion and Speed', subject: 'physics' } as const;
+  const paper = { title: 'Motion and Speed', subject: 'physics', mode } as const;
   const { paperId } = await app.control('seedPaper', paper, pages);
   await app.control('openScreen', 'WordEditor', { paperId });
 }
