@@ -6,6 +6,8 @@ import type { SqliteConnection, SqlValue } from '@/platform/sqlite';
 
 import { applyMigrations } from './applyMigrations';
 
+const PAGE_CACHE_KIBIBYTES = 32 * 1024;
+
 /** What a repository function queries: `Database.reader` or a transaction. */
 export type Executor = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
 
@@ -19,6 +21,8 @@ export interface Database {
 }
 
 export async function openDatabase(connection: SqliteConnection): Promise<Database> {
+  // The default of 2 MB is smaller than the indexes of 2,000 papers or 5,000 mistakes.
+  await connection.execute(`pragma cache_size = -${PAGE_CACHE_KIBIBYTES}`, []);
   await applyMigrations(connection);
   const orm = drizzle(
     async (statement, parameters: SqlValue[], method) => {
