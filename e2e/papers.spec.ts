@@ -1,4 +1,5 @@
 import { readPagePdf, type PdfPage } from '../testing/pagePdf';
+import { createPhoneNumber, signInByPhone } from './support/account';
 import { expect, SAMPLE_PAGE, test, type App } from './support/app';
 import { countInkPixels } from './support/pixels';
 
@@ -51,6 +52,20 @@ test('acceptance 07: a free PDF has the watermark, and HD is locked', async ({ a
     expect(await countInkPixels(jpeg, [WATERMARK_CORNER])).toBeGreaterThan(1000);
     expect(await countInkPixels(jpeg, [WHOLE_PAGE])).toBeGreaterThan(20_000);
   }
+});
+
+test('a guest’s blocked export continues after signing in and buying VIP', async ({ app }) => {
+  await app.launch();
+  await app.control('seedExportRecords', 3);
+  await openExportSheet(app);
+  await app.getButton('Share PDF').click();
+
+  await app.getButton('Start 7-day free trial').click();
+  await signInByPhone(app, createPhoneNumber());
+
+  await expect.poll(() => app.control('readExportRecords')).toHaveLength(4);
+  const [firstPage] = await readDeliveredPdf(app);
+  expect(await countInkPixels(firstPage!.jpeg, [WATERMARK_CORNER])).toBe(0);
 });
 
 test('acceptance 09: deleting a folder moves its papers to Unfiled', async ({ app }) => {
