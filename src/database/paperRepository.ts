@@ -51,8 +51,11 @@ function countPagesOfPaper(condition: SQL): SQL<number> {
   return sql`(select count(*) from ${pages} where ${isPageOfPaper} and ${condition})`;
 }
 
-/** Returns the papers with the given ids, newest first. */
-export function listPapersById(executor: Executor, paperIds: string[]): Promise<Paper[]> {
+function selectPapers(
+  executor: Executor,
+  condition: SQL | undefined,
+  limit: number,
+): Promise<Paper[]> {
   return executor
     .select({
       id: papers.id,
@@ -69,8 +72,14 @@ export function listPapersById(executor: Executor, paperIds: string[]): Promise<
     })
     .from(papers)
     .leftJoin(folders, isFolderOfPaper)
-    .where(and(isLivePaper, inArray(papers.id, paperIds)))
-    .orderBy(...newestFirst);
+    .where(condition)
+    .orderBy(...newestFirst)
+    .limit(limit);
+}
+
+/** Returns the papers with the given ids, newest first. */
+export function listPapersById(executor: Executor, paperIds: string[]): Promise<Paper[]> {
+  return selectPapers(executor, and(isLivePaper, inArray(papers.id, paperIds)), paperIds.length);
 }
 
 function matchFolder(folderId: PaperFilter['folderId']): SQL | undefined {
@@ -78,18 +87,50 @@ function matchFolder(folderId: PaperFilter['folderId']): SQL | undefined {
   return folderId === null ? isNull(folders.id) : eq(folders.id, folderId);
 }
 
+function matchFolderAndSubject({ folderId, subject }: PaperFilter): SQL | undefined {
+  return and(isLivePaper, matchFolder(folderId), subject && eq(papers.subject, subject));
+}
+
 /** Returns the ids of the papers that match `filter`, newest first. */
 export async function listPaperIds(executor: Executor, filter: PaperFilter): Promise<string[]> {
-  const { folderId, subject, search } = filter;
   const rows = await executor
     .select({ id: papers.id, title: papers.title })
     .from(papers)
     .leftJoin(folders, isFolderOfPaper)
-    .where(and(isLivePaper, matchFolder(folderId), subject && eq(papers.subject, subject)))
+    .where(matchFolderAndSubject(filter))
     .orderBy(...newestFirst);
   // SQLite's LIKE folds only ASCII case, and no full-width forms.
-  const isMatch = search ? createNameMatcher(search) : () => true;
+  const isMatch = filter.search ? createNameMatcher(filter.search) : () => true;
   return rows.filter((row) => isMatch(row.title)).map((row) => row.id);
+}
+
+export interface PaperList {
+  matchCount: number;
+  /** The newest matches, up to the limit. */
+  papers: Paper[];
+}
+
+export async function listPapers(
+  executor: Executor,
+  filter: PaperFilter,
+  limit: number,
+): Promise<PaperList> {
+  if (filter.search) {
+    const paperIds = await listPaperIds(executor, filter);
+    const firstPapers = await listPapersById(executor, paperIds.slice(0, limit));
+    return { matchCount: paperIds.length, papers: firstPapers };
+  }
+  const condition = matchFolderAndSubject(filter);
+  const total = await executor
+    .select({ matchCount: count() })
+    .from(papers)
+    .leftJoin(folders, isFolderOfPaper)
+    .where(condition)
+    .get();
+  return {
+    matchCount: total?.matchCount ?? 0,
+    papers: await selectPapers(executor, condition, limit),
+  };
 }
 
 export interface FolderPreview {

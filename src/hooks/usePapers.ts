@@ -14,6 +14,7 @@ import {
 import {
   findPaper,
   getPaperTotals,
+  listPaperIds,
   listPapers,
   updatePaper,
   type Paper,
@@ -36,6 +37,12 @@ export function usePaperList(filter: PaperFilter, limit: number): UseQueryResult
     (workspace) => listPapers(workspace, filter, limit),
     { placeholderData: keepPreviousData },
   );
+}
+
+export function usePaperIds(filter: PaperFilter, enabled: boolean): UseQueryResult<string[]> {
+  return useLocalQuery(['paperIds', filter], (workspace) => listPaperIds(workspace, filter), {
+    enabled,
+  });
 }
 
 export function usePaperTotals(): UseQueryResult<PaperTotals> {

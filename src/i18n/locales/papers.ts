@@ -85,7 +85,7 @@ export const papers = defineTranslations({
       readyCount_one: '{{number}} of {{count}} page ready',
       readyCount_other: '{{number}} of {{count}} pages ready',
     },
-    version: { label: 'Version', original: 'Original', blank: 'Blank', notes: 'Black and white' },
+    version: { label: 'Version', original: 'Original', blank: 'Blank', notes: 'B&W' },
   },
   zh: {
     title: '试卷',

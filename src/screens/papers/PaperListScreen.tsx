@@ -11,7 +11,7 @@ import {
   SearchField,
   useAndroidBackButton,
 } from '@/components/ui';
-import { useFolders } from '@/hooks/usePapers';
+import { useFolders, usePaperIds } from '@/hooks/usePapers';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { EmptyFolder } from './components/EmptyFolder';
@@ -34,8 +34,9 @@ export function PaperListScreen({ navigation, route }: ScreenProps<'PaperList'>)
   const folder = folders.data?.find(({ id }) => id === filter.folderId);
   const destination = folders.data?.find(({ id }) => id === destinationFolderId);
   const isFolderDeleted = Boolean(filter.folderId) && folders.isSuccess && !folder;
-  const matchingIds = browser.query.data?.paperIds ?? [];
+  const matchCount = browser.query.data?.matchCount ?? 0;
   const isSelecting = selection !== undefined;
+  const matchingIds = usePaperIds(browser.filter, isSelecting).data ?? [];
   const isAllSelected = matchingIds.length > 0 && matchingIds.every((id) => selection?.has(id));
   const { isFiltered, isEmpty } = browser;
 
@@ -73,6 +74,7 @@ export function PaperListScreen({ navigation, route }: ScreenProps<'PaperList'>)
           actions={
             <HeaderPill
               label={isAllSelected ? t('selectNone') : t('common:selectAll')}
+              disabled={matchingIds.length === 0}
               onPress={() =>
                 setSelection(new Set(isAllSelected ? [] : [...selection, ...matchingIds]))
               }
@@ -84,7 +86,7 @@ export function PaperListScreen({ navigation, route }: ScreenProps<'PaperList'>)
       ) : (
         <GradientHeader
           title={title}
-          subtitle={browser.query.data && t('paperCount', { count: matchingIds.length })}
+          subtitle={browser.query.data && t('paperCount', { count: matchCount })}
           onBack={navigation.goBack}
           actions={
             <>
@@ -92,7 +94,7 @@ export function PaperListScreen({ navigation, route }: ScreenProps<'PaperList'>)
                 variant="header"
                 icon="check-square"
                 label={t('select')}
-                disabled={matchingIds.length === 0}
+                disabled={matchCount === 0}
                 onPress={() => setSelection(new Set())}
               />
               {folder && <FolderMenu folder={folder} />}

@@ -61,7 +61,7 @@ export function PapersScreen() {
 
   const { search, subject, isSearching, query } = browser;
   const paperCount = totals.data?.paperCount ?? 0;
-  const matchCount = query.data?.paperIds.length ?? 0;
+  const matchCount = query.data?.matchCount ?? 0;
   const hasContent = paperCount > 0 || Boolean(folders.data?.length);
 
   function startSelection(selectedPaperIds: string[]) {

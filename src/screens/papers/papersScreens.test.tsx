@@ -103,7 +103,7 @@ describe('Export sheet', () => {
   test('the allowance falls after an export', async () => {
     await openExportSheet(await addPaper());
     await press('E-mail');
-    await waitFor(() => expect(screen.queryByText('Quality')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Quality')).not.toBeOnTheScreen());
     await press('Export');
     expect(await screen.findByText('2 of 3 free exports left today')).toBeOnTheScreen();
   });

@@ -10,6 +10,7 @@ const PAGE_SIZE = 60;
 interface PaperBrowser {
   search: string;
   subject: Subject | undefined;
+  filter: PaperFilter;
   isSearching: boolean;
   isFiltered: boolean;
   /** True when there is no paper even without a search or a subject. */
@@ -31,13 +32,10 @@ export function usePaperBrowser(initialFilter: PaperFilter, previewLimit?: numbe
   const { search, subject, limit } = state;
   const words = useDeferredValue(search.trim());
   const isSearching = words !== '';
-  const query = usePaperList(
-    { folderId: initialFilter.folderId, subject, search: words },
-    isSearching ? limit : (previewLimit ?? limit),
-  );
-
+  const filter = { folderId: initialFilter.folderId, subject, search: words };
+  const query = usePaperList(filter, isSearching ? limit : (previewLimit ?? limit));
   const isFiltered = isSearching || subject !== undefined;
-  const isEmpty = !isFiltered && !query.isPlaceholderData && query.data?.paperIds.length === 0;
+  const isEmpty = !isFiltered && !query.isPlaceholderData && query.data?.matchCount === 0;
 
   function changeFilter(changes: Partial<typeof state>): void {
     setState((current) => ({ ...current, ...changes, limit: PAGE_SIZE }));
@@ -46,6 +44,7 @@ export function usePaperBrowser(initialFilter: PaperFilter, previewLimit?: numbe
   return {
     search,
     subject,
+    filter,
     isSearching,
     isFiltered,
     isEmpty,

@@ -7,13 +7,7 @@ import type { Storage } from '../storage';
 export type Paper = paperRepository.Paper;
 export type PaperFilter = paperRepository.PaperFilter;
 export type PaperUpdate = paperRepository.PaperChanges & { paperId: string };
-
-export interface PaperList {
-  /** The ids of every match, newest first. */
-  paperIds: string[];
-  /** The first matches, up to the limit. */
-  papers: Paper[];
-}
+export type PaperList = paperRepository.PaperList;
 
 export interface PaperTotals {
   paperCount: number;
@@ -25,14 +19,16 @@ export async function findPaper({ database }: Storage, paperId: string): Promise
   return (await paperRepository.listPapersById(database.reader, [paperId]))[0] ?? null;
 }
 
-export async function listPapers(
-  { database: { reader } }: Storage,
+export function listPapers(
+  { database }: Storage,
   filter: PaperFilter,
   limit: number,
 ): Promise<PaperList> {
-  const paperIds = await paperRepository.listPaperIds(reader, filter);
-  const papers = await paperRepository.listPapersById(reader, paperIds.slice(0, limit));
-  return { paperIds, papers };
+  return paperRepository.listPapers(database.reader, filter, limit);
+}
+
+export function listPaperIds({ database }: Storage, filter: PaperFilter): Promise<string[]> {
+  return paperRepository.listPaperIds(database.reader, filter);
 }
 
 export async function getPaperTotals({ database }: Storage): Promise<PaperTotals> {

@@ -46,8 +46,8 @@ export function PaperListView({
   onLoadMore,
 }: PaperListViewProps) {
   if (query.isError) return <ErrorState onRetry={query.refetch} />;
-  const { papers = [], paperIds = [] } = query.data ?? {};
-  const canLoadMore = papers.length < paperIds.length && !query.isPlaceholderData;
+  const { papers = [], matchCount = 0 } = query.data ?? {};
+  const canLoadMore = papers.length < matchCount && !query.isPlaceholderData;
   return (
     <FlashList
       data={papers}

@@ -52,7 +52,7 @@ function PageTools({ paper, page, version, onVersionChange }: PageToolsProps) {
   }
 
   return (
-    <Row gap={12} paddingX={spacing.screen} paddingBottom={14}>
+    <Row gap={8} paddingX={spacing.screen} paddingBottom={14}>
       {hasTwoVersions(paper.mode) ? (
         <>
           <IconButton
