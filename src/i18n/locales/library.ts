@@ -35,7 +35,7 @@ export const library = defineTranslations({
     },
     empty: {
       title: 'No practice papers yet',
-      message: 'New papers appear here as soon as they’re added.',
+      message: 'New papers will appear here.',
       action: 'Check again',
     },
     offline: {

@@ -141,7 +141,7 @@ export const vip = defineTranslations({
       serverUnreachable: { title: '无法连接再练卷', message: '没有扣费，请检查网络后重试。' },
       paymentFailed: { title: '购买没有完成', message: '请到应用商店检查付款方式后重试。' },
       restoreFailed: { title: '没能恢复购买', message: '请先登录应用商店，再试一次。' },
-      unconfirmed: { title: '正在确认你的购买', message: '不会重复扣费，确认后 VIP 会自动开通。' },
+      unconfirmed: { title: '正在确认你的购买', message: '不会重复扣费，确认后自动开通。' },
       otherAccount: { title: '订阅属于另一个账号', message: '请登录购买时使用的再练卷账号。' },
       invalidReceipt: {
         title: '无法验证这笔购买',

@@ -117,7 +117,9 @@ interface LibraryCardProps extends DownloadButtonProps {
 export function LibraryCard({ paper, downloads, onPress }: LibraryCardProps) {
   const { t } = useTranslation(['library', 'common']);
   const state = downloads.getState(paper);
-  const source = `${paper.edition} · ${t(`grades.grade${paper.grade}`)}`;
+  // A no-break space keeps "Grade 8" on one line in a narrow card.
+  const grade = t(`grades.grade${paper.grade}`).replace(' ', '\u00a0');
+  const source = `${paper.edition} · ${grade}`;
   const pageCount = t('common:pageCount', { count: paper.pageCount });
   return (
     <Card padding={0} style={{ flexGrow: 1 }}>

@@ -27,6 +27,8 @@ interface FilterFieldProps<Value> {
   label: string;
   options: FilterOption<Value>[];
   columnCount: number;
+  /** The field's share of the header's width. */
+  flex?: number;
   value: Value | null;
   onChange: (value: Value | null) => void;
 }
@@ -36,6 +38,7 @@ function FilterField<Value extends string | number>({
   label,
   options,
   columnCount,
+  flex = 1,
   value,
   onChange,
 }: FilterFieldProps<Value>) {
@@ -49,7 +52,7 @@ function FilterField<Value extends string | number>({
     <>
       <SelectField
         variant="header"
-        flex={1}
+        flex={flex}
         gap={2}
         paddingX={11}
         label={label}
@@ -94,6 +97,7 @@ export function FilterFields({ filter, onChange }: FilterProps) {
     <Row gap={8} align="stretch">
       <FilterField
         label={t('common:subject')}
+        flex={1.3}
         columnCount={2}
         options={SUBJECTS.map((subject) => ({
           value: subject,

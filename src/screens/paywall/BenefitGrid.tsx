@@ -17,8 +17,8 @@ export function BenefitGrid() {
   return (
     <Row wrap align="flex-start" style={{ rowGap: 12 }}>
       {BENEFITS.map(({ key, icon, tone }) => (
-        <Row key={key} accessible gap={10} width="50%">
-          <IconTile icon={icon} tone={tone} size={38} />
+        <Row key={key} accessible gap={8} width="50%">
+          <IconTile icon={icon} tone={tone} size={36} />
           <Column flex={1}>
             <Text variant="label">{t(`benefits.${key}.title`)}</Text>
             <Text variant="caption" color="textMuted">
