@@ -2,10 +2,12 @@
 
 import logging
 import multiprocessing
+import os
 import signal
 from contextlib import suppress
 from multiprocessing.connection import Connection
 from queue import Empty, LifoQueue
+from threading import Thread
 
 from reblank.jobs.processor import (
     JobErrorCode,
@@ -87,9 +89,17 @@ def serve_requests(processor: Processor, connection: Connection) -> None:
     # A signal to the process group stops the worker, which first waits for the running jobs.
     signal.signal(signal.SIGINT, signal.SIG_IGN)
     signal.signal(signal.SIGTERM, signal.SIG_IGN)
+    Thread(target=exit_with_parent, daemon=True).start()
     with suppress(EOFError, ConnectionError):
         while True:
             connection.send(call_processor(processor, connection.recv()))
+
+
+def exit_with_parent() -> None:
+    """Keep a hanging child from outliving a killed worker."""
+    if parent := multiprocessing.parent_process():
+        parent.join()
+        os._exit(1)
 
 
 def call_processor(

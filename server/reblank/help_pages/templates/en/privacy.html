@@ -26,7 +26,7 @@
 </section>
 <section>
   <h2>Deleting your data</h2>
-  <p>What you delete in the app is removed from the server after 30 days, and its images about a week later. Deleting your account in the Me tab signs out all your devices and removes your account and images from the server within 24 hours.</p>
+  <p>What you delete in the app is removed from the server after 30 days, and its images about a week later. Deleting your account in the Me tab signs out all your devices and removes your account and images from the server within 24 hours. Backups are kept for at most 30 days.</p>
 </section>
 <section>
   <h2>Children</h2>
