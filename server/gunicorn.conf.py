@@ -4,3 +4,5 @@ wsgi_app = "reblank.wsgi:create_production_app()"
 worker_class = "gthread"
 # At most the size of the database pool (5 connections and 10 overflow).
 threads = 8
+# The socket would be in the home directory, which instances share and a service user may lack.
+control_socket_disable = True
