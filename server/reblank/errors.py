@@ -8,6 +8,7 @@ from flask import Response, current_app, jsonify, request
 from pydantic import Field
 from sqlalchemy.exc import OperationalError
 from werkzeug.exceptions import ClientDisconnected, RequestEntityTooLarge
+from werkzeug.wsgi import get_input_stream
 
 from reblank.schemas import ApiModel
 
@@ -140,5 +141,12 @@ def discard_request_body() -> None:
     """
     request.max_content_length = MAX_DISCARDED_BODY_BYTES
     with suppress(RequestEntityTooLarge, ClientDisconnected):
-        while request.stream.read(DISCARD_CHUNK_BYTES):
+        # For a chunked body, request.stream may already have ended at the route's lower limit.
+        is_chunked = request.content_length is None
+        stream = (
+            get_input_stream(request.environ, max_content_length=MAX_DISCARDED_BODY_BYTES)
+            if is_chunked
+            else request.stream
+        )
+        while stream.read(DISCARD_CHUNK_BYTES):
             pass
