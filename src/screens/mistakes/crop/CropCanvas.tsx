@@ -56,7 +56,7 @@ export function CropCanvas({ visibleSize, page, state, dispatch }: CropCanvasPro
 
   return (
     <GestureDetector gesture={Gesture.Simultaneous(zoom.gesture, gesture)}>
-      <Animated.View collapsable={false} style={[container, scrollStyle]}>
+      <Animated.View testID="crop-canvas" collapsable={false} style={[container, scrollStyle]}>
         <ZoomLayer zoom={zoom}>
           <PageSheet
             source={page.originalHash}
