@@ -44,7 +44,7 @@ test('acceptance 03: two boxes marked as Math on a saved paper become two new Ma
   await app.launch();
   const { paperId } = await app.control('seedPaper', { subject: 'other' }, [SAMPLE_PAGE]);
   await app.control('openScreen', 'PaperDetail', { paperId });
-  await app.getButton(/mistakes$/i).click();
+  await app.getButton('Mistakes').click();
 
   await drawBox(app, QUESTION_REGIONS.simplify, 1);
   await app.getButton('Subject: Other').click();
