@@ -139,7 +139,7 @@ describe('from a paper', () => {
       { region: TEST_REGION },
     ]);
     await deletePapers(workspace, [paperId]);
-    await purgeDeletedRows(workspace, Date.now() + YEAR_MS);
+    await purgeDeletedRows(workspace, new Date(Date.now() + YEAR_MS));
     await deleteUnusedImages(workspace, Date.now() + YEAR_MS);
     const { originalHash, blankHash } = await getMistake(workspace, mistakeIds[0]!);
     const storedHashes = (await workspace.images.list()).map(({ hash }) => hash);

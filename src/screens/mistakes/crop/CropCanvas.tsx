@@ -14,6 +14,9 @@ import { motion } from '@/theme';
 import { BoxOutline, DrawingOutline, SavedOutline } from './BoxOutlines';
 import { useBoxGesture } from './useBoxGesture';
 
+/** The space that stays visible above and below the selected box, for its handles. */
+const BOX_MARGIN = 40;
+
 interface CropCanvasProps {
   visibleSize: Size;
   page: CropPage;
@@ -44,10 +47,14 @@ export function CropCanvas({ visibleSize, page, state, dispatch }: CropCanvasPro
   const selectedRegion = pageBoxes.find(({ id }) => id === selectedId)?.region;
   const scrollOffset = useSharedValue(0);
   useEffect(() => {
-    const { y, scale } = viewport.get();
-    const centerFraction = selectedRegion ? selectedRegion.y + selectedRegion.height / 2 : 0.5;
-    const centeredOffset = y + centerFraction * pageHeight * scale - visibleSize.height / 2;
-    const offset = clamp(centeredOffset, 0, fullHeight - visibleSize.height);
+    let offset = scrollOffset.get();
+    if (selectedRegion) {
+      const { y, scale } = viewport.get();
+      const top = y + selectedRegion.y * pageHeight * scale;
+      const bottom = top + selectedRegion.height * pageHeight * scale;
+      offset = clamp(offset, bottom + BOX_MARGIN - visibleSize.height, top - BOX_MARGIN);
+    }
+    offset = clamp(offset, 0, fullHeight - visibleSize.height);
     scrollOffset.set(withTiming(offset, { duration: motion.sheetDuration }));
   }, [fullHeight, pageHeight, scrollOffset, selectedRegion, viewport, visibleSize.height]);
   const scrollStyle = useAnimatedStyle(() => ({

@@ -46,7 +46,6 @@ export function useBoxGesture(
   }, [boxes, drag, preview]);
 
   const pan = Gesture.Pan()
-    .withTestId('box-drag')
     .maxPointers(1)
     .minDistance(MIN_DRAG_DISTANCE)
     .onBegin((event) => {
