@@ -109,16 +109,17 @@ export function listMistakeReferences(
   return executor
     .select({ id: mistakes.id, subject: mistakes.subject })
     .from(mistakes)
-    .where(matchFilter(filter));
+    .where(matchFilter(filter))
+    .orderBy(NEWEST_FIRST);
 }
 
-/** Lists the due mistakes, oldest first, with those that have no blank yet at the end. */
+/** Lists the due mistakes, newest first, with those that have no blank yet at the end. */
 export async function listDueMistakeIds(executor: Executor, now: Date): Promise<string[]> {
   const rows = await executor
     .select({ id: mistakes.id })
     .from(mistakes)
     .where(and(isLive, matchDue(now)))
-    .orderBy(isNull(mistakes.blankHash), mistakes.createdAt);
+    .orderBy(isNull(mistakes.blankHash), NEWEST_FIRST);
   return rows.map(({ id }) => id);
 }
 

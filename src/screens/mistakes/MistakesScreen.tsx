@@ -6,7 +6,6 @@ import { Column, GradientHeader, IconButton, Screen } from '@/components/ui';
 import { EMPTY_FILTER, resolveTags } from '@/domain/mistake';
 import { useMistakeCounts } from '@/hooks/useMistakes';
 import { useTags } from '@/hooks/useTags';
-import type { Mistake } from '@/services/mistakes/mistakes';
 
 import { DueCard } from './list/DueCard';
 import { EmptyNotebook } from './list/EmptyNotebook';
@@ -20,17 +19,18 @@ export function MistakesScreen() {
   const { t } = useTranslation('mistakes');
   const navigation = useNavigation();
   const counts = useMistakeCounts().data;
-  const { selection, select, toggle, exit } = useSelection();
   const [chosenFilter, setFilter] = useState(EMPTY_FILTER);
   // A tag may be deleted while it filters the list.
   const tagIds = resolveTags(chosenFilter.tagIds, useTags()).map(({ id }) => id);
   const filter = { ...chosenFilter, tagIds };
+  const selection = useSelection(filter);
+  const selectedIds = [...selection.ids];
   const openMistake = useCallback(
-    ({ id }: Mistake) => navigation.navigate('MistakeDetail', { mistakeId: id }),
+    (mistakeId: string) => navigation.navigate('MistakeDetail', { mistakeId }),
     [navigation],
   );
 
-  if (counts?.total === 0 && !selection) {
+  if (counts?.total === 0 && !selection.isActive) {
     return (
       <Screen>
         <GradientHeader title={t('title')} subtitle={t('empty.subtitle')} />
@@ -40,13 +40,8 @@ export function MistakesScreen() {
   }
   return (
     <Screen>
-      {selection ? (
-        <SelectionHeader
-          selectedCount={selection.size}
-          filter={filter}
-          onSelect={select}
-          onClose={exit}
-        />
+      {selection.isActive ? (
+        <SelectionHeader selection={selection} />
       ) : (
         <>
           <GradientHeader
@@ -65,7 +60,7 @@ export function MistakesScreen() {
                   icon="check-square"
                   variant="header"
                   label={t('selection.start')}
-                  onPress={() => select([])}
+                  onPress={() => selection.replace([])}
                 />
               </>
             }
@@ -78,11 +73,16 @@ export function MistakesScreen() {
       <MistakeList
         filter={filter}
         selection={selection}
-        onPress={selection ? toggle : openMistake}
-        onLongPress={toggle}
+        onOpen={openMistake}
         onClearFilter={() => setFilter(EMPTY_FILTER)}
       />
-      {selection && <SelectionPanel mistakeIds={[...selection.keys()]} onDeleted={exit} />}
+      {selection.isActive && (
+        <SelectionPanel
+          mistakeIds={selectedIds}
+          onTrim={(count) => selection.replace(selectedIds.slice(0, count))}
+          onDeleted={selection.exit}
+        />
+      )}
     </Screen>
   );
 }

@@ -16,7 +16,7 @@ import {
   StatRow,
 } from '@/components/ui';
 import { useDueSummary, useProgress } from '@/hooks/usePractice';
-import { formatDate } from '@/i18n/formatDate';
+import { formatMonthDay } from '@/i18n/formatDate';
 import type { ScreenProps } from '@/navigation/routes';
 import type { Progress } from '@/services/mistakes/practice';
 import { spacing } from '@/theme';
@@ -59,7 +59,9 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>) {
       <GradientHeader
         title={t('progress.title')}
         subtitle={
-          firstDay && lastDay && `${formatDate(firstDay.date)} – ${formatDate(lastDay.date)}`
+          firstDay &&
+          lastDay &&
+          `${formatMonthDay(firstDay.date)} – ${formatMonthDay(lastDay.date)}`
         }
         onBack={navigation.goBack}
         actions={

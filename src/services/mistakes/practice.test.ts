@@ -108,8 +108,8 @@ describe('schedule', () => {
   });
 
   test('a mistake without a blank comes last in the queue', async () => {
-    const pendingId = await seedPendingMistake(workspace);
     const readyId = await seedMistake(workspace);
+    const pendingId = await seedPendingMistake(workspace);
     expect(await listDueMistakeIds(workspace, new Date())).toEqual([readyId, pendingId]);
   });
 

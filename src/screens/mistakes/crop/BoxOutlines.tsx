@@ -176,7 +176,7 @@ export function SavedOutline({ zoom, region }: { zoom: Zoom; region: Rectangle }
           icon="check"
           label={t('crop.alreadySaved')}
           borderColor="borderStrong"
-          style={{ position: 'absolute', top: -11, right: 8 }}
+          style={{ position: 'absolute', top: 3, right: 3 }}
         />
       </AppThemeProvider>
     </Animated.View>

@@ -6,7 +6,7 @@ import { JobStatusBadge } from '@/components/page/JobStatus';
 import { Badge, Column, Divider, Row, SelectionMark, Text, Touchable } from '@/components/ui';
 import { getMastery } from '@/domain/mastery';
 import { resolveTags, type Tag } from '@/domain/mistake';
-import { formatDate } from '@/i18n/formatDate';
+import { formatMonthDay } from '@/i18n/formatDate';
 import type { Mistake } from '@/services/mistakes/mistakes';
 
 import { CropImage } from '../shared/CropImage';
@@ -17,8 +17,8 @@ interface MistakeCardProps {
   allTags: Tag[];
   /** Undefined outside selection mode. */
   isSelected: boolean | undefined;
-  onPress: (mistake: Mistake) => void;
-  onLongPress: (mistake: Mistake) => void;
+  onPress: (mistakeId: string) => void;
+  onLongPress: (mistakeId: string) => void;
 }
 
 export const MistakeCard = memo(function MistakeCard({
@@ -30,7 +30,7 @@ export const MistakeCard = memo(function MistakeCard({
 }: MistakeCardProps) {
   const { t } = useTranslation(['mistakes', 'common']);
   const tags = resolveTags(mistake.tagIds, allTags);
-  const date = formatDate(mistake.createdAt);
+  const date = formatMonthDay(mistake.createdAt);
   const label = [
     t('detail.title', { subject: t(`common:subjects.${mistake.subject}`) }),
     ...tags.map(({ name }) => name),
@@ -43,8 +43,8 @@ export const MistakeCard = memo(function MistakeCard({
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-label={label}
       aria-checked={isSelected}
-      onPress={() => onPress(mistake)}
-      onLongPress={() => onLongPress(mistake)}
+      onPress={() => onPress(mistake.id)}
+      onLongPress={() => onLongPress(mistake.id)}
       gap={9}
       padding={9}
       radius="card"
@@ -68,7 +68,7 @@ export const MistakeCard = memo(function MistakeCard({
         <Row flex={1} gap={6}>
           {tags[0] && <TagBadge tag={tags[0]} />}
           {tags.length > 1 && <Badge label={`+${tags.length - 1}`} paddingX={6} />}
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
+          <Text variant="caption" color="textMuted" style={{ flexShrink: 0 }}>
             {date}
           </Text>
         </Row>

@@ -35,19 +35,12 @@ function flattenSections(sections: NotebookSection[]): ListItem[] {
 
 interface MistakeListProps {
   filter: MistakeFilter;
-  selection: Selection | null;
-  onPress: (mistake: Mistake) => void;
-  onLongPress: (mistake: Mistake) => void;
+  selection: Selection;
+  onOpen: (mistakeId: string) => void;
   onClearFilter: () => void;
 }
 
-export function MistakeList({
-  filter,
-  selection,
-  onPress,
-  onLongPress,
-  onClearFilter,
-}: MistakeListProps) {
+export function MistakeList({ filter, selection, onOpen, onClearFilter }: MistakeListProps) {
   const { t } = useTranslation('mistakes');
   const tags = useTags();
   const [collapsedSubjects, setCollapsedSubjects] = useState<Subject[]>([]);
@@ -89,21 +82,20 @@ export function MistakeList({
           <MistakeCard
             mistake={item.mistake}
             allTags={tags}
-            isSelected={selection?.has(item.mistake.id)}
-            onPress={onPress}
-            onLongPress={onLongPress}
+            isSelected={selection.isActive ? selection.ids.has(item.mistake.id) : undefined}
+            onPress={selection.isActive ? selection.toggle : onOpen}
+            onLongPress={selection.toggle}
           />
         </Column>
       );
     }
     const { subject } = item.section;
-    const selectedSubjects = [...(selection?.values() ?? [])];
     return (
       <Column paddingX={spacing.screen} paddingBottom={2}>
         <SubjectHeader
           section={item.section}
-          selectedCount={selectedSubjects.filter((other) => other === subject).length}
-          onPress={() => setCollapsedSubjects(toggleValue(collapsedSubjects, subject))}
+          group={selection.isActive ? selection.getGroup(subject) : null}
+          onToggleCollapsed={() => setCollapsedSubjects(toggleValue(collapsedSubjects, subject))}
         />
       </Column>
     );
@@ -123,7 +115,10 @@ export function MistakeList({
       }}
       onEndReachedThreshold={2}
       showsVerticalScrollIndicator={false}
-      contentContainerStyle={{ paddingTop: selection ? 8 : 0, paddingBottom: spacing.listEnd }}
+      contentContainerStyle={{
+        paddingTop: selection.isActive ? 8 : 0,
+        paddingBottom: spacing.listEnd,
+      }}
     />
   );
 }

@@ -1,41 +1,24 @@
 import { useTranslation } from 'react-i18next';
 
 import { GradientHeader, HeaderPill } from '@/components/ui';
-import { MAX_MISTAKES_PER_PDF, type MistakeFilter } from '@/domain/mistake';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
-import { listMistakeReferences, type MistakeReference } from '@/services/mistakes/mistakes';
+import { MAX_MISTAKES_PER_PDF } from '@/domain/mistake';
 
-interface SelectionHeaderProps {
-  selectedCount: number;
-  filter: MistakeFilter;
-  onSelect: (mistakes: MistakeReference[]) => void;
-  onClose: () => void;
-}
+import type { Selection } from './useSelection';
 
-/** "Select all" takes every mistake that matches `filter`, loaded or not. */
-export function SelectionHeader({
-  selectedCount,
-  filter,
-  onSelect,
-  onClose,
-}: SelectionHeaderProps) {
+export function SelectionHeader({ selection }: { selection: Selection }) {
   const { t } = useTranslation(['mistakes', 'common']);
-  const matches = useLocalQuery(['mistakeReferences', filter], (workspace) =>
-    listMistakeReferences(workspace, filter),
-  ).data;
-  const isComplete = selectedCount > 0 && selectedCount === matches?.length;
+  const count = selection.ids.size;
+  const { isComplete, isEmpty, toggle } = selection.getGroup();
   return (
     <GradientHeader
-      title={
-        selectedCount === 0 ? t('selection.start') : t('selection.count', { count: selectedCount })
-      }
+      title={count === 0 ? t('selection.start') : t('selection.count', { count })}
       subtitle={t('selection.limit', { limit: MAX_MISTAKES_PER_PDF })}
-      onClose={onClose}
+      onClose={selection.exit}
       actions={
         <HeaderPill
           label={t(isComplete ? 'common:clear' : 'common:selectAll')}
-          disabled={!matches}
-          onPress={() => onSelect(matches && !isComplete ? matches : [])}
+          disabled={isEmpty}
+          onPress={toggle}
         />
       }
     />

@@ -26,10 +26,12 @@ import { DeleteMistakesDialog } from '../shared/DeleteMistakesDialog';
 
 interface SelectionPanelProps {
   mistakeIds: string[];
+  /** Reduces the selection to its first `count` mistakes. */
+  onTrim: (count: number) => void;
   onDeleted: () => void;
 }
 
-export function SelectionPanel({ mistakeIds, onDeleted }: SelectionPanelProps) {
+export function SelectionPanel({ mistakeIds, onTrim, onDeleted }: SelectionPanelProps) {
   const { t } = useTranslation('mistakes');
   const workspace = useWorkspace();
   const isVip = useIsVip();
@@ -42,17 +44,19 @@ export function SelectionPanel({ mistakeIds, onDeleted }: SelectionPanelProps) {
     { placeholderData: keepPreviousData },
   );
 
-  const excessCount = mistakeIds.length - MAX_MISTAKES_PER_PDF;
+  const limit = MAX_MISTAKES_PER_PDF;
+  const isOverLimit = mistakeIds.length > limit;
   const printableCount = mistakeIds.length - pendingCount;
   const title = t('pdf.title', { date: formatDate(new Date()) });
   return (
     <BottomPanel>
-      {excessCount > 0 && (
+      {isOverLimit && (
         <StatusBanner
-          message={t('selection.tooMany', { limit: MAX_MISTAKES_PER_PDF, count: excessCount })}
+          message={t('selection.tooMany', { limit })}
+          action={{ label: t('selection.trim', { limit }), onPress: () => onTrim(limit) }}
         />
       )}
-      {excessCount <= 0 && pendingCount > 0 && (
+      {!isOverLimit && pendingCount > 0 && (
         <StatusBanner icon="clock" message={t('selection.pending', { count: pendingCount })} />
       )}
       <Row gap={12}>
@@ -79,7 +83,7 @@ export function SelectionPanel({ mistakeIds, onDeleted }: SelectionPanelProps) {
           icon="file-plus"
           label={t('selection.buildPdf')}
           trailing={!isVip && <VipBadge />}
-          disabled={printableCount <= 0 || excessCount > 0}
+          disabled={printableCount <= 0 || isOverLimit}
           onPress={() => openExport()}
         />
       </Row>

@@ -3,27 +3,35 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useLayoutEffect, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
+import type { MistakeFilter } from '@/domain/mistake';
 import type { Subject } from '@/domain/subject';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
 import type { TabParamList } from '@/navigation/routes';
-import type { MistakeReference } from '@/services/mistakes/mistakes';
+import { listMistakeReferences } from '@/services/mistakes/mistakes';
 
-/** The subject of each selected mistake, by id. */
-export type Selection = ReadonlyMap<string, Subject>;
+/** The mistakes of one subject, or all of them, that match the filter, whether loaded or not. */
+export interface SelectionGroup {
+  selectedCount: number;
+  isComplete: boolean;
+  isEmpty: boolean;
+  /** Deselects a complete group, and completes any other. */
+  toggle: () => void;
+}
 
-interface SelectionMode {
-  /** Null outside selection mode. */
-  selection: Selection | null;
-  select: (mistakes: MistakeReference[]) => void;
-  toggle: (mistake: MistakeReference) => void;
+export interface Selection {
+  isActive: boolean;
+  /** In the order of selection. */
+  ids: ReadonlySet<string>;
+  /** Enters selection mode if necessary, as `toggle` does. */
+  replace: (ids: string[]) => void;
+  toggle: (id: string) => void;
+  getGroup: (subject?: Subject) => SelectionGroup;
   exit: () => void;
 }
 
-/** The tab's selection mode, which hides the tab bar and ends on Android's back button. */
-export function useSelection(): SelectionMode {
+/** While `isActive`, hides the tab bar and calls `exit` on Android's back button. */
+function useSelectionNavigation(isActive: boolean, exit: () => void): void {
   const navigation = useNavigation<BottomTabNavigationProp<TabParamList>>();
-  const [selection, setSelection] = useState<Selection | null>(null);
-  const isActive = selection !== null;
-
   useLayoutEffect(() => {
     navigation.setOptions({ tabBarStyle: { display: isActive ? 'none' : 'flex' } });
   }, [isActive, navigation]);
@@ -32,25 +40,53 @@ export function useSelection(): SelectionMode {
     useCallback(() => {
       if (!isActive || Platform.OS !== 'android') return;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setSelection(null);
+        exit();
         return true;
       });
       return () => subscription.remove();
-    }, [isActive]),
+    }, [exit, isActive]),
+  );
+}
+
+export function useSelection(filter: MistakeFilter): Selection {
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
+  const isActive = selectedIds !== null;
+  const ids = selectedIds ?? new Set<string>();
+  const { data: matches = [] } = useLocalQuery(
+    ['mistakeReferences', filter],
+    (storage) => listMistakeReferences(storage, filter),
+    { enabled: isActive },
   );
 
-  const toggle = useCallback(({ id, subject }: MistakeReference) => {
-    setSelection((current) => {
-      const next = new Map(current);
-      if (!next.delete(id)) next.set(id, subject);
+  const exit = useCallback(() => setSelectedIds(null), []);
+  const toggle = useCallback((id: string) => {
+    setSelectedIds((current) => {
+      const next = new Set(current);
+      if (!next.delete(id)) next.add(id);
       return next;
     });
   }, []);
+  useSelectionNavigation(isActive, exit);
+
+  function getGroup(subject?: Subject): SelectionGroup {
+    const members = matches.filter((match) => !subject || match.subject === subject);
+    const selectedCount = members.filter(({ id }) => ids.has(id)).length;
+    const isEmpty = members.length === 0;
+    const isComplete = !isEmpty && selectedCount === members.length;
+    function toggleGroup(): void {
+      const next = new Set(ids);
+      members.forEach(({ id }) => (isComplete ? next.delete(id) : next.add(id)));
+      setSelectedIds(next);
+    }
+    return { selectedCount, isComplete, isEmpty, toggle: toggleGroup };
+  }
 
   return {
-    selection,
+    isActive,
+    ids,
+    replace: (nextIds) => setSelectedIds(new Set(nextIds)),
     toggle,
-    select: (mistakes) => setSelection(new Map(mistakes.map(({ id, subject }) => [id, subject]))),
-    exit: () => setSelection(null),
+    getGroup,
+    exit,
   };
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Column, Divider, Row, SectionHeader, Text } from '@/components/ui';
 import { getAxisTicks, type DayTally } from '@/domain/practiceChart';
-import { formatDate } from '@/i18n/formatDate';
+import { formatDate, formatMonthDay } from '@/i18n/formatDate';
 import type { ColorName } from '@/theme';
 
 const PLOT_HEIGHT = 132;
@@ -104,7 +104,7 @@ export function AttemptChart({ days }: { days: DayTally[] }) {
   function getLabel(date: Date, daysAgo: number): string | null {
     if (daysAgo === 0) return t('day.today');
     if (days.length <= WEEKDAYS.length) return t(`day.${WEEKDAYS[date.getDay()]!}`);
-    return daysAgo % WEEKDAYS.length === 0 ? formatDate(date) : null;
+    return daysAgo % WEEKDAYS.length === 0 ? formatMonthDay(date) : null;
   }
 
   return (

@@ -7,6 +7,8 @@ import type { ImageSource } from '@/hooks/useImageUri';
 import type { Mistake } from '@/services/mistakes/mistakes';
 
 const MAX_ASPECT_RATIO = 9;
+/** A crop narrower than this fraction of its page is not enlarged to the full width. */
+const FULL_WIDTH_FRACTION = 0.7;
 
 export type CropVersion = 'blank' | 'answered';
 
@@ -31,6 +33,7 @@ interface CropImageProps {
 export function CropImage({ mistake, version, minAspectRatio }: CropImageProps) {
   const { source, label } = useCropVersion(mistake, version);
   if (!source) return null;
-  const aspectRatio = clamp(mistake.width / mistake.height, minAspectRatio, MAX_ASPECT_RATIO);
+  const frameWidth = mistake.width * Math.max(1, FULL_WIDTH_FRACTION / mistake.cropRect.width);
+  const aspectRatio = clamp(frameWidth / mistake.height, minAspectRatio, MAX_ASPECT_RATIO);
   return <PageImage source={source} label={label} width="100%" style={{ aspectRatio }} />;
 }

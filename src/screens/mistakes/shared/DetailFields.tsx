@@ -62,7 +62,7 @@ export function TextFields({
       error: value.length >= maxLength ? t('fields.limitReached', { maxLength }) : null,
       ...(compact
         ? ({ labelPosition: 'inline', returnKeyType: 'done' } as const)
-        : { multiline: true }),
+        : { multiline: true, style: { minHeight: 64 } }),
     };
   }
 
