@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PDFDocument } from 'pdf-lib/cjs';
 
 import { deleteMistakes } from '@/services/mistakes/mistakes';
@@ -16,7 +16,6 @@ import {
 import { layOutMeasuredAreas, renderApp } from '@testing/renderApp';
 import { openTestSession, type TestSession } from '@testing/session';
 import { makeVip } from '@testing/vip';
-import { waitUntil } from '@testing/waitUntil';
 
 const RIGHT = { correct: true };
 const CARD_LABEL = /^\w+ mistake, /;
@@ -159,10 +158,8 @@ describe('Build PDF', () => {
     await selectAll(1);
     await press('Build PDF');
     await press('Share PDF');
-    await act(() =>
-      waitUntil(() =>
-        expect(platform.output.deliveries).toMatchObject([{ mimeType: 'application/pdf' }]),
-      ),
+    await waitFor(() =>
+      expect(platform.output.deliveries).toMatchObject([{ mimeType: 'application/pdf' }]),
     );
   });
 

@@ -45,7 +45,7 @@ header { display: flex; justify-content: space-between; align-items: baseline; g
 header { padding-bottom: 5pt; border-bottom: 1.5pt solid ${colors.primary}; }
 h1 { font-size: 14pt; }
 .muted { color: ${colors.textMuted}; font-size: 9pt; }
-.number { flex: none; min-width: 24pt; color: ${colors.primaryText}; font-size: 12pt; font-weight: 700; }
+.number { flex: none; min-width: 32pt; color: ${colors.primaryText}; font-size: 12pt; font-weight: 700; }
 .page { position: relative; padding-top: ${PAGE_HEIGHT}%; overflow: hidden; page-break-inside: avoid; }
 .page + .page { page-break-before: always; }
 .content { position: absolute; top: 0; left: 0; width: 100%; height: 100%; display: flex; flex-direction: column; }
