@@ -3,28 +3,20 @@ import { randomUUID } from 'expo-crypto';
 
 import { attempts, mistakes } from '@/database/schema';
 import type { Rectangle } from '@/domain/geometry';
-import { EMPTY_FILTER, suggestTagColor, type MistakeFilter } from '@/domain/mistake';
+import { EMPTY_FILTER, suggestTagColor } from '@/domain/mistake';
 import { SUBJECTS, type Subject } from '@/domain/subject';
 import { createMistakes, loadPaperSource } from '@/services/mistakes/capture';
 import { splitIntoChunks } from '@/services/mistakes/mistakeHtml';
 import { buildMistakePdf } from '@/services/mistakes/mistakePdf';
-import {
-  getMistakeCounts,
-  listMistakeReferences,
-  loadNotebook,
-  type Mistake,
-} from '@/services/mistakes/mistakes';
-import {
-  getDueSummary,
-  getProgress,
-  listDueMistakeIds,
-  recordAttempt,
-} from '@/services/mistakes/practice';
-import { countMistakesByTag, listTags, saveTag } from '@/services/mistakes/tags';
+import { loadNotebook, type Mistake } from '@/services/mistakes/mistakes';
+import { recordAttempt } from '@/services/mistakes/practice';
+import { listTags, saveTag } from '@/services/mistakes/tags';
 import type { Workspace } from '@/services/workspace';
 
 import type { ControlContext } from './context';
 import { seedPaper, type SeedPage } from './pageControls';
+
+export { timeNotebookQuery } from './notebookQueries';
 
 type Context = Pick<ControlContext, 'workspace'>;
 
@@ -129,44 +121,4 @@ export async function buildNotebookPdf(
     { mistakeIds, title: 'Mistake practice', hasAnswerKey },
     { signal: new AbortController().signal, onProgress: () => undefined },
   );
-}
-
-/** Returns the median duration in milliseconds of each read behind the notebook's screens. */
-export async function timeNotebookQueries(
-  { workspace }: Context,
-  runCount: number,
-): Promise<Record<string, number>> {
-  const now = new Date();
-  const tagIds = (await listTags(workspace)).slice(0, 1).map(({ id }) => id);
-  const loadFirstPage = (filter: Partial<MistakeFilter>) =>
-    loadNotebook(workspace, {
-      filter: { ...EMPTY_FILTER, ...filter },
-      collapsedSubjects: [],
-      limit: 40,
-    });
-  const queries: Record<string, () => Promise<unknown>> = {
-    list: () => loadFirstPage({}),
-    'filter by tag': () => loadFirstPage({ tagIds }),
-    'filter by new': () => loadFirstPage({ mastery: 'new' }),
-    'filter by practising': () => loadFirstPage({ mastery: 'practising' }),
-    'filter by mastered': () => loadFirstPage({ mastery: 'mastered' }),
-    'filter by tag and mastery': () => loadFirstPage({ tagIds, mastery: 'practising' }),
-    'header counts': () => getMistakeCounts(workspace),
-    'due count': () => getDueSummary(workspace, now),
-    'tag counts': () => countMistakesByTag(workspace),
-    'select all': () => listMistakeReferences(workspace, EMPTY_FILTER),
-    'practice queue': () => listDueMistakeIds(workspace, now),
-    'progress over 30 days': () => getProgress(workspace, 30, now),
-  };
-  const medians: Record<string, number> = {};
-  for (const [name, query] of Object.entries(queries)) {
-    const durations: number[] = [];
-    for (let run = 0; run < runCount; run += 1) {
-      const startTime = performance.now();
-      await query();
-      durations.push(performance.now() - startTime);
-    }
-    medians[name] = durations.sort((a, b) => a - b)[Math.floor(runCount / 2)]!;
-  }
-  return medians;
 }

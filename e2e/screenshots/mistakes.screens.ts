@@ -148,3 +148,28 @@ test('pending blanks, selection and Build PDF', async ({ app }) => {
   await app.getButton('Select all').click();
   await saveScreenshots(app, 'mistakes-selection-too-many');
 });
+
+test('a small phone with long names', async ({ app }) => {
+  await app.page.setViewportSize({ width: 340, height: 667 });
+  await app.launch();
+  const tagNames = ['Simultaneous systems', 'Transposition errors', 'Careless'];
+  const { paperId } = await app.control('seedMistakes', SAMPLE_PAGE, [
+    { ...SAMPLE_MISTAKES[0], subject: 'geography', tagNames: tagNames.slice(0, 2) },
+    { region: { x: 0.66, y: 0.69, width: 0.28, height: 0.23 }, subject: 'geography', tagNames },
+  ]);
+  await openMistakesTab(app);
+  await saveScreenshots(app, 'small-mistakes-list');
+  await getMistakeCards(app).first().click();
+  await app.getButton('Got it right').click();
+  await saveScreenshots(app, 'small-mistake-detail');
+  await app.getButton('Back').click();
+  await app.getButton('Select mistakes').click();
+  await app.getButton('Select all').click();
+  await expect(app.getText(/Mastered!$/)).toBeHidden();
+  await saveScreenshots(app, 'small-mistakes-selection');
+  await app.control('openScreen', 'QuestionCrop', { paperId });
+  await drawBox(app, QUESTION_REGIONS.simplify, 1);
+  await app.getButton('Subject: Math').click();
+  await app.page.getByRole('radio', { name: 'Geography' }).click();
+  await saveScreenshots(app, 'small-crop');
+});
