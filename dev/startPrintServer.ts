@@ -3,19 +3,28 @@ import { execSync } from 'node:child_process';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 
+import type { Browser } from '@playwright/test';
+
 import { getPrintServerPort } from './getPrintServerPort';
 
-async function printHtml(html: string): Promise<Buffer> {
+let sharedBrowser: Browser | undefined;
+
+async function launchBrowser(): Promise<Browser> {
   const { chromium } = await import('@playwright/test');
   const executablePath =
     process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  // Playwright's signal handlers would keep this process alive. Chromium exits with its pipe.
+  return chromium.launch({ executablePath, handleSIGTERM: false, handleSIGHUP: false });
+}
+
+async function printHtml(html: string): Promise<Buffer> {
+  if (!sharedBrowser?.isConnected()) sharedBrowser = await launchBrowser();
+  const page = await sharedBrowser.newPage({ javaScriptEnabled: false, offline: true });
   try {
-    const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
     await page.setContent(html);
     return await page.pdf({ preferCSSPageSize: true });
   } finally {
-    await browser.close();
+    await page.close();
   }
 }
 
