@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TagBadge } from '@/components/mistakes/TagBadge';
 import { JobStatusBadge } from '@/components/page/JobStatus';
-import { Badge, Column, Divider, Row, SelectionMark, Text, Touchable } from '@/components/ui';
+import { Badge, Divider, Row, SelectionMark, Text, Touchable } from '@/components/ui';
 import { getMastery } from '@/domain/mastery';
 import { resolveTags, type Tag } from '@/domain/mistake';
 import { formatMonthDay } from '@/i18n/formatDate';
