@@ -64,5 +64,5 @@ export function getColor(image: SkImage, { x, y }: Point): number[] {
 /** Returns `image` as a PNG from the photo library. */
 export function createPhotoFile(image: SkImage): PhotoFile {
   const uri = `data:image/png;base64,${Buffer.from(image.encodeToBytes()).toString('base64')}`;
-  return { uri, ...getImageSize(image), mayBeTransparent: true };
+  return { uri, ...getImageSize(image), mimeType: 'image/png' };
 }

@@ -70,6 +70,18 @@ test('a split sheet and a blurred photo', async ({ app }) => {
   await saveScreenshots(app, 'capture-retake');
 });
 
+test('a saved page', async ({ app }) => {
+  await app.launch();
+  await importPhotos(app, [createPhotoFile(DESK_PHOTO)], 'notes');
+  await confirmAdjust(app);
+  await expect(app.getText('Your notes')).toBeVisible();
+  await saveScreenshots(app, 'notes-result');
+  await app.getButton('Save paper').click();
+  await app.getButton('Page options').click();
+  await app.getButton('Adjust edges').click();
+  await saveScreenshots(app, 'adjust-saved-page');
+});
+
 test.describe('without the camera permission', () => {
   test.use({ permissions: [] });
 

@@ -23,6 +23,11 @@ export interface Sheet extends Size, SheetEdits {
   defect: PhotoDefect | null;
 }
 
+/** True for the formats that cameras write. Any other photo may be transparent. */
+export function isOpaqueFormat(mimeType: string | undefined): boolean {
+  return ['image/jpeg', 'image/heic', 'image/heif'].includes(mimeType ?? '');
+}
+
 export function countPages(sheets: SheetEdits[]): number {
   return sheets.reduce((count, sheet) => count + sheet.dividers.length + 1, 0);
 }

@@ -4,15 +4,15 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
 import { limitLongEdge, type Size } from '@/domain/geometry';
+import { isOpaqueFormat } from '@/domain/scan';
 
 /** A temporary file from the camera or the photo library, in any format that the phone decodes. */
 export interface PhotoFile extends Size {
   uri: string;
-  mayBeTransparent: boolean;
+  mimeType?: string;
   exif?: Record<string, unknown> | null;
 }
 
-const OPAQUE_MIME_TYPES = ['image/jpeg', 'image/heic', 'image/heif'];
 const JPEG_QUALITY = 0.92;
 
 /** Returns the chosen photos in the order of selection, or none if the user cancels. */
@@ -24,13 +24,7 @@ export async function pickPhotos(selectionLimit: number): Promise<PhotoFile[]> {
     selectionLimit,
     exif: true,
   });
-  return (assets ?? []).map(({ uri, width, height, exif, mimeType = '' }) => ({
-    uri,
-    width,
-    height,
-    exif,
-    mayBeTransparent: !OPAQUE_MIME_TYPES.includes(mimeType),
-  }));
+  return assets ?? [];
 }
 
 /** The system's picker needs no permission, so this is true only after an explicit refusal. */
@@ -66,6 +60,6 @@ export async function saveDownscaled(
  */
 export async function convertPhoto(photo: PhotoFile, maxLongEdge: number): Promise<string> {
   const image = await Image.loadAsync(photo.uri, { maxWidth: maxLongEdge, maxHeight: maxLongEdge });
-  const format = photo.mayBeTransparent ? SaveFormat.PNG : SaveFormat.JPEG;
+  const format = isOpaqueFormat(photo.mimeType) ? SaveFormat.JPEG : SaveFormat.PNG;
   return saveDownscaled(image, maxLongEdge, format);
 }

@@ -51,6 +51,13 @@ export function findCandidates(lines: SupportedLine[], frame: Size): Candidate[]
   const crossings = lines.map((line) => lines.map((other) => findCrossing(line, other, frame)));
   const frameArea = frame.width * frame.height;
   const candidates: Candidate[] = [];
+  let minScore = 0;
+
+  /** Also raises `minScore`, which rejects most later quads before they are built. */
+  function keepBestCandidates(): void {
+    candidates.sort((first, second) => second.score - first.score).splice(MAX_CANDIDATE_COUNT);
+    minScore = candidates[MAX_CANDIDATE_COUNT - 1]?.score ?? 0;
+  }
 
   /** Closes three connected sides with each line that can lie opposite `base`. */
   function addCandidates(base: number, left: number, right: number, baseSupport: number): void {
@@ -72,16 +79,19 @@ export function findCandidates(lines: SupportedLine[], frame: Size): Candidate[]
       );
       if (oppositeSupport < MIN_SIDE_SUPPORT) continue;
 
-      const corners: Quad = [leftStart.point, rightStart.point, rightEnd.point, leftEnd.point];
-      const areaRatio = getQuadArea(corners) / frameArea;
-      if (areaRatio < MIN_AREA_RATIO) continue;
       const meanSupport = (baseSupport + leftSupport + rightSupport + oppositeSupport) / 4;
       const minSupport = Math.min(baseSupport, leftSupport, rightSupport, oppositeSupport);
-      candidates.push({
-        sides: [lines[base]!, lines[right]!, lines[opposite]!, lines[left]!],
-        corners,
-        score: (0.75 * meanSupport + 0.25 * minSupport) * areaRatio ** AREA_EXPONENT,
-      });
+      const support = 0.75 * meanSupport + 0.25 * minSupport;
+      if (support <= minScore) continue;
+
+      const corners: Quad = [leftStart.point, rightStart.point, rightEnd.point, leftEnd.point];
+      const areaRatio = getQuadArea(corners) / frameArea;
+      const score = support * Math.min(1, areaRatio) ** AREA_EXPONENT;
+      if (score <= minScore || areaRatio < MIN_AREA_RATIO) continue;
+      const sides = [lines[base]!, lines[right]!, lines[opposite]!, lines[left]!];
+      if (sides.filter((side) => side.isFrameBorder).length > 1) continue;
+      candidates.push({ sides, corners, score });
+      if (candidates.length === 2 * MAX_CANDIDATE_COUNT) keepBestCandidates();
     }
   }
 
@@ -98,11 +108,6 @@ export function findCandidates(lines: SupportedLine[], frame: Size): Candidate[]
     }
   });
 
-  const bestCandidates: Candidate[] = [];
-  for (const candidate of candidates.sort((first, second) => second.score - first.score)) {
-    const borderCount = candidate.sides.filter((side) => side.isFrameBorder).length;
-    if (borderCount <= 1 && isConvexQuad(candidate.corners)) bestCandidates.push(candidate);
-    if (bestCandidates.length === MAX_CANDIDATE_COUNT) break;
-  }
-  return bestCandidates;
+  keepBestCandidates();
+  return candidates.filter((candidate) => isConvexQuad(candidate.corners));
 }

@@ -7,7 +7,7 @@ import { extractChannels, type DetectionInput } from './channels';
 import { findEdges, type EdgeMap } from './edges';
 import { collectLinePoints, findLines, fitLine, getLinePosition, intersectLines } from './lines';
 
-const MIN_CONFIDENCE = 0.27;
+const MIN_CONFIDENCE = 0.29;
 
 /** Fits each side again, to the edge points between its two corners only. */
 function refineCorners({ sides, corners }: Candidate, edges: EdgeMap): Quad {

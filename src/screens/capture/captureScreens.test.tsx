@@ -21,7 +21,6 @@ jest.mock('expo-camera', () => ({
 jest.mock('@/platform/photos', () => ({
   pickPhotos: jest.fn(),
   isPhotoLibraryDenied: jest.fn(),
-  convertPhoto: async ({ uri }: { uri: string }) => uri,
 }));
 
 function setCameraGranted(granted: boolean): void {

@@ -1,11 +1,12 @@
 import { isDiskFullError } from '@/domain/diskFull';
 import type { Size } from '@/domain/geometry';
-import { MAX_PHOTO_MEGAPIXELS, PhotoRefusedError, type Sheet } from '@/domain/scan';
+import { isOpaqueFormat, MAX_PHOTO_MEGAPIXELS, PhotoRefusedError, type Sheet } from '@/domain/scan';
 import { decodeImage, encodeJpeg, getImageSize } from '@/imaging/canvas';
 import { detectPage } from '@/imaging/detectPage';
 import { resizeImage, withDisposal } from '@/imaging/drawing';
 import { findPhotoDefect } from '@/imaging/photoQuality';
 import { FULL_FRAME } from '@/imaging/quad';
+import { repairWebpExif } from '@/imaging/webpExif';
 import { convertPhoto, type PhotoFile } from '@/platform/photos';
 import type { Platform } from '@/platform/platform';
 
@@ -13,6 +14,7 @@ import type { Storage } from '../storage';
 
 /** Holds a 12-megapixel photo unchanged, and is a texture size that every phone's GPU supports. */
 const MAX_SOURCE_LONG_EDGE = 4096;
+const SKIA_MIME_TYPES = ['image/png', 'image/webp'];
 const FLATTENED_JPEG_QUALITY = 92;
 const FULL_FRAME_DIAGONAL_MM = 43.27;
 /** The long edge of a 4:3 sensor as a fraction of its diagonal. */
@@ -39,6 +41,18 @@ function flattenOnWhite(bytes: Uint8Array): Uint8Array {
   });
 }
 
+async function readAsJpeg(platform: Platform, photo: PhotoFile): Promise<Uint8Array> {
+  // These formats need Skia anyway, for their transparency. A large one goes through the phone's
+  // decoder first, because Skia cannot downsample while it decodes.
+  const longEdge = Math.max(photo.width, photo.height);
+  const isSmall = longEdge > 0 && longEdge <= MAX_SOURCE_LONG_EDGE;
+  if (isSmall && SKIA_MIME_TYPES.includes(photo.mimeType ?? '')) {
+    return flattenOnWhite(repairWebpExif(await platform.readUri(photo.uri)));
+  }
+  const converted = await consumeUri(platform, await convertPhoto(photo, MAX_SOURCE_LONG_EDGE));
+  return isOpaqueFormat(photo.mimeType) ? converted : flattenOnWhite(converted);
+}
+
 function analyzePhoto(bytes: Uint8Array): Size & Pick<Sheet, 'detectedCorners' | 'defect'> {
   return withDisposal((track) => {
     const photo = track(decodeImage(bytes));
@@ -53,11 +67,9 @@ export async function storePhoto({ platform, images }: Storage, photo: PhotoFile
   if (photo.width * photo.height > MAX_PHOTO_MEGAPIXELS * 1e6) {
     throw new PhotoRefusedError('tooLarge');
   }
-  const convertedUri = await convertPhoto(photo, MAX_SOURCE_LONG_EDGE).catch((cause: unknown) => {
+  const bytes = await readAsJpeg(platform, photo).catch((cause: unknown) => {
     throw isDiskFullError(cause) ? cause : new PhotoRefusedError('unreadable', { cause });
   });
-  const converted = await consumeUri(platform, convertedUri);
-  const bytes = photo.mayBeTransparent ? flattenOnWhite(converted) : converted;
   const sourceHash = await images.put(bytes);
   await platform.deleteUri(photo.uri);
   const analysis = analyzePhoto(bytes);

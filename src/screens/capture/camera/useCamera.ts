@@ -53,7 +53,7 @@ export function useCamera(cameraRef: RefObject<CameraView | null>, isSampling: b
     const { uri, width, height, exif } = await captureMutex.runExclusive(() =>
       requireCamera(cameraRef).takePictureAsync({ quality: PHOTO_QUALITY, exif: true }),
     );
-    return { uri, width, height, exif, mayBeTransparent: false };
+    return { uri, width, height, exif, mimeType: 'image/jpeg' };
   }
 
   return { sample, takePhoto };
