@@ -1,8 +1,8 @@
-import { execSync } from 'node:child_process';
 import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';
 
+import { findChromium } from './dev/findChromium';
 import {
   API_PORT,
   API_URL,
@@ -10,9 +10,6 @@ import {
   PREVIEW_PORT,
   PREVIEW_URL,
 } from './e2e/support/addresses';
-
-const chromiumPath =
-  process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim();
 
 export default defineConfig({
   timeout: 180_000,
@@ -30,7 +27,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: {
-      executablePath: chromiumPath,
+      executablePath: findChromium(),
       args: [
         '--disable-quic',
         '--enable-unsafe-swiftshader',

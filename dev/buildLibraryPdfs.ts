@@ -1,10 +1,11 @@
 // Typesets each sample paper, server/dev/library/*.txt, into the PDF beside it.
 // docs/library.md describes the format of the sources.
-import { execSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
+
+import { findChromium } from './findChromium';
 
 const LIBRARY_DIRECTORY = path.join(__dirname, '../server/dev/library');
 const CANDIDATE_FIELDS = { en: ['Name', 'Class', 'Score'], zh: ['姓名', '班级', '得分'] };
@@ -66,9 +67,7 @@ function formatPaper(source: string): string {
 }
 
 async function buildPdfs(): Promise<void> {
-  const executablePath =
-    process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     const page = await browser.newPage();
     for (const fileName of readdirSync(LIBRARY_DIRECTORY).filter((name) => name.endsWith('.txt'))) {

@@ -1,18 +1,16 @@
 // Replaces expo-print in the preview: answers a POST of HTML with the PDF that Chromium prints.
-import { execSync } from 'node:child_process';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 
 import type { Browser } from '@playwright/test';
 
+import { findChromium } from './findChromium';
 import { getPrintServerPort } from './getPrintServerPort';
 
 let sharedBrowser: Browser | undefined;
 
 async function launchBrowser(): Promise<Browser> {
   const { chromium } = await import('@playwright/test');
-  const executablePath =
-    process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim();
   // Playwright's signal handlers would keep this process alive. Chromium exits with its pipe.
   return chromium.launch({ executablePath, handleSIGTERM: false, handleSIGHUP: false });
 }
