@@ -12,7 +12,11 @@ let sharedBrowser: Browser | undefined;
 async function launchBrowser(): Promise<Browser> {
   const { chromium } = await import('@playwright/test');
   // Playwright's signal handlers would keep this process alive. Chromium exits with its pipe.
-  return chromium.launch({ executablePath, handleSIGTERM: false, handleSIGHUP: false });
+  return chromium.launch({
+    executablePath: findChromium(),
+    handleSIGTERM: false,
+    handleSIGHUP: false,
+  });
 }
 
 async function printHtml(html: string): Promise<Buffer> {
