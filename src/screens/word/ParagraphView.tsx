@@ -104,7 +104,7 @@ export const ParagraphView = memo(function ParagraphView({
             runs={runs}
             scale={scale}
             isEditing={index === selectedSegment}
-            label={cellLabel}
+            cellLabel={cellLabel}
             style={segmentStyles[index]}
           />
         ))}

@@ -85,8 +85,8 @@ interface SegmentViewProps {
   runs: Run[];
   scale: PageScale;
   isEditing: boolean;
-  /** Precedes the text in the accessible name. */
-  label?: string;
+  /** Names the table cell that holds the text. */
+  cellLabel?: string;
   style?: ViewStyle;
 }
 
@@ -94,7 +94,7 @@ function SegmentInput({
   paragraph,
   index,
   runs,
-  label,
+  cellLabel,
   style,
   textStyle,
 }: SegmentViewProps & { textStyle: TextStyle }) {
@@ -114,7 +114,7 @@ function SegmentInput({
       <TextInput
         autoFocus
         multiline
-        aria-label={label ?? t('editor.input')}
+        aria-label={cellLabel ?? t('editor.input')}
         value={text}
         maxLength={MAX_SEGMENT_LENGTH}
         scrollEnabled={false}
@@ -134,7 +134,7 @@ function SegmentInput({
 
 /** The text between two tabs. A press turns it into an input. */
 export function SegmentView(props: SegmentViewProps) {
-  const { paragraph, index, runs, scale, isEditing, label, style } = props;
+  const { paragraph, index, runs, scale, isEditing, cellLabel, style } = props;
   const { t } = useTranslation('word');
   const { colors } = useTheme();
   const { select } = useEditingActions();
@@ -150,14 +150,18 @@ export function SegmentView(props: SegmentViewProps) {
   if (isEditing) return <SegmentInput {...props} textStyle={textStyle} />;
 
   const hasPicture = runs.some((run) => run.kind === 'picture');
-  const name = [label, getText(runs).trim()].filter(Boolean).join(': ');
+  const name = [cellLabel, getText(runs).trim()].filter(Boolean).join(': ');
   return (
     <Pressable
       role="button"
       aria-label={name || t('editor.emptyText')}
       accessibilityHint={t('editor.editHint')}
       onPress={() => select(paragraph, index)}
-      style={({ pressed }) => [styles.segment, style, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        cellLabel !== undefined && styles.cell,
+        style,
+        pressed && styles.pressed,
+      ]}
     >
       {/* A fixed line height would clip a picture. */}
       <Text style={[textStyle, hasPicture && { lineHeight: undefined }]}>
@@ -171,7 +175,7 @@ export function SegmentView(props: SegmentViewProps) {
 }
 
 const styles = StyleSheet.create({
-  segment: { justifyContent: 'center' },
+  cell: { justifyContent: 'center' },
   pressed: { opacity: 0.5 },
   sizer: { opacity: 0, minWidth: 12, paddingRight: 2 },
   input: {

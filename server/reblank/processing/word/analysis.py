@@ -14,6 +14,7 @@ from reblank.processing.word.fragments import read_lines
 from reblank.processing.word.geometry import Box, merge_boxes
 from reblank.processing.word.ocr import OcrEngine
 from reblank.processing.word.page import Page
+from reblank.processing.word.preparation import WHITE
 from reblank.processing.word.tables import extract_tables
 from reblank.processing.word.underlines import extract_underlines, find_blanks
 
@@ -43,12 +44,23 @@ def analyze_page(image: MatLike, line_boxes: list[Box], engine: OcrEngine) -> Pa
     blanks = find_blanks(
         underlines + drawings.dotted_lines, text_boxes + [item.box for item in formulas], page.em
     )
-    marks = [box for box in drawings.marks if not _is_inside(box, picture_boxes)]
+    # Lines and specks at the image's edge are the desk or the edge of the paper.
+    interior = page.bounds.expand(-0.7 * page.em, -1.2 * page.em)
+    blanks = [blank for blank in blanks if interior.contains_center(blank.box)]
+    marks = [
+        box
+        for box in drawings.marks
+        if interior.contains_center(box) and not _is_inside(box, picture_boxes)
+    ]
     stray_text = read_marks(page, engine, marks, text_boxes + [item.box for item in blanks])
     text: list[Element] = [*fragments, *blanks, *stray_text]
     elements = [element for element in text if not _is_inside(element.box, picture_boxes)]
     elements += [formula for formula in formulas if not _is_inside(formula.box, figures)]
-    elements += [*tables, *(Crop(box, image[box.slices]) for box in figures)]
+    # Text that reaches into a figure's rectangle would otherwise appear twice.
+    figure_image = image.copy()
+    for element in elements:
+        figure_image[element.box.expand(2, 2).slices] = WHITE
+    elements += [*tables, *(Crop(box, figure_image[box.slices]) for box in figures)]
 
     for element in elements:
         page.claim_box(element.box)

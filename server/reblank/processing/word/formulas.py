@@ -2,16 +2,20 @@
 
 import re
 
+import numpy as np
+
 from reblank.processing.word.elements import ITEM_NUMBER_PATTERN, Crop, Fragment
 from reblank.processing.word.geometry import Box, enclose_boxes, merge_boxes
-from reblank.processing.word.page import Page
+from reblank.processing.word.page import Component, Page
 
+# What the recogniser reads for a lone minus, equals or plus sign.
+SIGN_LOOKALIKES = ("一", "二", "十")
 PROSE_PATTERN = re.compile(r"[\u3400-\u9fff]|[A-Za-z]{3}|[(（]$")
 
 
 def extract_formulas(page: Page) -> list[Crop]:
     em = page.em
-    boxes = [component.box for component in page.find_ink()]
+    boxes = [box for component in page.find_ink() for box in _detach_bar(component, em)]
     # A figure has strokes that resemble fraction bars. A sparse pen mark may cover real ones.
     drawings = [
         box
@@ -38,13 +42,31 @@ def extract_formulas(page: Page) -> list[Crop]:
     return crops
 
 
+def _detach_bar(component: Component, em: float) -> list[Box]:
+    """Split a digit from the fraction bar that it touches, as it does in a blurred photo."""
+    box = component.box
+    if box.width < 0.55 * em or not 0.5 * em < box.height < 1.1 * em:
+        return [box]
+    bar_height = round(0.17 * em)
+    top_bar = Box(box.left, box.top, box.right, box.top + bar_height)
+    bottom_bar = Box(box.left, box.bottom - bar_height, box.right, box.bottom)
+    for bar, mask in ((top_bar, component.mask), (bottom_bar, component.mask[::-1])):
+        is_solid = mask[:bar_height].any(axis=0).all()
+        term_columns = np.flatnonzero(mask[bar_height:].any(axis=0))
+        left, right = box.left + int(term_columns[0]), box.left + int(term_columns[-1]) + 1
+        if is_solid and min(left - box.left, box.right - right) > 0.04 * em:
+            top, bottom = (bar.bottom, box.bottom) if bar is top_bar else (box.top, bar.top)
+            return [bar, Box(left, top, right, bottom)]
+    return [box]
+
+
 def extend_formulas(
     page: Page, formulas: list[Crop], fragments: list[Fragment], marks: list[Box]
 ) -> list[Crop]:
     """Add the operands and signs beside each stack, so that a formula is one picture."""
     prose = [item.box for item in fragments if _is_prose(item.text)]
     operands = [item.box for item in fragments if item.box not in prose]
-    signs = [box for box in marks if box.height < 0.65 * page.em]
+    signs = [box for box in marks if box.height < 0.9 * page.em]
     boxes = []
     for formula in formulas:
         box = formula.box
@@ -52,7 +74,7 @@ def extend_formulas(
         pending = [
             item for item in operands + signs if axis.expand(0, 0.6 * page.em).contains_center(item)
         ]
-        while adjacent := [item for item in pending if item.get_x_overlap(box) > -0.6 * page.em]:
+        while adjacent := [item for item in pending if item.get_x_overlap(box) > -0.8 * page.em]:
             pending = [item for item in pending if item not in adjacent]
             extended = enclose_boxes([box, *(item.expand(2, 2) for item in adjacent)])
             if any(extended.contains_center(item) for item in prose):
@@ -64,6 +86,8 @@ def extend_formulas(
 
 
 def _is_prose(text: str) -> bool:
+    if text in SIGN_LOOKALIKES:
+        return False
     return bool(PROSE_PATTERN.search(text) or ITEM_NUMBER_PATTERN.match(text))
 
 
@@ -101,7 +125,7 @@ def _find_fraction(bar: Box, symbols: list[Box], em: float) -> Box | None:
             return None
         terms.append(term)
     fraction = enclose_boxes([bar, *terms])
-    fills_bar = max(term.width for term in terms) > bar.width - em
+    fills_bar = max(term.width for term in terms) > bar.width - 1.6 * em
     is_stacked = fraction.height > 1.2 * em and not _is_large_text(fraction, symbols)
     return fraction if fills_bar and is_stacked else None
 
