@@ -86,10 +86,12 @@ export async function storeServerRows(
   const set = Object.fromEntries(
     keys.map((key) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`]),
   );
+  // A device pulls its own pushes too, and rewriting them would double the cost of an upload.
+  const isChanged = sql`${Object.values(getTableColumns(table))} is not ${Object.values(set)}`;
   await transaction
     .insert(table)
     .select(selectFromJson(sql.join(values, sql`, `), rows))
-    .onConflictDoUpdate({ target: table.id, set });
+    .onConflictDoUpdate({ target: table.id, set, setWhere: isChanged });
 }
 
 /** Changes `isDirty` without making a new version. Without `ids`, it changes every row. */

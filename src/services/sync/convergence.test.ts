@@ -11,10 +11,13 @@ import {
   listLiveRows,
   renamePaper,
 } from '@testing/syncedRows';
+import { eq, sql } from 'drizzle-orm';
 import fc from 'fast-check';
 
 import { deleteMistakes, updateMistake } from '@/database/mistakeRepository';
+import { syncedTables } from '@/database/schema';
 
+import { findPage } from '../pages/pages';
 import { deleteFolder } from '../papers/folders';
 import { deletePapers, movePapers } from '../papers/papers';
 
@@ -38,11 +41,18 @@ type Operation = (device: Device) => Promise<unknown>;
 
 /** Returns an operation on a random live row, which does nothing while the table has none. */
 function withRow(
-  tableName: 'folders' | 'papers' | 'mistakes' | 'tags',
+  tableName: 'folders' | 'papers' | 'pages' | 'mistakes' | 'tags',
   operate: (device: Device, id: string) => Promise<unknown>,
 ): Operation {
   return async (device) => {
-    const row = pick(await listLiveRows(device, tableName));
+    const table = syncedTables[tableName];
+    const { reader } = device.workspace.database;
+    const rows = await reader
+      .select({ id: table.id })
+      .from(table)
+      .where(eq(table.deleted, false))
+      .orderBy(sql`rowid`);
+    const row = pick(rows);
     if (row) await operate(device, row.id);
   };
 }
@@ -77,10 +87,10 @@ const OPERATIONS: Operation[] = [
     deletedPaperIds.add(id);
     return deletePapers(device.workspace, [id]);
   }),
-  async (device) => {
-    const page = pick(await listLiveRows(device, 'pages'));
-    if (page) await addTouchUp(device, { ...page, pageId: page.id });
-  },
+  withRow('pages', async (device, pageId) => {
+    const page = await findPage(device.workspace, pageId);
+    await addTouchUp(device, { ...page!, pageId });
+  }),
   withRow('tags', (device, id) => addMistake(device, [id])),
   withRow('mistakes', addAttempt),
   withRow('mistakes', (device, id) =>

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { Device, dropRequest, syncInOrder, type Interceptor } from '@testing/devices';
 import { startTestServer } from '@testing/server';
 import {
@@ -17,7 +19,7 @@ import { waitUntil } from '@testing/waitUntil';
 import { AppState } from 'react-native';
 
 import { saveSyncProgress } from '@/database/accountRepository';
-import { layouts } from '@/database/schema';
+import { attempts, layouts } from '@/database/schema';
 import { setRowsDirty, SYNC_TABLE_NAMES } from '@/database/sync/syncRows';
 
 import { deletePapers } from '../papers/papers';
@@ -33,6 +35,12 @@ function recordRoutes(routes: string[]): Interceptor {
     routes.push(route);
     return send();
   };
+}
+
+function addAttempts(device: Device, count: number): Promise<unknown> {
+  const attempt = { mistakeId: randomUUID(), correct: true, at: '2027-01-05T08:00:00.000Z' };
+  const rows = Array.from({ length: count }, () => ({ ...attempt, id: randomUUID() }));
+  return device.write(async (transaction) => transaction.insert(attempts).values(rows));
 }
 
 function getFailure(device: Device): string | null {
@@ -79,10 +87,18 @@ test('images download in the background, the thumbnails first', async () => {
 
 test('more rows than one request holds arrive in full', async () => {
   const [phone, tablet] = await Device.openPair(server);
-  const mistakeId = await addMistake(phone);
-  for (let index = 0; index < 520; index += 1) await addAttempt(phone, mistakeId);
+  await addAttempts(phone, 520);
   await syncInOrder(phone, tablet);
   expect(await listLiveRows(tablet, 'attempts')).toHaveLength(520);
+});
+
+test('an interrupted pull keeps the pages that arrived', async () => {
+  const [phone, tablet] = await Device.openPair(server);
+  await addAttempts(phone, 520);
+  await phone.sync();
+  let requestCount = 0;
+  await tablet.sync((route, send) => (++requestCount === 1 ? send() : dropRequest(route, send)));
+  expect(await listLiveRows(tablet, 'attempts')).toHaveLength(500);
 });
 
 test('an unchanged sync is one request', async () => {
