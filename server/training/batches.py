@@ -8,10 +8,11 @@ import torch
 from torch import Tensor
 
 from reblank.processing.erase.preprocessing import encode_page
+from training.synthesis.geometry import Array
 from training.synthesis.tile import Tile, create_tile
 
 POOL_SIZE = 400
-INITIAL_POOL_SIZE = 80
+INITIAL_POOL_SIZE = 60
 # Tiles are made in bursts, which evens out the time that the processes wait for each other.
 TILES_PER_BURST = 10
 CROPS_PER_TILE = 56
@@ -37,15 +38,15 @@ class Batch:
     quarter_turn_count: Tensor
 
 
-def jitter_colors(rng: Random, encoded: np.ndarray) -> np.ndarray:
+def jitter_colors(rng: Random, encoded: Array) -> Array:
     """Vary the contrast, saturation and ink tint of a page from `encode_page`."""
     contrast, saturation = rng.uniform(0.8, 1.15), rng.choice((0, 0.5, 0.8, 1, 1, 1, 1, 1.2))
     tints = (rng.gauss(0, 0.03), rng.gauss(0, 0.04))
-    matrix = np.float32([[1, *tints], [0, saturation, 0], [0, 0, saturation]])
+    matrix = np.array([[1, *tints], [0, saturation, 0], [0, 0, saturation]], np.float32)
     return encoded @ (matrix * np.float32(contrast))
 
 
-def stack_images(images: list[np.ndarray]) -> Tensor:
+def stack_images(images: list[Array]) -> Tensor:
     return torch.from_numpy(np.stack([np.atleast_3d(image) for image in images])).permute(
         0, 3, 1, 2
     )
@@ -99,12 +100,12 @@ class BatchSampler:
             self.add_tiles(TILES_PER_BURST)
         crops = [self.choose_crop() for _ in range(self.batch_size)]
 
-        def cut_layer(name: str) -> list[np.ndarray]:
+        def cut_layer(name: str) -> list[Array]:
             return [getattr(crop.tile, name)[self.slice_crop(crop)] for crop in crops]
 
         pages = [jitter_colors(self.rng, encode_page(page)) for page in cut_layer("page")]
-        targets = (
+        is_ink, print_share, weight = (
             stack_images(cut_layer(name)) / 255 for name in ("is_ink", "print_share", "weight")
         )
         turn_counts = torch.tensor([crop.tile.quarter_turn_count for crop in crops])
-        return Batch(crops, stack_images(pages), *targets, turn_counts)
+        return Batch(crops, stack_images(pages), is_ink, print_share, weight, turn_counts)

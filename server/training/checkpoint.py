@@ -7,7 +7,7 @@ import torch
 from training.network import EraserNetwork
 
 
-def save_network(network: EraserNetwork, path: Path) -> None:
+def save_network(network: torch.nn.Module, path: Path) -> None:
     state = {
         name: tensor.half() if tensor.ndim == 4 else tensor
         for name, tensor in network.state_dict().items()

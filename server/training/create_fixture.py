@@ -8,7 +8,7 @@ import numpy as np
 
 from training.paths import TRAINING_DIRECTORY
 from training.synthesis import marks
-from training.synthesis.geometry import Box
+from training.synthesis.geometry import Array, Box
 from training.synthesis.line import Line
 from training.synthesis.sheet import Sheet, TextStyle
 
@@ -99,7 +99,7 @@ def add_word_problems(sheet: Sheet) -> None:
     )
 
 
-def list_pure_regions(boxes: list[Box], other_layer: np.ndarray) -> list[list[int]]:
+def list_pure_regions(boxes: list[Box], other_layer: Array) -> list[list[int]]:
     """Return the boxes of at least a word, in page pixels, that `other_layer` does not touch."""
     regions = [[round(value * SCALE) for value in box.grow(4)] for box in boxes if box.width > EM]
     return [
@@ -114,14 +114,14 @@ def main() -> None:
     add_questions(sheet)
     add_word_problems(sheet)
 
-    def shrink(image: np.ndarray) -> np.ndarray:
+    def shrink(image: Array) -> Array:
         return cv2.resize(image, PAGE_SIZE, interpolation=cv2.INTER_AREA) / np.float32(255)
 
     print_layer = shrink(sheet.image)
     ink_layer = np.ones_like(print_layer)
     for writer in sheet.writers:
         ink_layer *= 1 - shrink(writer.get_coverage())[..., None] * (
-            1 - np.float32(writer.color) / 255
+            1 - np.array(writer.color, np.float32) / 255
         )
     shading = np.linspace(244, 226, PAGE_SIZE[1])[:, None, None] * (0.97, 0.99, 1)
     photo = cv2.GaussianBlur(print_layer * ink_layer, (0, 0), 0.5) * shading
@@ -132,7 +132,11 @@ def main() -> None:
     }
     FIXTURE_DIRECTORY.mkdir(parents=True, exist_ok=True)
     options = [cv2.IMWRITE_JPEG_QUALITY, 85]
-    cv2.imwrite(str(FIXTURE_DIRECTORY / "answered-page.jpg"), np.uint8(photo.clip(0, 255)), options)
+    cv2.imwrite(
+        str(FIXTURE_DIRECTORY / "answered-page.jpg"),
+        np.array(photo.clip(0, 255), np.uint8),
+        options,
+    )
     (FIXTURE_DIRECTORY / "answered-page.regions.json").write_text(json.dumps(regions) + "\n")
 
 

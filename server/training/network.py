@@ -13,6 +13,10 @@ ROTATION_COUNT = 4
 class BatchRenormalization(nn.BatchNorm2d):
     """Normalises with the running statistics in training too, since a batch is only a few crops."""
 
+    running_mean: Tensor
+    running_var: Tensor
+    momentum: float
+
     def forward(self, features: Tensor) -> Tensor:
         if not self.training:
             return super().forward(features)
@@ -44,7 +48,7 @@ class ResidualBlock(nn.Module):
         super().__init__()
         self.first = build_convolution(width, width)
         self.second = build_convolution(width, width)
-        nn.init.constant_(self.second[1].weight, 0.3)
+        nn.init.constant_(self.second.get_parameter("1.weight"), 0.3)
 
     def forward(self, features: Tensor) -> Tensor:
         return self.second(self.first(features).relu_()).add_(features).relu_()

@@ -25,7 +25,7 @@ def orthogonalize(matrix: Tensor) -> Tensor:
 
 
 def average_gradients(network: nn.Module) -> None:
-    gradients = [parameter.grad for parameter in network.parameters()]
+    gradients = [parameter.grad for parameter in network.parameters() if parameter.grad is not None]
     flat = torch.cat([gradient.flatten() for gradient in gradients])
     distributed.all_reduce(flat)
     flat /= distributed.get_world_size()
@@ -40,7 +40,8 @@ class Optimizer:
     """
 
     def __init__(self, network: nn.Module) -> None:
-        self.kernels, others = [], []
+        self.kernels: list[nn.Parameter] = []
+        others: list[nn.Parameter] = []
         for name, parameter in network.named_parameters():
             is_kernel = parameter.ndim == 4 and name.startswith(("encoder", "decoder"))
             (self.kernels if is_kernel else others).append(parameter)
@@ -52,6 +53,7 @@ class Optimizer:
         self.adam.param_groups[0]["lr"] = learning_rate
         self.adam.step()
         for kernel, momentum in zip(self.kernels, self.momenta, strict=True):
+            assert kernel.grad is not None
             momentum.lerp_(kernel.grad, 1 - MOMENTUM)
             direction = kernel.grad.lerp(momentum, MOMENTUM).flatten(1)
             # This scale gives the update the root mean square of a typical AdamW update.

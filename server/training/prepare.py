@@ -74,9 +74,9 @@ def load_clip_art() -> list[bytes]:
         image = Image.open(path)
         if min(image.size) < 100 or image.width * image.height > MAX_CLIP_ART_PIXEL_COUNT:
             continue
-        image = image.convert("RGBA")
-        image.thumbnail((CLIP_ART_SIZE_PX,) * 2)
-        picture = Image.alpha_composite(Image.new("RGBA", image.size, "white"), image)
+        thumbnail = image.convert("RGBA")
+        thumbnail.thumbnail((CLIP_ART_SIZE_PX,) * 2)
+        picture = Image.alpha_composite(Image.new("RGBA", thumbnail.size, "white"), thumbnail)
         pictures.append(cv2.imencode(".png", np.asarray(picture)[..., 2::-1])[1].tobytes())
     return pictures
 
@@ -85,11 +85,13 @@ def extract_cursive_ink() -> list[bytes]:
     """Return the ink coverage of each photographed page, without its margins."""
     pages = []
     for path in sorted((SOURCE_DIRECTORY / "cursive_pages").glob("*.jpg")):
-        luminance = cv2.imread(str(path), cv2.IMREAD_GRAYSCALE)[350:-450, 350:-350]
+        luminance = np.asarray(cv2.imread(str(path), cv2.IMREAD_GRAYSCALE))[350:-450, 350:-350]
         paper = cv2.blur(cv2.dilate(luminance, np.ones((25, 25), np.uint8)), (25, 25))
         darkness = 1 - luminance / paper
         coverage = (darkness - 0.14) / (np.percentile(darkness, 99.3) - 0.14)
-        pages.append(cv2.imencode(".png", np.uint8(coverage.clip(0, 1) * 255))[1].tobytes())
+        pages.append(
+            cv2.imencode(".png", np.array(coverage.clip(0, 1) * 255, np.uint8))[1].tobytes()
+        )
     return pages
 
 

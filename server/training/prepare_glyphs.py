@@ -15,7 +15,7 @@ from PIL import Image, ImageDraw, ImageFont
 from skimage.morphology import skeletonize
 
 from training.paths import ASSET_DIRECTORY, SOURCE_DIRECTORY
-from training.synthesis.geometry import Glyph, Stroke, interpolate_spline
+from training.synthesis.geometry import Array, Glyph, Stroke, interpolate_spline
 
 LATIN_FONT_NAMES = (
     "cedarville-cursive", "gaegu", "gamja-flower", "gochi-hand", "hi-melody",
@@ -33,7 +33,14 @@ FONT_DIRECTORY = ASSET_DIRECTORY / "fonts"
 GlyphSet = dict[str, list[Glyph]]
 
 
-def trace_centre_lines(mask: np.ndarray) -> Glyph:
+def open_member(archive: tarfile.TarFile, member: tarfile.TarInfo) -> io.BytesIO:
+    file = archive.extractfile(member)
+    if file is None:
+        raise ValueError(f"archive member {member.name} is not a file")
+    return io.BytesIO(file.read())
+
+
+def trace_centre_lines(mask: Array) -> Glyph:
     """Return smoothed paths along the skeleton of `mask`. Each runs out and back again."""
     skeleton = skeletonize(mask).astype(np.uint8)
     contours, _ = cv2.findContours(skeleton, cv2.RETR_LIST, cv2.CHAIN_APPROX_NONE)
@@ -66,7 +73,7 @@ def trace_font(path: Path, characters: str, reference_character: str) -> GlyphSe
         image = Image.new("L", (RASTER_SIZE_PX * 2,) * 2)
         ImageDraw.Draw(image).text((20, baseline), character, 255, font, anchor="ls")
         if strokes := trace_centre_lines(np.asarray(image) > 90):
-            origin = np.float32([np.concatenate(strokes)[:, 0].min(), baseline + bottom])
+            origin = np.array([np.concatenate(strokes)[:, 0].min(), baseline + bottom], np.float32)
             glyphs[character] = [[(stroke - origin) / (bottom - top) for stroke in strokes]]
     return glyphs
 
@@ -78,7 +85,7 @@ def load_symbol_glyphs() -> GlyphSet:
             name, _, index = Path(member.name).stem.partition("-")
             if name not in SYMBOL_NAMES or int(index) % (1500 // SAMPLES_PER_SYMBOL):
                 continue
-            image = Image.open(io.BytesIO(archive.extractfile(member).read())).convert("L")
+            image = Image.open(open_member(archive, member)).convert("L")
             mask = np.asarray(image.resize((70, 70), Image.Resampling.BICUBIC)) < 170
             if strokes := trace_centre_lines(mask):
                 character = SYMBOL_NAMES[name]
@@ -99,7 +106,7 @@ def parse_trajectory(text: str) -> Glyph:
     for section in text.replace("START", "").split("BREAK"):
         rows = [line.split(",")[:2] for line in section.split()]
         if len(rows) > 1:
-            points = np.float32(rows) * np.float32([1, -1])
+            points = np.array(rows, np.float32) * np.array([1, -1], np.float32)
             padded = np.pad(points, ((3, 3), (0, 0)), mode="edge")
             smoothed = np.mean([padded[shift : shift + len(points)] for shift in range(7)], axis=0)
             strokes.append(np.concatenate([smoothed[::3], smoothed[-1:]]))
@@ -124,8 +131,10 @@ def load_stroke_order_glyphs(characters: str) -> GlyphSet:
     with tarfile.open(next((SOURCE_DIRECTORY / "npm").glob("hanzi-writer-data-*"))) as archive:
         for member in archive:
             if member.name in names:
-                medians = json.load(archive.extractfile(member))["medians"]
-                strokes = [(np.float32(median) - (80, -40)) / (860, -860) for median in medians]
+                medians = json.load(open_member(archive, member))["medians"]
+                strokes = [
+                    (np.array(median, np.float32) - (80, -40)) / (860, -860) for median in medians
+                ]
                 glyphs[names[member.name]] = [[interpolate_spline(item, 2) for item in strokes]]
     return glyphs
 

@@ -8,7 +8,8 @@ from pathlib import Path
 
 import cv2
 import torch
-from torch import Tensor, distributed, multiprocessing
+from torch import Tensor, distributed
+from torch.multiprocessing.spawn import spawn
 from torch.nn import functional
 from torch.optim.swa_utils import AveragedModel, get_ema_multi_avg_fn
 
@@ -22,7 +23,7 @@ WARMUP_STEP_COUNT = 40
 AVERAGING_INTERVAL = 4
 AVERAGING_DECAY = 0.985
 REPORT_INTERVAL = 200
-LOSS_WEIGHTS = torch.tensor([1.0, 0.6, 0.06, 0.012])
+LOSS_WEIGHTS = torch.tensor([1.0, 0.9, 0.04, 0.006])
 # The mean of `Batch.weight`, which makes a loss of ln 2 mean "no better than chance".
 MEAN_PIXEL_WEIGHT = 0.07
 # Without these, glibc returns every activation buffer to the kernel, which costs a fifth of a step.
@@ -71,7 +72,7 @@ def run_process(rank: int, arguments: argparse.Namespace, rendezvous_url: str) -
     )
     torch.manual_seed(0)
     network = load_network(arguments.resume) if arguments.resume else EraserNetwork()
-    network = network.to(memory_format=torch.channels_last).train()
+    network.to(memory_format=torch.channels_last)  # type: ignore[call-overload]
     average = AveragedModel(
         network, multi_avg_fn=get_ema_multi_avg_fn(AVERAGING_DECAY), use_buffers=True
     )
@@ -110,7 +111,7 @@ def main() -> None:
     parser.add_argument("name", help="seeds the pages and names the output, var/runs/NAME.pt")
     parser.add_argument("--resume", type=Path, help="checkpoint to start from")
     parser.add_argument("--minutes", type=float, default=30)
-    parser.add_argument("--learning-rates", type=float, nargs=2, default=(0.0035, 0.0))
+    parser.add_argument("--learning-rates", type=float, nargs=2, default=(0.0012, 0.0))
     parser.add_argument("--processes", type=int, default=2)
     parser.add_argument("--batch-size", type=int, default=8, help="crops a process and step")
     parser.add_argument("--crop-size", type=int, default=192, help="a multiple of 32")
@@ -119,7 +120,7 @@ def main() -> None:
     os.environ.update(ALLOCATOR_SETTINGS, OMP_NUM_THREADS="1", OPENBLAS_NUM_THREADS="1")
     with tempfile.TemporaryDirectory() as directory:
         rendezvous_url = (Path(directory) / "rendezvous").as_uri()
-        multiprocessing.spawn(run_process, (arguments, rendezvous_url), arguments.processes)
+        spawn(run_process, (arguments, rendezvous_url), arguments.processes)
 
 
 if __name__ == "__main__":

@@ -4,6 +4,7 @@ import argparse
 import pickle
 from collections import Counter
 from pathlib import Path
+from typing import Any
 
 import cv2
 import numpy as np
@@ -12,15 +13,16 @@ from reblank.processing.erase.eraser import apply_prediction
 from reblank.processing.erase.model import MODEL_PATH, Model, Prediction
 from reblank.processing.erase.preprocessing import get_darkest_channel
 from training.paths import ASSET_DIRECTORY
+from training.synthesis.geometry import Array
 from training.synthesis.layout import BLOCKS
 from training.synthesis.tile import Tile, create_tile
 
 VALIDATION_SET_PATH = ASSET_DIRECTORY / "validation.pickle"
 TILES_PER_KIND = 6
-PLAIN_CONDITIONS = {
+PLAIN_CONDITIONS: dict[str, Any] = {
     "is_defocused": False, "is_slanted": False, "has_show_through": False, "quarter_turn_count": 0,
 }  # fmt: skip
-HARD_CONDITIONS = {
+HARD_CONDITIONS: dict[str, dict[str, Any]] = {
     "defocus": {"is_defocused": True},
     "slant": {"is_slanted": True},
     "show_through": {"has_show_through": True},
@@ -54,7 +56,7 @@ def load_validation_set() -> dict[str, list[Tile]]:
     return pickle.loads(VALIDATION_SET_PATH.read_bytes())
 
 
-def count_by_cell(mask: np.ndarray) -> np.ndarray:
+def count_by_cell(mask: Array) -> Array:
     row_count, column_count = (length // CELL_SIZE_PX for length in mask.shape)
     cropped = mask[: row_count * CELL_SIZE_PX, : column_count * CELL_SIZE_PX]
     return cropped.reshape(row_count, CELL_SIZE_PX, column_count, CELL_SIZE_PX).sum(axis=(1, 3))
@@ -64,7 +66,7 @@ def count_cells(tile: Tile, prediction: Prediction) -> Counter[str]:
     """Count the cells that hold ink and print, those that fail, and the failures inside a spot."""
     blank_page, spots = apply_prediction(tile.page, tile.page, prediction)
     print_share = np.where(tile.is_ink[..., None] > 0, tile.print_share / np.float32(255), 1)
-    expected = 255 - get_darkest_channel(255 - np.uint8((255 - tile.page) * print_share))
+    expected = 255 - get_darkest_channel(255 - np.array((255 - tile.page) * print_share, np.uint8))
     actual = 255 - get_darkest_channel(blank_page)
     kernel = np.ones((3, 3), np.uint8)
     nearby_print = cv2.dilate(expected, kernel).astype(int)

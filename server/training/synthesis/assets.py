@@ -7,9 +7,9 @@ from typing import Any
 
 import cv2
 import numpy as np
-from numpy.typing import NDArray
 
 from training.paths import ASSET_DIRECTORY
+from training.synthesis.geometry import Array
 
 
 @cache
@@ -18,15 +18,15 @@ def load_asset(name: str) -> Any:
 
 
 @cache
-def decode_image(png: bytes) -> NDArray[np.uint8]:
-    return cv2.imdecode(np.frombuffer(png, np.uint8), cv2.IMREAD_UNCHANGED)
+def decode_image(png: bytes) -> Array:
+    return np.asarray(cv2.imdecode(np.frombuffer(png, np.uint8), cv2.IMREAD_UNCHANGED))
 
 
-def choose_image(rng: Random, asset_name: str) -> NDArray[np.uint8]:
+def choose_image(rng: Random, asset_name: str) -> Array:
     return decode_image(rng.choice(load_asset(asset_name)))
 
 
-def crop_randomly(rng: Random, image: NDArray, width: float, height: float) -> NDArray:
+def crop_randomly(rng: Random, image: Array, width: float, height: float) -> Array:
     """Return a random crop of at most `width` by `height` pixels."""
     x = rng.randint(0, max(0, image.shape[1] - int(width)))
     y = rng.randint(0, max(0, image.shape[0] - int(height)))

@@ -5,12 +5,9 @@ from random import Random
 
 import cv2
 import numpy as np
-from numpy.typing import NDArray
 
-from training.synthesis.geometry import create_noise, draw_polyline, interpolate_spline
+from training.synthesis.geometry import Array, create_noise, draw_polyline, interpolate_spline
 from training.synthesis.sheet import Sheet
-
-FloatImage = NDArray[np.float32]
 
 
 @dataclass(frozen=True)
@@ -26,9 +23,9 @@ class Conditions:
         return cls(
             text_size_px=rng.triangular(12, 31, 20),
             is_defocused=rng.random() < 0.25,
-            is_slanted=rng.random() < 0.25,
+            is_slanted=rng.random() < 0.3,
             has_show_through=rng.random() < 0.3,
-            quarter_turn_count=rng.choices(range(4), (79, 7, 7, 7))[0],
+            quarter_turn_count=rng.choices(range(4), (91, 3, 3, 3))[0],
         )
 
 
@@ -36,30 +33,30 @@ class Conditions:
 class Photograph:
     """`photo` is what the camera stores; the other layers are noise-free transmittances."""
 
-    photo: NDArray[np.uint8]
-    print_layer: FloatImage
-    ink_layer: FloatImage
-    answered_layer: FloatImage
+    photo: Array
+    print_layer: Array
+    ink_layer: Array
+    answered_layer: Array
 
 
-def create_warp(rng: Random, shape: tuple[int, int], is_slanted: bool) -> FloatImage:
+def create_warp(rng: Random, shape: tuple[int, int], is_slanted: bool) -> Array:
     """Return the source coordinates of each pixel under perspective and paper curl."""
     height, width = shape
-    corners = np.float32([(0, 0), (width, 0), (width, height), (0, height)])
+    corners = np.array([(0, 0), (width, 0), (width, height), (0, height)], np.float32)
     spread = width * (0.05 if is_slanted else 0.006)
     angle = rng.gauss(0, 4.5 if is_slanted else 0.8)
     rotation = cv2.getRotationMatrix2D((width / 2, height / 2), angle, 1)
     moved = cv2.transform(corners[None], rotation)[0]
-    moved += np.float32([(rng.gauss(0, spread), rng.gauss(0, spread)) for _ in corners])
+    moved += np.array([(rng.gauss(0, spread), rng.gauss(0, spread)) for _ in corners], np.float32)
     grid = np.dstack(np.meshgrid(np.arange(width, dtype="f4"), np.arange(height, dtype="f4")))
-    warp = cv2.perspectiveTransform(grid, cv2.getPerspectiveTransform(corners, moved))
+    warp: Array = cv2.perspectiveTransform(grid, cv2.getPerspectiveTransform(corners, moved))
     warp += create_noise(rng, grid.shape, 300) * rng.uniform(0, 7 if is_slanted else 1.5)
     if rng.random() < 0.2:
         warp += create_noise(rng, grid.shape, 45) * rng.uniform(0.2, 0.9)
     return warp
 
 
-def create_back_layer(rng: Random, layer: FloatImage, strength: float) -> FloatImage:
+def create_back_layer(rng: Random, layer: Array, strength: float) -> Array:
     """Return `layer` as it shows through from the back: mirrored, soft and patchy."""
     mirrored = np.roll(1 - layer[:, ::-1], (rng.randrange(300), rng.randrange(300)), (0, 1))
     patches = create_noise(rng, layer.shape[:2], rng.uniform(2, 6)) * rng.uniform(0.1, 0.7) + 0.7
@@ -67,16 +64,30 @@ def create_back_layer(rng: Random, layer: FloatImage, strength: float) -> FloatI
     return 1 - soft * (patches.clip(0, 1.5) * strength)[..., None]
 
 
-def create_creases(rng: Random, shape: tuple[int, int]) -> FloatImage:
+def create_bleed_layer(rng: Random, ink_layer: Array) -> Array:
+    """Return ink that has soaked through from the back, as sharp specks along its strokes."""
+    specks = (
+        create_noise(rng, ink_layer.shape[:2], rng.uniform(1.5, 3)) + rng.uniform(-0.7, 0.6)
+    ).clip(0, 1)
+    mirrored = np.roll(1 - ink_layer[:, ::-1], rng.randrange(300), 0)
+    return 1 - mirrored * (specks * rng.uniform(0.3, 0.8))[..., None]
+
+
+def create_creases(rng: Random, shape: tuple[int, int]) -> Array:
     creases = np.zeros(shape, np.uint8)
     for _ in range(rng.randint(1, 4)):
         points = [(rng.uniform(0, shape[1]), rng.uniform(0, shape[0])) for _ in range(2)]
         points.insert(1, np.mean(points, axis=0) + rng.gauss(0, 12))
-        draw_polyline(creases, interpolate_spline(points), rng.uniform(15, 55), rng.randint(1, 6))
-    return 1 - cv2.GaussianBlur(creases / np.float32(255), (0, 0), rng.uniform(1.5, 4))[..., None]
+        draw_polyline(
+            creases, interpolate_spline(points), rng.uniform(15, 60), rng.choice((1, 3, 6, 14, 22))
+        )
+    shade = cv2.GaussianBlur(creases / np.float32(255), (0, 0), rng.uniform(1.5, 5))
+    return (
+        1 - (shade * (1 + create_noise(rng, shape, rng.uniform(3, 20)) * 0.25).clip(0))[..., None]
+    )
 
 
-def apply_lens(rng: Random, layers: list[FloatImage], is_defocused: bool) -> list[FloatImage]:
+def apply_lens(rng: Random, layers: list[Array], is_defocused: bool) -> list[Array]:
     sigma = rng.uniform(0.15, 0.65)
     sharp_layers = [cv2.GaussianBlur(layer, (0, 0), sigma) for layer in layers]
     if not is_defocused:
@@ -91,10 +102,10 @@ def apply_lens(rng: Random, layers: list[FloatImage], is_defocused: bool) -> lis
     ]
 
 
-def develop_photo(rng: Random, answered_layer: FloatImage) -> NDArray[np.uint8]:
+def develop_photo(rng: Random, answered_layer: Array) -> Array:
     """Apply sharpening, lighting, sensor noise, colour bleeding and JPEG compression."""
     shape = answered_layer.shape[:2]
-    image = answered_layer
+    image: Array = answered_layer
     if rng.random() < 0.5:
         blurred = cv2.GaussianBlur(image, (0, 0), rng.uniform(0.8, 2))
         amount = rng.uniform(0.2, 1.1)
@@ -103,16 +114,16 @@ def develop_photo(rng: Random, answered_layer: FloatImage) -> NDArray[np.uint8]:
         image = image * rng.uniform(255, 275)
     else:
         lighting = 1 + create_noise(rng, shape, 250) * rng.uniform(0, 0.07)
-        lighting += create_noise(rng, shape, rng.uniform(1, 2.5)) * rng.triangular(0, 0.02, 0)
+        lighting += create_noise(rng, shape, rng.uniform(1, 2.5)) * rng.triangular(0, 0.028, 0)
         brightness = rng.uniform(130, 235)
         tint = np.diag([brightness * rng.gauss(1, 0.035) for _ in range(3)])
         image = cv2.multiply(cv2.transform(image, tint), cv2.merge([lighting] * 3))
-        image += create_noise(rng, image.shape, 5) * rng.uniform(0, 1.6)
+        image = image + create_noise(rng, image.shape, 5) * rng.uniform(0, 1.6)
     options = [cv2.IMWRITE_JPEG_QUALITY, rng.randint(50, 97)]
     if rng.random() < 0.5:
         options += [cv2.IMWRITE_JPEG_SAMPLING_FACTOR, cv2.IMWRITE_JPEG_SAMPLING_FACTOR_444]
-    _, jpeg = cv2.imencode(".jpg", np.uint8(image.clip(0, 255)), options)
-    return cv2.imdecode(jpeg, cv2.IMREAD_COLOR)
+    _, jpeg = cv2.imencode(".jpg", np.array(image.clip(0, 255), np.uint8), options)
+    return np.asarray(cv2.imdecode(jpeg, cv2.IMREAD_COLOR))
 
 
 def photograph_sheet(rng: Random, sheet: Sheet, conditions: Conditions) -> Photograph:
@@ -120,15 +131,15 @@ def photograph_sheet(rng: Random, sheet: Sheet, conditions: Conditions) -> Photo
     height, width = (round(length * scale) for length in sheet.image.shape[:2])
     warp = create_warp(rng, (height, width), conditions.is_slanted) / np.float32(scale)
 
-    def project(darkness: NDArray[np.uint8]) -> FloatImage:
+    def project(darkness: Array) -> Array:
         smoothed = cv2.GaussianBlur(darkness, (3, 3), 0.36 / scale)
         return cv2.remap(smoothed, warp, None, cv2.INTER_LINEAR) * np.float32(1 / 255)
 
-    def create_density(variation: float, grain: float) -> FloatImage:
+    def create_density(variation: float, grain: float) -> Array:
         density = 1 + create_noise(rng, (height, width), rng.uniform(8, 120)) * variation
         return density + create_noise(rng, (height, width), rng.uniform(1, 2.2)) * grain
 
-    print_darkness = 255 - sheet.image
+    print_darkness: Array = 255 - sheet.image
     if rng.random() < 0.5:  # Toner that spreads or runs short.
         morph, max_share = rng.choice(((cv2.dilate, 1), (cv2.erode, 0.55)))
         morphed = morph(print_darkness, np.ones((2, 2), np.uint8))
@@ -143,12 +154,18 @@ def photograph_sheet(rng: Random, sheet: Sheet, conditions: Conditions) -> Photo
         coverage = (coverage * rng.uniform(0.95, 1.25)).clip(0, 1)
         ink_layer *= cv2.merge([1 - coverage * (1 - max(0, value) / 255) for value in writer.color])
     if conditions.has_show_through:
-        ink_layer *= create_back_layer(rng, ink_layer, rng.uniform(0.1, 0.45))
+        if rng.random() < 0.35:
+            ink_layer *= create_bleed_layer(rng, ink_layer)
+        else:
+            ink_layer *= create_back_layer(rng, ink_layer, rng.uniform(0.1, 0.45))
         ink_layer *= create_back_layer(rng, print_layer, rng.uniform(0.03, 0.2))
-    if rng.random() < 0.15:
+    if rng.random() < 0.2:
         ink_layer *= create_creases(rng, (height, width))
     layers = [print_layer, ink_layer, print_layer * ink_layer]
     layers = apply_lens(rng, layers, conditions.is_defocused)
+    if rng.random() < 0.08:  # A copier's contrast curve, which makes every stroke solid and bold.
+        gain = rng.uniform(1.5, 3)
+        layers = [1 - ((0.94 - layer) * gain).clip(0, 1) for layer in layers]
     layers = [develop_photo(rng, layers[2]), *layers]
     turn_count = conditions.quarter_turn_count
     return Photograph(*(np.ascontiguousarray(np.rot90(layer, turn_count)) for layer in layers))

@@ -1,30 +1,42 @@
-"""Figures, pictures, tables and writing grids. Each `add_` function fills `area` of the sheet."""
+"""Figures, tables and writing grids. Each `add_` function fills `area` of the sheet."""
 
 from collections.abc import Callable
 from dataclasses import replace
 
-import cv2
 import numpy as np
 
 from training.synthesis import text
-from training.synthesis.assets import choose_image
-from training.synthesis.geometry import Box, choose_weighted, create_noise, interpolate_spline
+from training.synthesis.geometry import (
+    Array,
+    Box,
+    choose_weighted,
+    create_rotation,
+    interpolate_spline,
+)
 from training.synthesis.marks import draw_hatching
 from training.synthesis.sheet import Sheet, mix_with_white
 from training.synthesis.text_blocks import add_brackets, add_prose
 
+FigureWeights = dict[Callable[[Sheet, Box], None], float]
 
-def print_label(sheet: Sheet, point: np.ndarray) -> None:
+
+def print_label(sheet: Sheet, point: Array) -> None:
     rng = sheet.rng
     is_letter = rng.random() < 0.6
     label = (
-        rng.choice("ABCDEFOPxyt") if is_letter else text.create_number(rng) + rng.choice(text.UNITS)
+        rng.choice("ABCDEFOPPxytvsdθφα")
+        if is_letter
+        else text.create_number(rng) + rng.choice(text.UNITS)
     )
     style = replace(sheet.style, latin_font=sheet.italic_font) if is_letter else sheet.style
-    sheet.print_text(label, *point, style.scale(rng.uniform(0.65, 1)), is_centered=True)
+    style = style.scale(rng.uniform(0.55, 1))
+    if not is_letter and rng.random() < 0.3:
+        sheet.print_turned_text(label, point[0] - sheet.em, point[1] - 3 * sheet.em, style)
+    else:
+        sheet.print_text(label, point[0], point[1], style, is_centered=True)
 
 
-def print_arrow(sheet: Sheet, start: np.ndarray, end: np.ndarray) -> None:
+def print_arrow(sheet: Sheet, start: Array, end: Array) -> None:
     direction = (end - start) / (np.linalg.norm(end - start) + 1) * sheet.em * 0.4
     side = direction[::-1] * (0.3, -0.3)
     sheet.print_line([start, end])
@@ -37,16 +49,23 @@ def print_polygon(sheet: Sheet, box: Box) -> None:
     shapes = ([(0, 1), (1, 1), (apex, 0)], [(0, 1), (1, 1), (rng.uniform(0.7, 1), 0), (apex, 0)])
     vertices = box.map_points(rng.choice(shapes))
     if rng.random() < 0.3:
+        corners = box.grow(-min(box[2:]) * 0.15).get_outline()[:4] - box.center
+        vertices = corners @ create_rotation(rng.choice((0, 45, rng.uniform(0, 90)))) + box.center
+    elif rng.random() < 0.35:
         circle = Box(*box.center, 0, 0).grow(min(box[2:]) / 2).get_ellipse()
         vertices = circle[sorted(rng.sample(range(40), 4))]
         sheet.print_line(circle)
     if rng.random() < 0.3:
         color = rng.choice((sheet.color, sheet.accent_color))
         sheet.print_fill(vertices[:3], mix_with_white(color, rng.uniform(0.15, 0.8)))
-    sheet.print_line([*vertices, vertices[0]], width=rng.choice((1, 2, 2, 3)))
+    sheet.print_line(
+        [*vertices, vertices[0]], sheet.choose_line_color(), rng.choice((1, 1, 2, 2, 3))
+    )
+    is_labelled = rng.random() < 0.7
     for index, vertex in enumerate(vertices):
-        print_label(sheet, vertex + np.sign(vertex - box.center) * sheet.em * 0.4 + (0, 10))
-        if rng.random() < 0.5:
+        if is_labelled:
+            print_label(sheet, vertex + np.sign(vertex - box.center) * sheet.em * 0.4 + (0, 10))
+        if is_labelled and rng.random() < 0.5:
             share = rng.random()
             foot = vertices[index - 1] * share + vertices[index - 2] * (1 - share)
             sheet.print_line([vertex, foot], dash_length=rng.choice((0, 0, 8)))
@@ -75,7 +94,7 @@ def print_graph(sheet: Sheet, box: Box) -> None:
     for axis in ([(0, origin_y), (1, origin_y)], [(origin_x, 1), (origin_x, 0)]):
         start, end = box.map_points(axis)
         print_arrow(sheet, start, end)
-        print_label(sheet, end + sheet.em * np.float32([0.4, 0.7]))
+        print_label(sheet, end + sheet.em * np.array([0.4, 0.7], np.float32))
     for x in np.linspace(0.15, 0.8, rng.choice((0, 3, 6))):
         tick = box.map_points((x, origin_y))
         sheet.print_line([tick, tick - (0, 8)])
@@ -124,7 +143,7 @@ def print_diagram(sheet: Sheet, box: Box) -> None:
     sheet.print_line(outline, sheet.choose_line_color(), dash_length=rng.choice((0, 0, 8)))
     label = sheet.create_phrase(2)
     sheet.print_text(
-        label, *np.add(bubble.center, (0, 10)), sheet.style.scale(0.8), is_centered=True
+        label, bubble.center[0], bubble.center[1] + 10, sheet.style.scale(0.8), is_centered=True
     )
     print_arrow(sheet, bubble.map_points((0.5, 1)), box.map_points((rng.random(), 0.8)))
     if rng.random() < 0.5:
@@ -145,59 +164,20 @@ def print_diagram(sheet: Sheet, box: Box) -> None:
             sheet.print_line(box.map_points([(x, 0.9), (x - 0.05, 1)]), width=1)
 
 
-def load_clip_art(sheet: Sheet, box: Box) -> np.ndarray:
-    picture = choose_image(sheet.rng, "clip_art")
-    scale = min(box.width / picture.shape[1], box.height / picture.shape[0])
-    return cv2.resize(picture, None, fx=scale, fy=scale, interpolation=cv2.INTER_AREA)
-
-
-def print_clip_art(sheet: Sheet, box: Box) -> None:
-    rng = sheet.rng
-    count = rng.choice((1, 1, 1, 3))
-    picture = load_clip_art(sheet, box._replace(width=box.width / count))
-    if rng.random() < 0.45:
-        picture = cv2.cvtColor(cv2.cvtColor(picture, cv2.COLOR_BGR2GRAY), cv2.COLOR_GRAY2BGR)
-    for index in range(count):
-        sheet.print_picture(picture, box.x + index * picture.shape[1], box.y)
-
-
-def print_line_art(sheet: Sheet, box: Box) -> None:
-    rng = sheet.rng
-    picture = load_clip_art(sheet, box)
-    edges = cv2.morphologyEx(picture, cv2.MORPH_GRADIENT, np.ones((rng.choice((2, 2, 3)),) * 2))
-    coverage = cv2.convertScaleAbs(edges.max(axis=2), alpha=rng.uniform(1.2, 4))
-    if rng.random() < 0.3:  # Stippled shading.
-        is_dot = create_noise(rng, coverage.shape, 2.5) * 70 > picture.min(axis=2)
-        coverage[is_dot] = 220
-    sheet.print_coverage(coverage, box.x, box.y, sheet.color)
-
-
-def print_photograph(sheet: Sheet, box: Box) -> None:
-    """Print a textured picture that stands for a photograph or a painting."""
-    rng = sheet.rng
-    subject = load_clip_art(sheet, box)
-    shape = subject.shape
-    tone = sum(create_noise(rng, shape[:2], size) * rng.uniform(0, 25) for size in (2, 6, 18, 60))
-    colors = create_noise(rng, shape, rng.uniform(20, 90)) * rng.uniform(0, 40)
-    picture = (rng.uniform(90, 230) + tone[..., None] + colors) * (subject / 300 + 0.15)
-    if rng.random() < 0.5:
-        picture[:] = picture.mean(axis=2, keepdims=True)
-    sheet.print_picture(np.uint8(picture.clip(0, 255)), box.x, box.y)
-
-
 def annotate_figure(sheet: Sheet, box: Box) -> None:
     rng, writer = sheet.rng, sheet.pupil
     if rng.random() < 0.07:
         draw_hatching(writer, box.grow(-min(box[2:]) * rng.uniform(0.1, 0.35)))
     for _ in range(rng.choice((0, 0, 1, 2, 4))):
         points = box.map_points([(rng.random(), rng.random()) for _ in range(rng.randint(2, 3))])
-        if rng.random() < 0.55:
-            writer.write_text(text.create_short_answer(rng, False), *points[0], scale=0.8)
+        if rng.random() < 0.68:
+            label = text.create_number(rng) + rng.choice(("", *text.WRITTEN_UNITS))
+            writer.write_text(label, *points[0], scale=0.8, angle=rng.choice((0, rng.gauss(0, 30))))
         else:
             writer.draw_freehand(points, rng.uniform(0.6, 1.5))
 
 
-def fill_with_figures(sheet: Sheet, area: Box, weights: dict[Callable, float]) -> None:
+def fill_with_figures(sheet: Sheet, area: Box, weights: FigureWeights) -> None:
     rng = sheet.rng
     x = area.x
     if rng.random() < 0.4:
@@ -213,16 +193,14 @@ def fill_with_figures(sheet: Sheet, area: Box, weights: dict[Callable, float]) -
 
 
 def add_figures(sheet: Sheet, area: Box) -> None:
-    weights = {print_polygon: 3, print_solid: 2, print_graph: 3, print_squares: 2, print_diagram: 2}
+    weights: FigureWeights = {
+        print_polygon: 3,
+        print_solid: 2,
+        print_graph: 3,
+        print_squares: 2,
+        print_diagram: 2,
+    }
     fill_with_figures(sheet, area, weights)
-
-
-def add_line_art(sheet: Sheet, area: Box) -> None:
-    fill_with_figures(sheet, area, {print_line_art: 4, print_diagram: 1})
-
-
-def add_pictures(sheet: Sheet, area: Box) -> None:
-    fill_with_figures(sheet, area, {print_clip_art: 3, print_photograph: 1.5})
 
 
 def add_table(sheet: Sheet, area: Box) -> None:
@@ -237,7 +215,9 @@ def add_table(sheet: Sheet, area: Box) -> None:
                 sheet.print_fill(cell.get_outline(), header_fill)
             sheet.print_line(cell.get_outline(), color)
             if row_index == 0 or column_index == 0 or rng.random() < 0.3:
-                content = rng.choice((sheet.create_phrase(1), text.create_number(rng)))
+                content = rng.choice(
+                    (sheet.create_phrase(1), text.create_number(rng), rng.choice("甲乙丙一二三ABC"))
+                )
                 baseline = cell.center[1] + sheet.em * 0.35
                 sheet.print_text(content, cell.center[0], baseline, is_centered=True)
             else:

@@ -6,10 +6,10 @@ from typing import NamedTuple
 
 import numpy as np
 from fontTools.ttLib import TTFont
-from numpy.typing import NDArray
 from PIL import Image, ImageDraw, ImageFont
 
 from training.paths import ASSET_DIRECTORY
+from training.synthesis.geometry import Array
 
 FONT_DIRECTORIES = (Path("/usr/share/fonts"), Path("/usr/share/texmf/fonts"), ASSET_DIRECTORY)
 FALLBACK_FONTS = ("NotoSerifCJK-Regular.ttc", "DejaVuSans.ttf")
@@ -50,7 +50,7 @@ BOLD_LATIN_FONTS = {
 
 
 class RenderedCharacter(NamedTuple):
-    coverage: NDArray[np.uint8]
+    coverage: Array
     left: int
     top: int
     advance: float
@@ -80,7 +80,7 @@ def render_character(character: str, font_name: str, size: int) -> RenderedChara
     names = (font_name, *FALLBACK_FONTS)
     name = next((name for name in names if ord(character) in list_code_points(name)), font_name)
     font = load_font(name, size)
-    left, top, right, bottom = font.getbbox(character, anchor="ls")
+    left, top, right, bottom = map(int, font.getbbox(character, anchor="ls"))
     image = Image.new("L", (right - left, bottom - top))
     ImageDraw.Draw(image).text((-left, -top), character, 255, font, anchor="ls")
     return RenderedCharacter(np.asarray(image), left, top, font.getlength(character))

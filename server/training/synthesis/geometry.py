@@ -1,15 +1,18 @@
 """Polylines and random fields shared by the print and handwriting layers."""
 
+from collections.abc import Mapping
 from random import Random
-from typing import NamedTuple, TypeVar
+from typing import Any, NamedTuple, TypeVar
 
 import cv2
 import numpy as np
 from numpy.typing import ArrayLike, NDArray
 
-Stroke = NDArray[np.float32]
+# OpenCV's stubs do not preserve element types, so arrays leave theirs open.
+Array = NDArray[Any]
+Stroke = Array
 Glyph = list[Stroke]
-Color = tuple[float, float, float]
+Color = tuple[float, ...]
 Item = TypeVar("Item")
 
 SUBPIXEL_BITS = 4
@@ -35,7 +38,9 @@ class Box(NamedTuple):
 
     def map_points(self, unit_points: ArrayLike) -> Stroke:
         """Map points of the unit square into this box."""
-        return np.float32(np.asarray(unit_points) * (self.width, self.height) + (self.x, self.y))
+        return np.array(
+            np.asarray(unit_points) * (self.width, self.height) + (self.x, self.y), np.float32
+        )
 
     def get_outline(self) -> Stroke:
         return self.map_points([(0, 0), (1, 0), (1, 1), (0, 1), (0, 0)])
@@ -68,24 +73,30 @@ def resample_stroke(points: ArrayLike, spacing: float) -> Stroke:
     points = np.asarray(points, np.float32)
     distances = np.concatenate([[0], np.cumsum(np.linalg.norm(np.diff(points, axis=0), axis=1))])
     samples = np.linspace(0, distances[-1], int(distances[-1] / spacing) + 2)
-    return np.float32([np.interp(samples, distances, points[:, axis]) for axis in (0, 1)]).T
+    return np.array(
+        [np.interp(samples, distances, points[:, axis]) for axis in (0, 1)], np.float32
+    ).T
 
 
 def warp_points(rng: Random, points: Stroke, amplitude: float, wavelength: float) -> Stroke:
     """Displace `points` by a smooth random field."""
-    values = np.float32([rng.gauss(0, 1) for _ in range(20)]).reshape(5, 4)
+    values = np.array([rng.gauss(0, 1) for _ in range(20)], np.float32).reshape(5, 4)
     phases = points @ (values[:2] * (4.5 / wavelength)) + values[2] * 9
     return points + np.sin(phases) @ values[3:].T * np.float32(amplitude * 0.7)
 
 
-def draw_polyline(
-    image: NDArray[np.uint8], points: ArrayLike, color: Color | float, thickness: int
-) -> None:
-    fixed_points = np.int32(np.asarray(points) * 2**SUBPIXEL_BITS)
+def create_rotation(degrees: float) -> Array:
+    """Return the matrix that turns row vectors clockwise on the page."""
+    cosine, sine = np.cos(np.radians(degrees)), np.sin(np.radians(degrees))
+    return np.array([[cosine, sine], [-sine, cosine]], np.float32)
+
+
+def draw_polyline(image: Array, points: ArrayLike, color: Color | float, thickness: int) -> None:
+    fixed_points = np.array(np.asarray(points) * 2**SUBPIXEL_BITS, np.int32)
     cv2.polylines(image, [fixed_points], False, color, thickness, cv2.LINE_AA, SUBPIXEL_BITS)
 
 
-def create_noise(rng: Random, shape: tuple[int, ...], cell_size: float) -> NDArray[np.float32]:
+def create_noise(rng: Random, shape: tuple[int, ...], cell_size: float) -> Array:
     """Return a field of about unit variance that varies over `cell_size` pixels."""
     generator = np.random.default_rng(rng.getrandbits(32))
     grid_shape = (int(shape[0] / cell_size) + 2, int(shape[1] / cell_size) + 2, *shape[2:])
@@ -93,5 +104,5 @@ def create_noise(rng: Random, shape: tuple[int, ...], cell_size: float) -> NDArr
     return cv2.resize(grid, shape[1::-1], interpolation=cv2.INTER_CUBIC)
 
 
-def choose_weighted(rng: Random, weights: dict[Item, float]) -> Item:
+def choose_weighted(rng: Random, weights: Mapping[Item, float]) -> Item:
     return rng.choices(list(weights), list(weights.values()))[0]

@@ -2,32 +2,40 @@
 
 from random import Random
 
-from training.synthesis import figure_blocks, marks, sparse_blocks, text, text_blocks
+from training.synthesis import (
+    figure_blocks,
+    marks,
+    picture_blocks,
+    sparse_blocks,
+    text,
+    text_blocks,
+)
 from training.synthesis.geometry import Box, choose_weighted
 from training.synthesis.sheet import Sheet
 
 SHEET_SIZE_PX = 1024
+TALL_BLOCK_KINDS = {"figures", "line_art", "pictures"}
 
 # Each kind of block with the function that adds it and its sampling weight.
 BLOCKS = {
-    "brackets": (text_blocks.add_brackets, 4.0),
-    "answer_lines": (text_blocks.add_answer_lines, 1.8),
-    "boxes_and_circles": (text_blocks.add_boxes_and_circles, 1.2),
-    "sums": (text_blocks.add_sums, 2.2),
-    "options": (text_blocks.add_options, 1.1),
+    "brackets": (text_blocks.add_brackets, 4.4),
+    "answer_lines": (text_blocks.add_answer_lines, 2.1),
+    "boxes_and_circles": (text_blocks.add_boxes_and_circles, 1.5),
+    "sums": (text_blocks.add_sums, 2.4),
+    "options": (text_blocks.add_options, 1.4),
     "prose": (text_blocks.add_prose, 2.0),
     "kai": (text_blocks.add_kai_text, 1.1),
     "symbols": (text_blocks.add_symbol_runs, 0.8),
-    "working": (text_blocks.add_working, 2.8),
-    "ruled_lines": (text_blocks.add_ruled_lines, 0.9),
+    "working": (text_blocks.add_working, 3.4),
+    "ruled_lines": (text_blocks.add_ruled_lines, 1.2),
     "cursive": (text_blocks.add_photographed_cursive, 0.3),
     "typeset_exam": (text_blocks.add_typeset_exam, 1.6),
     "headings": (text_blocks.add_heading, 0.9),
     "tinted_fills": (text_blocks.add_tinted_panel, 0.7),
-    "scattered": (sparse_blocks.add_scattered_items, 3.0),
-    "figures": (figure_blocks.add_figures, 2.2),
-    "line_art": (figure_blocks.add_line_art, 1.2),
-    "pictures": (figure_blocks.add_pictures, 1.1),
+    "scattered": (sparse_blocks.add_scattered_items, 2.3),
+    "figures": (figure_blocks.add_figures, 2.0),
+    "line_art": (picture_blocks.add_line_art, 1.2),
+    "pictures": (picture_blocks.add_pictures, 0.9),
     "tables": (figure_blocks.add_table, 0.8),
     "writing_grids": (figure_blocks.add_writing_grid, 0.9),
 }
@@ -58,8 +66,10 @@ def annotate_print(sheet: Sheet) -> None:
             create_note = rng.choice((text.create_working_line, text.create_short_answer))
             baseline = box.bottom + sheet.em * rng.uniform(-1.1, 1)
             note = create_note(rng, sheet.is_english)
-            scale, is_sideways = rng.uniform(0.6, 1.3), rng.random() < 0.08
-            writer.write_text(note, box.center[0], baseline, scale=scale, is_sideways=is_sideways)
+            angle = rng.choices((0, rng.gauss(0, 25), 90, -90), (80, 14, 3, 3))[0]
+            writer.write_text(
+                note, box.center[0], baseline, scale=rng.uniform(0.6, 1.2), angle=angle
+            )
     for _ in range(rng.choice((0, 0, 0, 2, 4))):
         x, y = rng.uniform(0, SHEET_SIZE_PX), rng.uniform(0, SHEET_SIZE_PX)
         box = Box(x, y, sheet.em * rng.uniform(2, 6), sheet.em * rng.uniform(2, 5))
@@ -82,10 +92,10 @@ def create_sheet(rng: Random, block_kind: str | None = None) -> Sheet:
     y = rng.uniform(0, sheet.em)
     left = rng.uniform(0, 2.5) * sheet.em
     while y < SHEET_SIZE_PX - sheet.em * 2:
-        area = Box(
-            left, y, SHEET_SIZE_PX - left, sheet.line_pitch * rng.randint(2, 4) + sheet.em / 2
-        )
-        add_block, _ = BLOCKS[block_kind or choose_weighted(rng, weights)]
+        kind = block_kind or choose_weighted(rng, weights)
+        line_count = rng.randint(2, 6 if kind in TALL_BLOCK_KINDS else 4)
+        area = Box(left, y, SHEET_SIZE_PX - left, sheet.line_pitch * line_count + sheet.em / 2)
+        add_block, _ = BLOCKS[kind]
         add_block(sheet, area)
         y = area.bottom
     mark_answers(sheet)

@@ -4,9 +4,11 @@ from dataclasses import replace
 
 from training.synthesis import text
 from training.synthesis.geometry import Box, choose_weighted
+from training.synthesis.marks import draw_strike, draw_tick
 from training.synthesis.sheet import Sheet, TextStyle
 
-BRACKET_WEIGHTS = {"()": 6, "（）": 5, "[]": 0.3}
+PINYIN_FONTS = ("texgyreadventor-regular.otf", "gbsn00lp.ttf")
+BRACKET_WEIGHTS = {("(", ")"): 6, ("（", "）"): 5, ("[", "]"): 0.3}
 
 
 class Line:
@@ -36,6 +38,9 @@ class Line:
             self.sheet.print_line([(box.x, y), (box.right, y)], self.style.color)
         elif rng.random() < 0.03:
             self.sheet.print_text("·", box.x + self.em / 2, box.bottom + self.em * 0.5, self.style)
+        elif rng.random() < 0.05:
+            pinyin, style = text.create_pinyin(rng), self.style.scale(rng.uniform(0.45, 0.65))
+            self.sheet.print_text(pinyin, box.x, box.y - self.em * 0.15, style)
         if rng.random() < 0.35:
             self.add_punctuation()
 
@@ -55,7 +60,28 @@ class Line:
         italic = replace(self.style, latin_font=self.sheet.italic_font)
         for _ in range(rng.randint(1, 3)):
             self.add_text(
-                rng.choice(("x", "y", "a", "b", "f", "v", "t", "k", "ABC", "F", "l")), italic
+                rng.choice(
+                    (
+                        "x",
+                        "y",
+                        "a",
+                        "b",
+                        "f",
+                        "v",
+                        "t",
+                        "k",
+                        "ABC",
+                        "F",
+                        "l",
+                        "θ",
+                        "φ",
+                        "α",
+                        "λ",
+                        "P",
+                        "d",
+                    )
+                ),
+                italic,
             )
             if rng.random() < 0.45:
                 rise = self.em * rng.choice((0.4, 0.4, -0.15))
@@ -86,6 +112,22 @@ class Line:
         rng = self.rng
         self.add_text("".join(rng.choices(rng.sample(text.SYMBOLS, 3), k=rng.randint(1, 6))))
 
+    def add_pinyin_choice(self) -> None:
+        """Add two readings in brackets, of which the pupil often strikes or ticks one."""
+        rng = self.rng
+        style = replace(self.style, latin_font=rng.choice((self.style.latin_font, *PINYIN_FONTS)))
+        self.add_text("(")
+        box = self.add_text(text.create_pinyin(rng), style)
+        self.add_text(f"  {text.create_pinyin(rng)})", style)
+        if rng.random() < 0.5:
+            rng.choice((draw_strike, draw_tick))(self.sheet.pupil, box)
+
+    def add_item_label(self) -> None:
+        """Add a printed number or letter in brackets, which looks much like an answer."""
+        rng = self.rng
+        pattern = rng.choice(("({})", "({})", "（{}）", "( {} )"))
+        self.add_text(pattern.format(rng.choice("AAABCD112345abc")))
+
     def add_bracket_blank(self) -> None:
         rng = self.rng
         opening, closing = choose_weighted(rng, BRACKET_WEIGHTS)
@@ -98,8 +140,11 @@ class Line:
     def add_underlined_blank(self) -> None:
         rng = self.rng
         answer = text.create_short_answer(rng, self.sheet.is_english)
-        slot = self.reserve_slot(self.em * rng.uniform(2, 3.5 + 0.6 * len(answer)))
-        self.sheet.print_line([(slot.x, slot.bottom), (slot.right, slot.bottom)], self.style.color)
+        slot = self.reserve_slot(
+            self.em * rng.uniform(2, rng.choice((3, 3, 8)) + 0.6 * len(answer))
+        )
+        ends = [(slot.x, slot.bottom), (slot.right, slot.bottom)]
+        self.sheet.print_line(ends, self.style.color, rng.choice((None, None, None, 2, 3)))
         lift = (self.sheet.pupil.height - self.em) / 2 + rng.uniform(0, 0.15) * self.em
         self.sheet.write_answer(answer, slot._replace(y=slot.y - lift))
         if rng.random() < 0.5:
@@ -108,13 +153,18 @@ class Line:
     def add_shaped_blank(self) -> None:
         """Add a printed box or circle that holds a digit or a sign."""
         rng = self.rng
-        size = self.em * rng.uniform(0.9, 1.6)
+        size = self.em * rng.triangular(0.8, 1.6, 0.9)
         slot = Box(*self.reserve_slot(size + self.em * 0.2).center, 0, 0).grow(size / 2)
         is_circle = rng.random() < 0.5
         outline = slot.get_ellipse() if is_circle else slot.get_outline()
         self.sheet.print_line(outline, self.sheet.choose_line_color())
         answer = rng.choice("<>=<>=+−×÷") if is_circle else str(rng.randrange(rng.choice((10, 40))))
-        self.sheet.write_answer(answer, slot, rng.uniform(0.7, 0.99))
+        scale = (
+            size * rng.uniform(0.65, 1.15) / self.sheet.pupil.height
+            if is_circle
+            else rng.uniform(0.7, 0.99)
+        )
+        self.sheet.write_answer(answer, slot, scale)
 
     def add_option_label(self, index: int, pattern: str) -> None:
         self.add_text(pattern.format("ABCD"[index % 4]))

@@ -39,8 +39,8 @@ def draw_frame(writer: Writer, box: Box) -> None:
 
 def draw_underline(writer: Writer, box: Box) -> None:
     rng = writer.rng
-    x = np.arange(box.x, box.right + writer.em * rng.uniform(0.5, 8), 3)
-    y = box.bottom + writer.em * rng.uniform(0, 0.3) + (x - box.x) * rng.gauss(0, 0.012)
+    x = np.arange(box.x, box.right + writer.em * rng.uniform(0.5, rng.choice((4, 14))), 3)
+    y = box.bottom + writer.em * rng.uniform(-0.08, 0.25) + (x - box.x) * rng.gauss(0, 0.008)
     if rng.random() < 0.25:
         phases = np.cumsum([rng.uniform(0.6, 1.4) for _ in x]) * rng.uniform(12, 35) / writer.em
         y += np.sin(phases) * writer.em * rng.uniform(0.05, 0.13)
@@ -61,16 +61,16 @@ def draw_scribble(writer: Writer, box: Box) -> None:
         (index / count + rng.gauss(0, 0.1), index % 2 + rng.gauss(0, 0.15))
         for index in range(count)
     ]
-    points = np.float32(points)[:, :: rng.choice((1, -1))]
+    zigzag = np.array(points)[:, :: rng.choice((1, -1))]
     bounds = box._replace(width=min(box.width, writer.em * 2.5))
-    writer.draw_freehand(interpolate_spline(bounds.map_points(points)))
+    writer.draw_freehand(interpolate_spline(bounds.map_points(zigzag)))
 
 
 def draw_connector(writer: Writer, box: Box) -> None:
     """Draw a long line that leaves `box`, with or without an arrowhead."""
     rng = writer.rng
-    start = np.float32([box.center[0], box.bottom])
-    offset = np.float32([rng.gauss(0, 4), rng.gauss(0, 3)]) * writer.em
+    start = np.array([box.center[0], box.bottom], np.float32)
+    offset = np.array([rng.gauss(0, 4), rng.gauss(0, 3)], np.float32) * writer.em
     bend = offset[::-1] * (rng.gauss(0, 0.12), rng.gauss(0, 0.12))
     end = start + offset
     writer.draw_freehand(interpolate_spline([start, start + offset / 2 + bend, end]))
@@ -83,7 +83,9 @@ def draw_connector(writer: Writer, box: Box) -> None:
 def draw_divider(writer: Writer, box: Box) -> None:
     """Draw a long, nearly straight line that separates pieces of working."""
     rng = writer.rng
-    offset = np.float32([rng.gauss(0, 0.05), 1])[:: rng.choice((1, -1))] * rng.uniform(3, 12)
+    offset = np.array([rng.gauss(0, 0.05), 1], np.float32)[:: rng.choice((1, -1))] * rng.uniform(
+        3, 12
+    )
     writer.draw_freehand(offset * [[-writer.em], [writer.em]] / 2 + box.center, rng.uniform(0.4, 1))
 
 

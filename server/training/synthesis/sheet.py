@@ -5,10 +5,17 @@ from random import Random
 
 import cv2
 import numpy as np
-from numpy.typing import ArrayLike, NDArray
+from numpy.typing import ArrayLike
 
 from training.synthesis import fonts, text
-from training.synthesis.geometry import Box, Color, choose_weighted, draw_polyline, resample_stroke
+from training.synthesis.geometry import (
+    Array,
+    Box,
+    Color,
+    choose_weighted,
+    draw_polyline,
+    resample_stroke,
+)
 from training.synthesis.writer import Writer
 
 PUPIL_PEN_WEIGHTS = {"pencil": 28, "black": 32, "print_tone": 22, "blue": 11, "red": 7}
@@ -29,12 +36,33 @@ class TextStyle:
     color: Color
     tracking: float = 0.0
 
+    @property
+    def pixel_size(self) -> int:
+        """Even sizes only, which halves the glyph cache."""
+        return int(self.size) // 2 * 2
+
     def scale(self, factor: float) -> "TextStyle":
         return replace(self, size=self.size * factor)
 
 
 def mix_with_white(color: Color, strength: float) -> Color:
     return tuple(255 - (255 - value) * strength for value in color)
+
+
+def render_text(content: str, style: TextStyle) -> tuple[Array, float]:
+    """Return the coverage, whose origin is 1 em from the left and 1.5 em down, and the advance."""
+    size = style.pixel_size
+    coverage = np.zeros((size * 2, (size * 3 // 2) * (len(content) + 2)), np.uint8)
+    cursor = float(size)
+    for character in content:
+        is_cjk = character >= FIRST_CJK_CHARACTER and character != "−"
+        font_name = style.chinese_font if is_cjk else style.latin_font
+        glyph = fonts.render_character(character, font_name, size)
+        region = coverage[size * 3 // 2 + glyph.top :, round(cursor) + glyph.left :]
+        region = region[: glyph.coverage.shape[0], : glyph.coverage.shape[1]]
+        np.maximum(region, glyph.coverage[: len(region), : region.shape[1]], out=region)
+        cursor += glyph.advance + style.tracking * size * (1 if is_cjk else 0.4)
+    return coverage[:, : int(cursor) + size // 2], cursor - size
 
 
 class Sheet:
@@ -58,7 +86,7 @@ class Sheet:
             rng.choice((0, 0, 0, 0.03, 0.08, 0.2)),
         )
         self.italic_font = choose_weighted(rng, fonts.ITALIC_FONTS)
-        self.line_width = rng.choice((1, 1, 1, 2))
+        self.line_width = rng.choice((1, 1, 1, 2, 2))
         self.line_pitch = em * rng.uniform(1.15 if self.is_english else 1.35, 2.4)
         self.answer_probability = rng.choice((0.6, 0.9, 1, 1))
         self.pupil = self.create_writer(choose_weighted(rng, PUPIL_PEN_WEIGHTS))
@@ -82,20 +110,22 @@ class Sheet:
         color = self.accent_color if self.rng.random() < 0.2 else self.color
         return mix_with_white(color, self.rng.choice((1, 1, 0.8, 0.55)))
 
-    def get_region(self, x: int, y: int, shape: tuple[int, ...]) -> tuple[NDArray, tuple]:
+    def get_region(
+        self, x: int, y: int, shape: tuple[int, ...]
+    ) -> tuple[Array, tuple[slice, slice]]:
         """Return the part of the sheet under an image of `shape` at `x`, `y`, and its slices."""
         region = self.image[max(y, 0) : max(y + shape[0], 0), max(x, 0) : max(x + shape[1], 0)]
         top, left = max(-y, 0), max(-x, 0)
         return region, np.s_[top : top + region.shape[0], left : left + region.shape[1]]
 
-    def print_coverage(self, coverage: NDArray[np.uint8], x: float, y: float, color: Color) -> None:
+    def print_coverage(self, coverage: Array, x: float, y: float, color: Color) -> None:
         region, slices = self.get_region(int(x), int(y), coverage.shape)
         if region.size:
             alpha = coverage[slices] * np.float32(1 / 255)
-            solid = np.tile(np.uint8(color), (*region.shape[:2], 1))
+            solid = np.tile(np.array(color, np.uint8), (*region.shape[:2], 1))
             region[:] = cv2.blendLinear(solid, region, alpha, 1 - alpha)
 
-    def print_picture(self, picture: NDArray[np.uint8], x: float, y: float) -> None:
+    def print_picture(self, picture: Array, x: float, y: float) -> None:
         region, slices = self.get_region(int(x), int(y), picture.shape)
         np.minimum(region, picture[slices], out=region)
 
@@ -109,24 +139,18 @@ class Sheet:
         is_centered: bool = False,
     ) -> Box:
         style = style or self.style
-        size = int(style.size) // 2 * 2
-        coverage = np.zeros((size * 2, (size * 3 // 2) * (len(content) + 2)), np.uint8)
-        cursor = float(size)
-        for character in content:
-            is_cjk = character >= FIRST_CJK_CHARACTER and character != "−"
-            font_name = style.chinese_font if is_cjk else style.latin_font
-            glyph = fonts.render_character(character, font_name, size)
-            region = coverage[size * 3 // 2 + glyph.top :, round(cursor) + glyph.left :]
-            region = region[: glyph.coverage.shape[0], : glyph.coverage.shape[1]]
-            np.maximum(region, glyph.coverage[: len(region), : region.shape[1]], out=region)
-            cursor += glyph.advance + style.tracking * size * (1 if is_cjk else 0.4)
-        width = cursor - size
+        size = style.pixel_size
+        coverage, width = render_text(content, style)
         x -= width / 2 if is_centered else 0
-        coverage = coverage[:, : int(cursor) + size // 2]
         self.print_coverage(coverage, x - size, baseline - size * 3 // 2, style.color)
         box = Box(x, baseline - size * 0.85, width, size)
         self.text_boxes.append(box)
         return box
+
+    def print_turned_text(self, content: str, x: float, y: float, style: TextStyle) -> None:
+        """Print `content` reading upwards, as on the side of a figure."""
+        coverage, _ = render_text(content, style)
+        self.print_coverage(np.rot90(coverage), x, y, style.color)
 
     def print_line(
         self,
@@ -143,7 +167,7 @@ class Sheet:
             draw_polyline(self.image, segment, color or self.color, width or self.line_width)
 
     def print_fill(self, points: ArrayLike, color: Color) -> None:
-        cv2.fillPoly(self.image, [np.int32(points)], color, cv2.LINE_AA)
+        cv2.fillPoly(self.image, [np.array(points, np.int32)], color, cv2.LINE_AA)
 
     def write_answer(self, answer: str, slot: Box, scale: float = 1.0) -> None:
         """Write `answer` in and often across `slot`, unless the pupil skips the question."""

@@ -50,7 +50,10 @@ def draw_sketch(writer: Writer, box: Box) -> None:
     )
     corners = box.map_points(rng.choice(shapes))
     for start, end in pairwise(corners):
-        ends = [point + np.float32([rng.gauss(0, 4), rng.gauss(0, 4)]) for point in (start, end)]
+        ends = [
+            point + np.array([rng.gauss(0, 4), rng.gauss(0, 4)], np.float32)
+            for point in (start, end)
+        ]
         for _ in range(rng.choice((1, 1, 1, 2))):
             writer.draw_freehand(ends, rng.uniform(0.7, 1.6))
         if rng.random() < 0.5:

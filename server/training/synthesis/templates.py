@@ -16,7 +16,7 @@ TEMPLATES = {
         "41 12 06 28 56 53 31",
         "33 15 07 29 47 44 23",
     ),
-    "1": ("10 14 09", "00 05 09", "20 14 09", "00 14 19"),
+    "1": ("00 04 09", "10 14 09", "00 05 09", "20 14 09", "00 14 19"),
     "2": (
         "02 20 41 43 26 09 09 38 69",
         "01 30 42 08 08 39 68",
@@ -67,12 +67,22 @@ TEMPLATES = {
     "B": ("10 09|01 30 52 24 24 55 57 19", "11 19|00 40 52 24 24 65 68 29 08"),
     "C": ("51 30 12 06 29 58", "52 40 13 07 29 67", "40 12 05 18 39 67"),
     "D": ("11 09|00 41 64 47 09", "11 18|00 30 63 57 29 08"),
+    "c": ("43 24 06 19 48", "44 23 05 08 29 58"),
+    "d": ("45 15 07 19 46 50 50 46 49", "44 15 08 28 45|40 45 59"),
+    "g": ("42 12 04 25 42 42 47 29 08",),
+    "k": ("10 09|43 16 16 49", "10 09 09 15 44 16 16 49"),
+    "m": (
+        "04 09 09 15 34 39 39 45 64 69",
+        "03 19 19 24 34 48 48 54 74 89",
+        "04 08 08 24 38 38 54 69",
+    ),
+    "x": ("04 24 36 28 09|64 44 36 48 69", "04 59|54 09", "04 23 37 59|63 09"),
     "+": ("05 65|32 38", "05 64|32 28"),
     "−": ("05 55", "05 25 64"),
     "×": ("02 58|52 08", "13 57|62 35 08", "02 35 68|51 09"),
     "÷": ("05 65|32 33|37 38", "05 64|22 32|37 47"),
     "=": ("04 54|06 56", "04 43|07 66", "14 44|06 26 56"),
-    ".": ("08 09", "08 19"),
+    ".": ("08 09", "08 19", "07 29"),
     ",": ("18 19 09", "07 18 09"),
     ":": ("03 04|07 08",),
     "。": ("17 08 19 28 17",),
@@ -94,7 +104,7 @@ CIRCLED_DIGITS = dict(zip("①②③④", "1234", strict=True))
 @cache
 def parse_template(template: str) -> Glyph:
     return [
-        np.float32([(int(x), int(y) - 9) for x, y in stroke.split()]) / 9
+        np.array([(int(point[0]), int(point[1]) - 9) for point in stroke.split()], np.float32) / 9
         for stroke in template.split("|")
     ]
 
@@ -106,8 +116,13 @@ def has_template(character: str) -> bool:
 def create_template_glyph(rng: Random, character: str, variant_index: int) -> Glyph:
     if character in CIRCLED_DIGITS:
         digit = create_template_glyph(rng, CIRCLED_DIGITS[character], variant_index)
-        circle = interpolate_spline(parse_template(CIRCLE)[0]) * 1.35 + np.float32([0, 0.15])
-        return [circle, *(stroke * 0.7 + np.float32([0.48, -0.12]) for stroke in digit)]
+        circle = interpolate_spline(parse_template(CIRCLE)[0]) * 1.35 + np.array(
+            [0, 0.15], np.float32
+        )
+        return [circle, *(stroke * 0.7 + np.array([0.48, -0.12], np.float32) for stroke in digit)]
     variants = TEMPLATES[character]
     strokes = parse_template(variants[variant_index % len(variants)])
-    return [interpolate_spline(warp_points(rng, stroke, 0.03, 0.5), 4) for stroke in strokes]
+    return [
+        interpolate_spline(warp_points(rng, stroke, rng.uniform(0.005, 0.035), 0.5), 4)
+        for stroke in strokes
+    ]

@@ -10,6 +10,7 @@ from training.synthesis.geometry import choose_weighted
 
 COMMON_ENGLISH = "the of and a to in is I you that it he was for on are as with if at be this or"
 UNITS = ("厘米", "米", "个", "元", "千克", "分", "倍", "平方米", "cm", "m", "kg", "dm", "%", "°")
+WRITTEN_UNITS = (*UNITS, "cm", "cm", "m", "cm²", "cm³", "dm³", "m²")
 SYMBOLS = "★☆◆◇○●△▲□■◎①②③④⑤⑥<>/+{}[]=≈≠≤≥∠⊥∥∵∴→←…·—~√×÷±π℃※《》“”、"
 PINYIN_INITIALS = ("b", "p", "m", "f", "d", "t", "n", "l", "g", "h", "j", "q", "x", "zh", "sh", "y")
 PINYIN_FINALS = ("ā", "án", "ǎng", "ào", "ē", "én", "ěi", "ì", "īng", "iǎo", "ōu", "óng", "ǔ", "uì")
@@ -76,8 +77,10 @@ def create_short_answer(rng: Random, is_english: bool) -> str:
         rng.choice("✓×<>=①②③④"): 1.3,
         create_english(rng, 1): 9 if is_english else 0.4,
         create_chinese(rng, rng.randint(1, 2)): 0 if is_english else 3.2,
-        create_number(rng) + rng.choice(UNITS): 0.6,
+        create_number(rng) + rng.choice(WRITTEN_UNITS): 0.9,
         create_expression(rng, 2): 0.4,
+        rng.choice("<>=−") + str(rng.randrange(10)): 0.25,
+        rng.choice("1一17"): 0.3,
     }
     return choose_weighted(rng, answers)
 
@@ -87,7 +90,8 @@ def create_working_line(rng: Random, is_english: bool) -> str:
     conclusion = f"{rng.choice('答解')}:{create_chinese(rng, 2)}"
     lines = {
         equation: 3,
-        f"{equation}({rng.choice(UNITS)})": 1.5,
+        f"{equation}({rng.choice(WRITTEN_UNITS)})": 1.8,
+        equation + rng.choice(WRITTEN_UNITS): 1,
         f"={create_expression(rng, rng.randint(1, 3))}": 2.5,
         f"{conclusion}{create_number(rng)}{rng.choice(UNITS)}。": 2,
         f"{create_chinese(rng, rng.randint(2, 5))},{create_chinese(rng, 2)}": 2.5,

@@ -16,7 +16,8 @@ from training.synthesis.writer import SUPERSAMPLING
 PartWeights = dict[Callable[[Line], None], float]
 PROSE_PARTS: PartWeights = {
     Line.add_phrase: 10, Line.add_quantity: 2, Line.add_formula: 0.8, Line.add_expression: 0.6,
-    Line.add_fraction: 0.35, Line.add_symbols: 0.5,
+    Line.add_fraction: 0.35, Line.add_symbols: 0.5, Line.add_item_label: 0.6,
+    Line.add_pinyin_choice: 0.2,
 }  # fmt: skip
 
 
@@ -36,7 +37,7 @@ def choose_block_style(sheet: Sheet) -> TextStyle:
         style = replace(style, latin_font=choose_weighted(rng, fonts.LATIN_FONTS))
     if rng.random() < 0.1:
         style = replace(style, color=sheet.accent_color)
-    return style.scale(rng.uniform(0.7, 1.3)) if rng.random() < 0.15 else style
+    return style.scale(rng.uniform(0.6, 1.35)) if rng.random() < 0.17 else style
 
 
 def fill_lines(sheet: Sheet, area: Box, parts: PartWeights, style: TextStyle | None = None) -> None:
@@ -103,7 +104,7 @@ def add_sums(sheet: Sheet, area: Box) -> None:
 
 def add_options(sheet: Sheet, area: Box) -> None:
     rng = sheet.rng
-    pattern = rng.choice(("{}. ", "{}．", "({})", "{}、"))
+    pattern = rng.choice(("{}. ", "{}．", "({})", "({}) ", "{}、"))
     column_width = area.width / rng.choice((2, 3, 4))
     for line_index, line in enumerate(iterate_lines(sheet, area)):
         if line_index % 2 == 0:
@@ -172,7 +173,7 @@ def add_working(sheet: Sheet, area: Box) -> None:
 
 def add_ruled_lines(sheet: Sheet, area: Box) -> None:
     rng, writer = sheet.rng, sheet.pupil
-    color, dash_length = sheet.choose_line_color(), rng.choice((0, 0, 0, 3, 8))
+    color, dash_length = sheet.choose_line_color(), rng.choice((0, 0, 0, 3, 4, 8))
     offsets = (0, -0.45, -0.9, 0.45) if rng.random() < 0.15 else (0,)
     for line in iterate_lines(sheet, area, pitch=max(sheet.line_pitch, writer.height * 1.5)):
         if rng.random() < 0.3:
@@ -184,7 +185,7 @@ def add_ruled_lines(sheet: Sheet, area: Box) -> None:
         while line.x < right:
             is_english = sheet.is_english or rng.random() < 0.15
             content = text.create_english(rng, 4) if is_english else text.create_chinese(rng, 4)
-            baseline = line.baseline - rng.uniform(-0.05, 0.25) * sheet.em
+            baseline = line.baseline - rng.uniform(-0.12, 0.25) * sheet.em
             line.x = writer.write_text(content, line.x + sheet.em / 2, baseline).right
 
 
@@ -214,10 +215,16 @@ def add_heading(sheet: Sheet, area: Box) -> None:
         sheet.em * rng.choice((1, 1.2, 1.5, 2, 2.6)),
         rng.choice((sheet.color, sheet.color, sheet.accent_color)),
     )
-    banner = Box(area.x, area.y, area.width * rng.uniform(0.3, 1), style.size * 1.6)
-    if rng.random() < 0.4:
-        is_reversed = rng.random() < 0.6
-        fill = style.color if is_reversed else mix_with_white(sheet.accent_color, 0.3)
+    banner = Box(
+        area.x, area.y, area.width * rng.uniform(0.15, 1), style.size * rng.uniform(1.25, 1.7)
+    )
+    if rng.random() < 0.55:
+        is_reversed = rng.random() < 0.45
+        fill = (
+            style.color
+            if is_reversed
+            else mix_with_white(sheet.accent_color, rng.uniform(0.2, 0.6))
+        )
         sheet.print_fill(rng.choice((banner.get_outline, banner.get_ellipse))(), fill)
         style = replace(style, color=WHITE) if is_reversed else style
     title = sheet.create_phrase(max(1, int(banner.width / style.size / 3))) + rng.choice(" 1234")

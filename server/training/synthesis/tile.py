@@ -2,18 +2,20 @@
 
 from dataclasses import dataclass, replace
 from random import Random
+from typing import Any
 
 import cv2
 import numpy as np
-from numpy.typing import NDArray
 
 from reblank.processing.erase.paper import divide_by_paper
 from reblank.processing.erase.preprocessing import enhance_contrast, get_darkest_channel
 from training.synthesis.camera import Conditions, Photograph, photograph_sheet
+from training.synthesis.geometry import Array
 from training.synthesis.layout import create_sheet
 
 MIN_INK_DARKNESS = 0.12
 MIN_HALO_DARKNESS = 0.015
+MIN_SPECK_DARKNESS = 0.12
 PRINT_WEIGHT = 1.2
 
 
@@ -21,10 +23,10 @@ PRINT_WEIGHT = 1.2
 class Tile:
     """Images of one size, with 255 standing for 1."""
 
-    page: NDArray[np.uint8]
-    is_ink: NDArray[np.uint8]
-    print_share: NDArray[np.uint8]
-    weight: NDArray[np.uint8]
+    page: Array
+    is_ink: Array
+    print_share: Array
+    weight: Array
     quarter_turn_count: int
 
 
@@ -33,20 +35,25 @@ def label_photograph(photograph: Photograph, quarter_turn_count: int) -> Tile:
     ink_darkness = 1 - get_darkest_channel(photograph.ink_layer)
     print_darkness = 1 - get_darkest_channel(photograph.print_layer)
     # The blurred edge of a stroke belongs to it, unless print dominates there.
-    is_ink = ink_darkness > np.clip(print_darkness * 0.4, MIN_HALO_DARKNESS, MIN_INK_DARKNESS)
+    is_ink: Array = ink_darkness > np.clip(
+        print_darkness * 0.4, MIN_HALO_DARKNESS, MIN_INK_DARKNESS
+    )
     print_share = (1 - photograph.print_layer) / (1.01 - photograph.answered_layer)
 
     # Dark pixels count most, and sparse ones more than dense ones, so that a lone digit matters.
     darkness = 1 - get_darkest_channel(page) * np.float32(1 / 255)
+    is_near_print = cv2.dilate(print_darkness, np.ones((7, 7), np.uint8)) > MIN_HALO_DARKNESS
+    is_ink |= ~is_near_print & (darkness > MIN_SPECK_DARKNESS)
     is_marked = is_ink | (print_darkness > MIN_HALO_DARKNESS)
     visibility = ((darkness - 0.03) * is_marked / 0.26).clip(0.01, 1)
     density = cv2.blur(visibility, (25, 25))
     weight = visibility * 0.25 / (density + 0.25) * np.where(is_ink, 1 / PRINT_WEIGHT, 1)
     layers = (is_ink, print_share.clip(0, 1), weight)
-    return Tile(page, *(np.uint8(layer * 255.0 + 0.5) for layer in layers), quarter_turn_count)
+    is_ink, print_share, weight = (np.array(layer * 255.0 + 0.5, np.uint8) for layer in layers)
+    return Tile(page, is_ink, print_share, weight, quarter_turn_count)
 
 
-def create_tile(seed: int | str, block_kind: str | None = None, **conditions: float) -> Tile:
+def create_tile(seed: int | str, block_kind: str | None = None, **conditions: Any) -> Tile:
     """Return a random tile; `block_kind` and the fields of `Conditions` can be fixed."""
     rng = Random(seed)
     sheet = create_sheet(rng, block_kind)

@@ -8,11 +8,13 @@ from numpy.typing import ArrayLike
 
 from training.synthesis.assets import load_asset
 from training.synthesis.geometry import (
+    Array,
     Box,
     Color,
     Glyph,
     Stroke,
     choose_weighted,
+    create_rotation,
     draw_polyline,
     resample_stroke,
     warp_points,
@@ -31,7 +33,7 @@ def choose_pen_color(rng: Random, pen_type: str, print_color: Color) -> Color:
     if pen_type == "print_tone":
         return print_color
     if pen_type == "highlighter":
-        colors = ((90, 250, 250), (130, 250, 170), (215, 160, 255), (110, 205, 255))
+        colors = ((90, 250, 250), (130, 250, 170), (90, 245, 255), (225, 175, 255), (110, 205, 255))
         dilution = rng.uniform(0, 0.5)
         return tuple(value + (255 - value) * dilution for value in rng.choice(colors))
     if pen_type == "red":
@@ -56,21 +58,36 @@ class Writer:
         self.color = choose_pen_color(rng, pen_type, print_color)
         self.grain = rng.uniform(0.05, 0.3) if pen_type == "pencil" else rng.uniform(0, 0.12)
         self.height = em * rng.triangular(0.52, 1.45, 0.8)
-        self.pen_width = em * rng.triangular(0.025, 0.11, 0.045) * (self.height / em) ** 0.3
+        self.pen_width = em * rng.triangular(0.025, 0.13, 0.045) * (self.height / em) ** 0.3
         self.pressure_variation = rng.uniform(0.05, 0.45 if pen_type == "pencil" else 0.25)
-        self.sloppiness = rng.uniform(0.25, 0.7) if rng.random() < 0.55 else rng.uniform(0.7, 1.5)
+        self.sloppiness = rng.uniform(0.15, 0.65) if rng.random() < 0.55 else rng.uniform(0.7, 1.5)
         self.slant = rng.gauss(0.06, 0.13)
         self.rise = rng.gauss(0.06, 0.07)
         self.aspect = rng.uniform(0.72, 1.25)
         self.gap = rng.triangular(0.02, 0.48, 0.14)
         self.operator_gap = rng.choice((0, 0, 0.15, 0.5))
+        self.zero_scale = rng.choice((1, 1, 0.8, 0.6))
         self.size_variation = rng.uniform(0.04, 0.17)
         self.join_probability = rng.choice((0, 0, 0.15, 0.4, 0.75))
         self.chinese_source = choose_weighted(rng, CHINESE_SOURCE_WEIGHTS)
         self.font_source = rng.choice(sorted(load_asset("glyphs")["latin"]))
         self.digit_source = rng.choice(("templates", "templates", "symbols", self.font_source))
-        self.letter_source = rng.choice(("trajectories", self.font_source, self.font_source))
+        self.letter_source = rng.choice(
+            ("trajectories", "templates", self.font_source, self.font_source)
+        )
         self.variant_offset = rng.randrange(1000)
+        if rng.random() < 0.27:
+            self.adopt_neat_style()
+
+    def adopt_neat_style(self) -> None:
+        """Write small, upright and evenly, which is the hardest to tell from print."""
+        rng = self.rng
+        self.height = self.em * rng.uniform(0.6, 0.95)
+        self.pen_width = self.em * rng.uniform(0.035, 0.085)
+        self.sloppiness, self.size_variation = rng.uniform(0.1, 0.4), rng.uniform(0.03, 0.09)
+        self.slant, self.rise = rng.gauss(0.03, 0.07), rng.gauss(0.02, 0.04)
+        self.aspect, self.gap = rng.uniform(0.8, 1.15), rng.uniform(0.08, 0.3)
+        self.pressure_variation, self.join_probability = rng.uniform(0.02, 0.15), 0
 
     def draw_stroke(self, points: Stroke) -> None:
         """Draw one stroke that is thinner and lighter where the pen lands and lifts."""
@@ -89,7 +106,7 @@ class Writer:
             warp_points(self.rng, stroke, self.em * 0.025 * unsteadiness, self.em * 1.4)
         )
 
-    def paste_ink(self, coverage: np.ndarray, x: float, y: float) -> None:
+    def paste_ink(self, coverage: Array, x: float, y: float) -> None:
         """Add photographed ink, given at the supersampled resolution."""
         region = self.coverage[max(0, int(y * SUPERSAMPLING)) :, max(0, int(x * SUPERSAMPLING)) :]
         region = region[: coverage.shape[0], : coverage.shape[1]]
@@ -104,6 +121,11 @@ class Writer:
         if variants is None and has_template(character):
             variant_index = self.variant_offset // ord(character) + (self.rng.random() < 0.2)
             return create_template_glyph(self.rng, character, variant_index)
+        if character in "²³":
+            return [
+                stroke * 0.5 - np.array([0, 0.6], np.float32)
+                for stroke in self.choose_glyph("23"[character == "³"])
+            ]
         return self.rng.choice(variants or glyph_sets["latin"]["jason"].get(character, [[]]))
 
     def choose_chinese_glyph(self, glyphs: dict[str, list[Glyph]], character: str) -> Glyph:
@@ -112,7 +134,7 @@ class Writer:
         glyph = (glyphs.get(character) or rng.choice(list(glyphs.values())))[0]
         if self.chinese_source == "stroke_order":
             glyph = self.loosen_strokes(glyph)
-        return [stroke * CHINESE_SCALE + np.float32([0, 0.1]) for stroke in glyph]
+        return [stroke * CHINESE_SCALE + np.array([0, 0.1], np.float32) for stroke in glyph]
 
     def loosen_strokes(self, glyph: Glyph) -> Glyph:
         """Move and resize each stroke a little, and join some to the one before."""
@@ -122,7 +144,9 @@ class Writer:
             if len(stroke) > 6 and rng.random() < 0.7:
                 stroke = stroke[2:]  # The brush's entry hook, which a pen does not make.
             center = stroke[len(stroke) // 2]
-            shift = np.float32([rng.gauss(0, 0.025), rng.gauss(0, 0.025)]) * self.sloppiness
+            shift = (
+                np.array([rng.gauss(0, 0.025), rng.gauss(0, 0.025)], np.float32) * self.sloppiness
+            )
             stroke = (stroke - center) * rng.gauss(1, 0.12 * self.sloppiness) + center + shift
             is_near = bool(strokes) and np.abs(strokes[-1][-1] - stroke[0]).sum() < 0.55
             if is_near and rng.random() < self.join_probability:
@@ -144,12 +168,13 @@ class Writer:
             operator_gap = self.operator_gap * rng.uniform(0.5, 1.5) * (character in "+−×÷=")
             x += operator_gap
             size = rng.gauss(1, self.size_variation * (0.5 if character.isalpha() else 1))
+            size *= self.zero_scale if character == "0" else 1
             slant = self.slant + rng.gauss(0, 0.07 * self.sloppiness)
-            matrix = np.float32([[self.aspect, -self.rise], [-slant, 1]]) * size
+            matrix = np.array([[self.aspect, -self.rise], [-slant, 1]], np.float32) * size
             points = warp_points(rng, np.concatenate(glyph), 0.055 * self.sloppiness, 1.4)
             left, right = points[:, 0].min(), points[:, 0].max()
-            points = (points - np.float32([left, 0])) @ matrix
-            points += np.float32([x, rng.gauss(0, 0.06 * self.sloppiness)])
+            points = (points - np.array([left, 0], np.float32)) @ matrix
+            points += np.array([x, rng.gauss(0, 0.06 * self.sloppiness)], np.float32)
             parts = np.split(points, np.cumsum([len(stroke) for stroke in glyph[:-1]], dtype=int))
             is_cursive = character.islower() and rng.random() < self.join_probability
             if is_cursive and strokes and np.abs(strokes[-1][-1] - parts[0][0]).sum() < 0.8:
@@ -167,7 +192,7 @@ class Writer:
         *,
         scale: float = 1.0,
         centered_width: float | None = None,
-        is_sideways: bool = False,
+        angle: float = 0,
     ) -> Box:
         """Write from `x`, or squeezed and centred in the `centered_width` that starts there."""
         rng = self.rng
@@ -179,11 +204,10 @@ class Writer:
             squeeze = min(1.0, max(0.6, centered_width * rng.uniform(0.85, 1.2) / width))
             x += (centered_width - width * squeeze) / 2 + rng.gauss(0, 0.18 * height)
         slope = rng.gauss(0, 0.025 * self.sloppiness)
-        matrix = np.float32([[squeeze, slope], [0, squeeze**0.4]]) * height
-        if is_sideways:
-            matrix = matrix @ np.float32([[0, 1], [-1, 0]]) * rng.choice((1, -1))
+        matrix = np.array([[squeeze, slope], [0, squeeze**0.4]], np.float32) * height
+        matrix = matrix @ create_rotation(angle)
         for stroke in strokes:
-            self.draw_stroke(stroke @ matrix + np.float32([x, baseline]))
+            self.draw_stroke(stroke @ matrix + np.array([x, baseline], np.float32))
         return Box(x, baseline - height, width * squeeze, height)
 
     def write_fraction(self, numerator: str, denominator: str, x: float, baseline: float) -> Box:
@@ -194,7 +218,7 @@ class Writer:
         self.write_text(denominator, x, y + self.height * 0.9, scale=0.75, centered_width=width)
         return Box(x, y - self.height, width, 2 * self.height)
 
-    def get_coverage(self) -> np.ndarray:
+    def get_coverage(self) -> Array:
         """Return the layer at the sheet's resolution."""
         scale = 1 / SUPERSAMPLING
         return cv2.resize(self.coverage, None, fx=scale, fy=scale, interpolation=cv2.INTER_AREA)

@@ -9,6 +9,7 @@ import numpy as np
 import PIL.Image
 import PIL.ImageOps
 
+from reblank.processing.erase.borders import find_borders
 from reblank.processing.erase.model import MODEL_PATH, Model, Prediction
 from reblank.processing.erase.paper import divide_by_paper
 from reblank.processing.erase.preprocessing import Image, enhance_contrast, scale_to_working_size
@@ -55,7 +56,11 @@ def apply_prediction(
     ink_logits = refine_ink_logits(working_page, prediction.ink_logits)
     mask = create_erase_mask(working_page, ink_logits)
     restored = restore_print(working_page, mask, prediction.print_share_logits)
-    return whiten_paper(repaint_page(page, restored, mask)), find_spots(working_page, ink_logits)
+    is_border = find_borders(working_page)
+    restored[is_border] = 255
+    ink_logits[is_border] = np.inf
+    blank_page = whiten_paper(repaint_page(page, restored, mask | is_border))
+    return blank_page, find_spots(working_page, ink_logits)
 
 
 class Eraser:

@@ -9,7 +9,7 @@ from reblank.processing.erase.strokes import find_dark_pixels
 GROWTH_KERNEL = np.ones((3, 3), np.uint8)
 FILL_KERNEL = np.ones((9, 9), np.uint8)
 # A predicted share of print below the first value is dropped; above the second it is kept whole.
-PRINT_SHARE_RANGE = (0.25, 0.7)
+PRINT_SHARE_RANGE = (0.25, 0.62)
 # Darkness below the first value becomes white; above the second it is unchanged.
 PAPER_DARKNESS_RANGE = (22, 40)
 

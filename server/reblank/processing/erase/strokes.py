@@ -8,11 +8,16 @@ from reblank.processing.erase.preprocessing import Image, get_darkest_channel
 MIN_STROKE_DARKNESS = 45
 MAX_LOGIT = 4.0
 STROKE_WEIGHT = 1.0
-COLOR_WEIGHT = 0.5
+# A shade of grey says less than a hue: bold print is as dark as a black pen.
+VIVID_COLOR_WEIGHT = 0.8
+GREY_COLOR_WEIGHT = 0.25
 MAX_COLOR_EVIDENCE = 3.0
 CONFIDENT_LOGIT = 2.0
 ERASE_BIAS = 0.0
 MAX_STROKE_LOGIT = 1.5
+NEIGHBOR_WEIGHT = 0.4
+NEIGHBOR_CELL_PX = 4
+NEIGHBOR_SIGMAS = (5, 2)
 
 # The colour histograms have LEVEL_COUNT levels of green, of red tint and of blue tint.
 LEVEL_COUNT = 11
@@ -29,7 +34,7 @@ def find_dark_pixels(page: Image) -> Image:
 
 
 def measure_color_evidence(page: Image, indices: Image, logits: Image) -> Image:
-    """Return the log ratio of each pixel's colour among confident handwriting and print."""
+    """Return the weighted log ratio of each pixel's colour among confident ink and print."""
     # The darkest neighbour gives the edge of a stroke the colour of its core.
     colors = cv2.erode(page, np.ones((3, 3), np.uint8)).reshape(-1, 3)[indices].astype(np.int32)
     blue, green, red = colors.T
@@ -51,8 +56,25 @@ def measure_color_evidence(page: Image, indices: Image, logits: Image) -> Image:
     ink_floor = np.where(is_vivid, MIN_VIVID_INK_FREQUENCY, MIN_FREQUENCY)
     ink_frequencies = get_frequencies(logits > CONFIDENT_LOGIT) + ink_floor
     print_frequencies = get_frequencies(logits < -CONFIDENT_LOGIT) + MIN_FREQUENCY
-    evidence: Image = np.log(ink_frequencies / print_frequencies)
-    return evidence.clip(-MAX_COLOR_EVIDENCE, MAX_COLOR_EVIDENCE)
+    evidence = np.log(ink_frequencies / print_frequencies)
+    weights = np.where(is_vivid, VIVID_COLOR_WEIGHT, GREY_COLOR_WEIGHT)
+    return np.asarray(evidence.clip(-MAX_COLOR_EVIDENCE, MAX_COLOR_EVIDENCE) * weights)
+
+
+def measure_neighbor_evidence(is_dark: Image, indices: Image, logits: Image) -> Image:
+    """Return the mean logit of the dark pixels around each one, since characters come in runs."""
+    rows, columns = (values // NEIGHBOR_CELL_PX for values in np.divmod(indices, is_dark.shape[1]))
+    shape = tuple(length // NEIGHBOR_CELL_PX + 1 for length in is_dark.shape)
+    cells = rows * shape[1] + columns
+
+    def spread(values: Image) -> Image:
+        sums = np.bincount(cells, values, shape[0] * shape[1]).reshape(shape).astype(np.float32)
+        blurred: Image = cv2.GaussianBlur(
+            sums, (0, 0), NEIGHBOR_SIGMAS[0], sigmaY=NEIGHBOR_SIGMAS[1]
+        )
+        return np.asarray(blurred.ravel()[cells])
+
+    return np.asarray(spread(logits.clip(-MAX_LOGIT, MAX_LOGIT)) / spread(np.ones_like(logits)))
 
 
 def refine_ink_logits(page: Image, ink_logits: Image) -> Image:
@@ -60,7 +82,9 @@ def refine_ink_logits(page: Image, ink_logits: Image) -> Image:
     is_dark = find_dark_pixels(page)
     indices = np.flatnonzero(is_dark)
     logits = ink_logits.ravel()[indices]
-    logits = logits + COLOR_WEIGHT * measure_color_evidence(page, indices, logits) + ERASE_BIAS
+    logits = logits + measure_color_evidence(page, indices, logits) + ERASE_BIAS
+
+    logits += NEIGHBOR_WEIGHT * measure_neighbor_evidence(is_dark, indices, logits)
 
     # A stroke pulls its doubtful pixels to its own side. Confident pixels outweigh that pull,
     # which keeps print that an answer touches.

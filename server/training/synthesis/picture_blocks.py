@@ -1,0 +1,102 @@
+"""Clip art, drawings and ornaments. Each `add_` function fills `area` of the sheet."""
+
+import cv2
+import numpy as np
+
+from training.synthesis.assets import choose_image
+from training.synthesis.figure_blocks import FigureWeights, fill_with_figures, print_diagram
+from training.synthesis.geometry import Array, Box, create_noise, interpolate_spline
+from training.synthesis.sheet import Sheet, mix_with_white
+
+
+def load_clip_art(sheet: Sheet, box: Box) -> Array:
+    picture = choose_image(sheet.rng, "clip_art")
+    scale = min(box.width / picture.shape[1], box.height / picture.shape[0])
+    return cv2.resize(picture, None, fx=scale, fy=scale, interpolation=cv2.INTER_AREA)
+
+
+def print_clip_art(sheet: Sheet, box: Box) -> None:
+    rng = sheet.rng
+    count = rng.choice((1, 1, 1, 3))
+    picture = load_clip_art(sheet, box._replace(width=box.width / count))
+    if rng.random() < 0.45:
+        picture = cv2.cvtColor(cv2.cvtColor(picture, cv2.COLOR_BGR2GRAY), cv2.COLOR_GRAY2BGR)
+    for index in range(count):
+        sheet.print_picture(picture, box.x + index * picture.shape[1], box.y)
+
+
+def print_line_art(sheet: Sheet, box: Box) -> None:
+    rng = sheet.rng
+    picture = load_clip_art(sheet, box)
+    edges = cv2.morphologyEx(picture, cv2.MORPH_GRADIENT, np.ones((rng.choice((2, 2, 3)),) * 2))
+    coverage = cv2.convertScaleAbs(edges.max(axis=2), alpha=rng.uniform(1.2, 4))
+    if rng.random() < 0.3:  # Stippled shading.
+        is_dot = create_noise(rng, coverage.shape, 2.5) * 70 > picture.min(axis=2)
+        coverage[is_dot] = 220
+    sheet.print_coverage(coverage, box.x, box.y, sheet.color)
+
+
+def print_photograph(sheet: Sheet, box: Box) -> None:
+    """Print a textured picture that stands for a photograph or a painting."""
+    rng = sheet.rng
+    subject = load_clip_art(sheet, box)
+    shape = subject.shape
+    octaves = [create_noise(rng, shape[:2], size) * rng.uniform(0, 25) for size in (2, 6, 18, 60)]
+    tone = np.sum(octaves, axis=0)
+    colors = create_noise(rng, shape, rng.uniform(20, 90)) * rng.uniform(0, 40)
+    picture = (rng.uniform(90, 230) + tone[..., None] + colors) * (subject / 300 + 0.15)
+    if rng.random() < 0.5:
+        picture[:] = picture.mean(axis=2, keepdims=True)
+    sheet.print_picture(np.array(picture.clip(0, 255), np.uint8), box.x, box.y)
+
+
+def print_contour_drawing(sheet: Sheet, box: Box) -> None:
+    """Print nested smooth outlines with a fringe, like a cell or a leaf in a science paper."""
+    rng = sheet.rng
+    color, width = sheet.choose_line_color(), rng.choice((1, 1, 2, 3))
+    box = box._replace(width=box.width * rng.uniform(0.3, 1))
+    for index in range(rng.randint(3, 9)):
+        size = 1 if index == 0 else rng.uniform(0.08, 0.4)
+        origin = box.map_points([rng.uniform(0.15, 0.85) * (1 - size) for _ in range(2)])
+        part = Box(origin[0], origin[1], box.width * size, box.height * size)
+        points = part.get_ellipse()[:40:4] - part.center
+        points *= np.array([[rng.uniform(0.7, 1.1)] for _ in points], np.float32)
+        outline = interpolate_spline([*points, points[0]], 7) + part.center
+        if rng.random() < 0.25:
+            sheet.print_fill(outline, mix_with_white(color, rng.uniform(0.15, 1)))
+        sheet.print_line(outline, color, width)
+        if index == 0 and rng.random() < 0.4:
+            reach = rng.choice((0.08, -0.15))
+            for point in outline:
+                sheet.print_line([point, point + (point - part.center) * reach], color, 1)
+
+
+def print_ornament(sheet: Sheet, box: Box) -> None:
+    """Print a row of stars, flowers or polygons, each around a character."""
+    rng = sheet.rng
+    radius = sheet.em * rng.uniform(0.7, 1.4)
+    corner_count, depth = rng.randint(4, 10), rng.choice((1, 0.8, 0.7, 0.5))
+    angles = np.linspace(0, 2 * np.pi, 2 * corner_count + 1) + rng.choice((0, rng.random()))
+    radii = np.where(np.arange(len(angles)) % 2, depth, 1) * radius
+    outline = np.stack([np.cos(angles) * radii, np.sin(angles) * radii], axis=1)
+    if rng.random() < 0.4:
+        outline = interpolate_spline(outline)
+    color, width = sheet.choose_line_color(), rng.randint(1, 2)
+    for x in np.arange(box.x + radius, box.right, radius * rng.uniform(2.2, 3.2)):
+        sheet.print_line(np.add(outline, (x, box.center[1])), color, width)
+        baseline = box.center[1] + sheet.em * 0.35
+        sheet.print_text(sheet.create_phrase(1)[0], x, baseline, is_centered=True)
+
+
+def add_line_art(sheet: Sheet, area: Box) -> None:
+    weights: FigureWeights = {
+        print_line_art: 4,
+        print_contour_drawing: 1.6,
+        print_ornament: 1,
+        print_diagram: 0.6,
+    }
+    fill_with_figures(sheet, area, weights)
+
+
+def add_pictures(sheet: Sheet, area: Box) -> None:
+    fill_with_figures(sheet, area, {print_clip_art: 3, print_photograph: 1.5})
