@@ -77,18 +77,16 @@ export async function addMistake(device: Device, tagIds: string[] = []): Promise
   const blankHash = await storeImage(device, 'mistake blank');
   const cropRect = { x: 0, y: 0.25, width: 1, height: 0.5 };
   await device.write(async (transaction) => {
-    await transaction
-      .insert(mistakes)
-      .values({
-        id,
-        subject: 'math',
-        cropRect,
-        width: 210,
-        height: 99,
-        originalHash,
-        blankHash,
-        tagIds,
-      });
+    await transaction.insert(mistakes).values({
+      id,
+      subject: 'math',
+      cropRect,
+      width: 210,
+      height: 99,
+      originalHash,
+      blankHash,
+      tagIds,
+    });
   });
   return id;
 }

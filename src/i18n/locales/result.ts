@@ -82,7 +82,6 @@ export const result = defineTranslations({
       unavailable: 'This page isn’t ready to touch up',
       discardTitle: 'Discard your touch-ups?',
       discardMessage: 'The strokes you drew since opening this page will be lost.',
-      keepEditing: 'Keep editing',
     },
   },
   zh: {
@@ -158,7 +157,6 @@ export const result = defineTranslations({
       unavailable: '这一页还不能修补',
       discardTitle: '放弃本次修补？',
       discardMessage: '打开这一页之后涂抹的内容将会丢失。',
-      keepEditing: '继续修补',
     },
   },
 });

@@ -61,7 +61,6 @@ export const word = defineTranslations({
       saveFailed: 'Your latest edits aren’t saved. Free up some storage, then retry.',
       discardTitle: 'Leave without saving?',
       discardMessage: 'Your latest edits couldn’t be saved and will be lost.',
-      keepEditing: 'Keep editing',
     },
     export: {
       button: 'Export .docx',
@@ -128,7 +127,6 @@ export const word = defineTranslations({
       saveFailed: '最新的修改尚未保存。请清理存储空间后重试。',
       discardTitle: '不保存就离开？',
       discardMessage: '最新的修改未能保存，离开后将会丢失。',
-      keepEditing: '继续编辑',
     },
     export: {
       button: '导出 .docx',

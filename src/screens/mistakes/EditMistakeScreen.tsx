@@ -15,6 +15,7 @@ import {
   ScrollBody,
   SubjectPicker,
 } from '@/components/ui';
+import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
 import type { MistakeDetails } from '@/domain/mistake';
 import { useLocalMutation } from '@/hooks/useLocalQuery';
 import type { ScreenProps } from '@/navigation/routes';
@@ -23,7 +24,6 @@ import { updateMistakeDetails, type Mistake } from '@/services/mistakes/mistakes
 import { CropImage } from './shared/CropImage';
 import { TagChips, TextFields } from './shared/DetailFields';
 import { MistakeLoader } from './shared/MistakeLoader';
-import { UnsavedChangesGuard } from './shared/UnsavedChangesGuard';
 
 function MistakeForm({ mistake }: { mistake: Mistake }) {
   const { t } = useTranslation(['mistakes', 'common']);

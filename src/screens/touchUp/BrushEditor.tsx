@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +7,6 @@ import {
   BottomPanel,
   Button,
   Column,
-  ConfirmDialog,
   ErrorState,
   FieldError,
   GradientHeader,
@@ -17,6 +16,7 @@ import {
   SegmentedControl,
   Spinner,
 } from '@/components/ui';
+import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
 import type { Rectangle } from '@/domain/geometry';
 import type { BrushTool, ImageLayers } from '@/domain/touchUp';
 import { useBrushImages } from '@/hooks/useBrushImages';
@@ -53,20 +53,15 @@ export function BrushEditor({
   const spotReview = useSpotReview(spots, startsAtFirstSpot);
   const [tool, setTool] = useState<BrushTool>('erase');
   const [brushSize, setBrushSize] = useState(DEFAULT_BRUSH_SIZE);
-  const [exitState, setExitState] = useState<'editing' | 'confirming' | 'leaving'>('editing');
   const saveMutation = useLocalMutation(save);
 
-  usePreventRemove(history.isEdited && exitState !== 'leaving', () => setExitState('confirming'));
   useEffect(() => {
-    if (exitState === 'leaving') navigation.goBack();
-  }, [exitState, navigation]);
+    if (saveMutation.isSuccess) navigation.goBack();
+  }, [navigation, saveMutation.isSuccess]);
 
-  function saveAndLeave(): void {
+  function saveEdit(): void {
     const { uncheckedSpots } = spotReview;
-    saveMutation.mutate(
-      { layers: { ...layers, strokes: history.strokes }, uncheckedSpots },
-      { onSuccess: () => setExitState('leaving') },
-    );
+    saveMutation.mutate({ layers: { ...layers, strokes: history.strokes }, uncheckedSpots });
   }
 
   return (
@@ -126,18 +121,14 @@ export function BrushEditor({
             label={t('common:done')}
             disabled={!images.isSuccess}
             busy={saveMutation.isPending}
-            onPress={saveAndLeave}
+            onPress={saveEdit}
           />
         </Row>
       </BottomPanel>
-      <ConfirmDialog
-        visible={exitState === 'confirming'}
+      <UnsavedChangesGuard
+        hasChanges={history.isEdited && !saveMutation.isSuccess}
         title={t('touchUp.discardTitle')}
         message={t('touchUp.discardMessage')}
-        confirmLabel={t('common:discard')}
-        cancelLabel={t('touchUp.keepEditing')}
-        onConfirm={() => setExitState('leaving')}
-        onCancel={() => setExitState('editing')}
       />
     </Screen>
   );

@@ -11,6 +11,7 @@ import {
   Spacer,
   useIsKeyboardVisible,
 } from '@/components/ui';
+import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
 import { useLayout } from '@/hooks/useWord';
 import type { Paper } from '@/services/papers/papers';
 import type { Edit } from '@/services/word/layoutEditor';
@@ -24,7 +25,6 @@ import { HandwritingChoiceView } from './HandwritingChoiceView';
 import { PageChips } from './PageChips';
 import { PageEditor } from './PageEditor';
 import { PhotoPane } from './PhotoPane';
-import { UnsavedEditsGuard } from './UnsavedEditsGuard';
 import { useLayoutEditor } from './useLayoutEditor';
 
 interface PaperEditorProps {
@@ -172,7 +172,12 @@ export function PaperEditor({ paper, wordPages, wordPage, onPageChange }: PaperE
         <PageChips wordPages={wordPages} selectedId={page.id} onSelect={showPage} />
       )}
       {renderBody()}
-      <UnsavedEditsGuard editor={editor} />
+      <UnsavedChangesGuard
+        hasChanges={saveStatus !== 'saved'}
+        trySave={editor.save}
+        title={t('editor.discardTitle')}
+        message={t('editor.discardMessage')}
+      />
     </>
   );
 }

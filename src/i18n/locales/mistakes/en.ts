@@ -3,7 +3,6 @@ export const en = {
   subtitle: '{{total}} saved · {{mastered}} mastered',
   count_one: '{{count}} mistake',
   count_other: '{{count}} mistakes',
-  keepEditing: 'Keep editing',
   mastery: { new: 'New', practising: 'Practising', mastered: 'Mastered' },
   version: { blank: 'Blank question', answered: 'Question with your work' },
   empty: {

@@ -2,7 +2,6 @@ export const zh = {
   title: '错题本',
   subtitle: '共 {{total}} 道 · 已掌握 {{mastered}} 道',
   count_other: '{{count}} 道错题',
-  keepEditing: '继续编辑',
   mastery: { new: '未练习', practising: '练习中', mastered: '已掌握' },
   version: { blank: '空白题目', answered: '带作答的题目' },
   empty: {

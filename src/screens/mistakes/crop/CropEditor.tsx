@@ -16,6 +16,7 @@ import {
   useIsKeyboardVisible,
   useToast,
 } from '@/components/ui';
+import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
 import {
   createQuestionBoxState,
   reduceQuestionBoxes,
@@ -25,7 +26,6 @@ import { useLocalMutation } from '@/hooks/useLocalQuery';
 import { usePreference } from '@/hooks/usePreferences';
 import { createMistakes, type CropSource } from '@/services/mistakes/capture';
 
-import { UnsavedChangesGuard } from '../shared/UnsavedChangesGuard';
 import { BoxPanel } from './BoxPanel';
 import { CropCanvas } from './CropCanvas';
 

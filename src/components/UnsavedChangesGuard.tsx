@@ -8,21 +8,31 @@ interface UnsavedChangesGuardProps {
   hasChanges: boolean;
   title: string;
   message: string;
+  /** Tried before asking. If it resolves to true, the screen closes. */
+  trySave?: () => Promise<boolean>;
 }
 
 /** Asks before the screen is left while it `hasChanges`. */
-export function UnsavedChangesGuard({ hasChanges, title, message }: UnsavedChangesGuardProps) {
-  const { t } = useTranslation(['mistakes', 'common']);
+export function UnsavedChangesGuard({
+  hasChanges,
+  title,
+  message,
+  trySave,
+}: UnsavedChangesGuardProps) {
+  const { t } = useTranslation('common');
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasChanges, async ({ data: { action } }) => {
+    if (trySave && (await trySave())) navigation.dispatch(action);
+    else setBlockedAction(action);
+  });
   if (!blockedAction) return null;
   return (
     <ConfirmDialog
       visible
       title={title}
       message={message}
-      confirmLabel={t('common:discard')}
+      confirmLabel={t('discard')}
       cancelLabel={t('keepEditing')}
       onCancel={() => setBlockedAction(null)}
       onConfirm={() => {
