@@ -18,8 +18,8 @@ SCALE = 2 / 3
 EM = 42
 LEFT = 170
 BLACK = (25.0, 25.0, 25.0)
-BODY_STYLE = TextStyle("NotoSerifCJK-Regular.ttc", "LiberationSerif-Regular.ttf", EM, BLACK)
-HEADING_STYLE = TextStyle("NotoSansCJK-Bold.ttc", "LiberationSans-Bold.ttf", EM, BLACK)
+BODY_STYLE = TextStyle("NotoSerifCJK-Regular.ttc", "STIXGeneral-Regular.otf", EM, BLACK)
+HEADING_STYLE = TextStyle("NotoSansCJK-Bold.ttc", "NotoSansCJK-Bold.ttc", EM, BLACK)
 # The text before the blank, the pupil's answer, the text after it, and whether it is correct.
 QUESTIONS = (
     ("1. A square with sides of 6 cm has a perimeter of ", "24", " cm.", True),
