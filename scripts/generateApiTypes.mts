@@ -1,5 +1,6 @@
 // Writes the app's API types from the server's OpenAPI file. With --check, fails if they are stale.
 import { readFileSync, writeFileSync } from 'node:fs';
+import { URL } from 'node:url';
 
 import openapiTypescript, { astToString } from 'openapi-typescript';
 import typescript from 'typescript';
