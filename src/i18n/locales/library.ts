@@ -1,5 +1,20 @@
 import { defineTranslations } from '../defineTranslations';
 
+const CHINESE_GRADES = {
+  grade1: '一年级',
+  grade2: '二年级',
+  grade3: '三年级',
+  grade4: '四年级',
+  grade5: '五年级',
+  grade6: '六年级',
+  grade7: '七年级',
+  grade8: '八年级',
+  grade9: '九年级',
+  grade10: '高一',
+  grade11: '高二',
+  grade12: '高三',
+};
+
 export const library = defineTranslations({
   en: {
     title: 'Library',
@@ -22,7 +37,20 @@ export const library = defineTranslations({
       grade12: 'Grade 12',
     },
     /** The grade in the header's narrow field, whose label already says "Grade". */
-    gradeValue: '{{number}}',
+    shortGrades: {
+      grade1: '1',
+      grade2: '2',
+      grade3: '3',
+      grade4: '4',
+      grade5: '5',
+      grade6: '6',
+      grade7: '7',
+      grade8: '8',
+      grade9: '9',
+      grade10: '10',
+      grade11: '11',
+      grade12: '12',
+    },
     terms: { unit: 'Unit', midterm: 'Mid-term', final: 'Final' },
     paperCount_one: '{{count}} paper',
     paperCount_other: '{{count}} papers',
@@ -78,21 +106,8 @@ export const library = defineTranslations({
     folderName: '已下载',
     edition: '教材版本',
     grade: '年级',
-    grades: {
-      grade1: '一年级',
-      grade2: '二年级',
-      grade3: '三年级',
-      grade4: '四年级',
-      grade5: '五年级',
-      grade6: '六年级',
-      grade7: '七年级',
-      grade8: '八年级',
-      grade9: '九年级',
-      grade10: '高一',
-      grade11: '高二',
-      grade12: '高三',
-    },
-    gradeValue: '{{name}}',
+    grades: CHINESE_GRADES,
+    shortGrades: CHINESE_GRADES,
     terms: { unit: '单元', midterm: '期中', final: '期末' },
     paperCount_other: '{{count}} 份试卷',
     freePreview: '免费预览 · 下载需',

@@ -120,7 +120,7 @@ export function FilterFields({ filter, onChange }: FilterProps) {
         options={GRADES.map((grade) => ({
           value: grade,
           label: t(`grades.grade${grade}`),
-          shortLabel: t('gradeValue', { number: grade, name: t(`grades.grade${grade}`) }),
+          shortLabel: t(`shortGrades.grade${grade}`),
         }))}
         value={filter.grade}
         onChange={(grade) => onChange({ ...filter, grade })}
