@@ -131,6 +131,26 @@ def print_squares(sheet: Sheet, box: Box) -> None:
                 sheet.print_line(outline, color, dash_length=dash_length)
 
 
+def print_rays(sheet: Sheet, box: Box) -> None:
+    """Print parallel rays that are reflected by level surfaces."""
+    rng = sheet.rng
+    color, width = sheet.choose_line_color(), rng.choice((1, 2, 2, 3))
+    reach = rng.uniform(0.3, 0.8)
+    for y in np.linspace(1, 0.4, rng.randint(1, 4)):
+        sheet.print_line(box.map_points([(0, y), (1.2, y)]), color, width)
+        path = box.map_points([(y * reach - 0.3, 0), (y * 0.6, y), (y * (0.6 + reach), 0)])
+        sheet.print_line(path, color, width)
+        print_arrow(sheet, path[1], path[1:].mean(axis=0))
+
+
+def print_plot_on_grid(sheet: Sheet, box: Box) -> None:
+    rng = sheet.rng
+    print_squares(sheet, box)
+    x = np.linspace(0, 0.9, 80)
+    y = 0.45 + np.sin(x * rng.uniform(3, 22) + rng.uniform(0, 6)) * rng.uniform(0.15, 0.4)
+    sheet.print_line(box.map_points(np.stack([x, y], axis=1)), width=rng.randint(1, 3))
+
+
 def print_diagram(sheet: Sheet, box: Box) -> None:
     """Print a labelled frame or speech bubble with arrows, a brace and hatching."""
     rng = sheet.rng
@@ -166,7 +186,7 @@ def print_diagram(sheet: Sheet, box: Box) -> None:
 
 def annotate_figure(sheet: Sheet, box: Box) -> None:
     rng, writer = sheet.rng, sheet.pupil
-    if rng.random() < 0.07:
+    if rng.random() < 0.04:
         draw_hatching(writer, box.grow(-min(box[2:]) * rng.uniform(0.1, 0.35)))
     for _ in range(rng.choice((0, 0, 1, 2, 4))):
         points = box.map_points([(rng.random(), rng.random()) for _ in range(rng.randint(2, 3))])
@@ -199,6 +219,8 @@ def add_figures(sheet: Sheet, area: Box) -> None:
         print_graph: 3,
         print_squares: 2,
         print_diagram: 2,
+        print_rays: 1.6,
+        print_plot_on_grid: 1.2,
     }
     fill_with_figures(sheet, area, weights)
 

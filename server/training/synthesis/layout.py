@@ -66,11 +66,11 @@ def annotate_print(sheet: Sheet) -> None:
             create_note = rng.choice((text.create_working_line, text.create_short_answer))
             baseline = box.bottom + sheet.em * rng.uniform(-1.1, 1)
             note = create_note(rng, sheet.is_english)
-            angle = rng.choices((0, rng.gauss(0, 25), 90, -90), (80, 14, 3, 3))[0]
+            angle = rng.choices((0, rng.gauss(0, 25), 90, -90), (70, 14, 8, 8))[0]
             writer.write_text(
                 note, box.center[0], baseline, scale=rng.uniform(0.6, 1.2), angle=angle
             )
-    for _ in range(rng.choice((0, 0, 0, 2, 4))):
+    for _ in range(rng.choice((0, 0, 2, 3, 4))):
         x, y = rng.uniform(0, SHEET_SIZE_PX), rng.uniform(0, SHEET_SIZE_PX)
         box = Box(x, y, sheet.em * rng.uniform(2, 6), sheet.em * rng.uniform(2, 5))
         choose_weighted(rng, sparse_blocks.SCRATCH_MARKS)(sheet.pupil, box)

@@ -63,10 +63,23 @@ def draw_sketch(writer: Writer, box: Box) -> None:
         writer.draw_freehand(interpolate_spline(curve))
 
 
+def draw_enclosure(writer: Writer, box: Box) -> None:
+    """Draw a wide loop or corner that fences off a piece of working."""
+    rng = writer.rng
+    bounds = box.grow(writer.em * rng.uniform(0.5, 2.5))
+    loop = bounds.get_ellipse(rng.random(), rng.uniform(0.4, 1))
+    writer.draw_freehand(rng.choice((loop, bounds.get_outline()[rng.randrange(3) :][:3])), 1.6)
+
+
+def write_sideways_note(writer: Writer, box: Box) -> None:
+    note = text.create_working_line(writer.rng, False)
+    writer.write_text(note, *box.center, angle=writer.rng.choice((90, -90)))
+
+
 SCRATCH_MARKS = {
     write_large_answer: 6, write_equation_start: 1.6, draw_shading: 1.2, draw_sketch: 1.8,
     marks.draw_cross: 1, marks.draw_tick: 1, marks.draw_score: 0.6, marks.draw_divider: 0.7,
-    marks.draw_hatching: 0.3,
+    marks.draw_hatching: 0.2, draw_enclosure: 1.3, write_sideways_note: 1.3,
 }  # fmt: skip
 
 

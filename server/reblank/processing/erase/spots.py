@@ -13,7 +13,7 @@ DOUBTFUL_LOGIT = 2.0
 # Sizes are in pixels of the working page, whose characters are about 20 px high.
 WINDOW_SIZE_PX = 33
 SPOT_SIZE_PX = (140, 84)
-MIN_DOUBTFUL_PIXEL_COUNT = 22
+MIN_DOUBTFUL_PIXEL_COUNT = 26
 
 
 @dataclass(frozen=True)

@@ -13,8 +13,10 @@ VIVID_COLOR_WEIGHT = 0.8
 GREY_COLOR_WEIGHT = 0.25
 MAX_COLOR_EVIDENCE = 3.0
 CONFIDENT_LOGIT = 2.0
-ERASE_BIAS = 0.0
-MAX_STROKE_LOGIT = 1.5
+TYPICAL_INK_SHARE = 0.06
+PAGE_EVIDENCE_WEIGHT = 0.6
+PAGE_EVIDENCE_RANGE = (-1.2, 0.0)
+MAX_STROKE_LOGIT = 1.0
 NEIGHBOR_WEIGHT = 0.4
 NEIGHBOR_CELL_PX = 4
 NEIGHBOR_SIGMAS = (5, 2)
@@ -31,6 +33,13 @@ MIN_VIVID_INK_FREQUENCY = 1e-2
 def find_dark_pixels(page: Image) -> Image:
     is_dark: Image = get_darkest_channel(page) < 255 - MIN_STROKE_DARKNESS
     return is_dark
+
+
+def measure_page_evidence(logits: Image) -> float:
+    """Return a bias towards print on a page that has hardly any confident handwriting."""
+    ink_share = (np.count_nonzero(logits > MAX_LOGIT) + 1) / (len(logits) + 1)
+    evidence = PAGE_EVIDENCE_WEIGHT * np.log(ink_share / TYPICAL_INK_SHARE)
+    return float(np.clip(evidence, *PAGE_EVIDENCE_RANGE))
 
 
 def measure_color_evidence(page: Image, indices: Image, logits: Image) -> Image:
@@ -82,7 +91,7 @@ def refine_ink_logits(page: Image, ink_logits: Image) -> Image:
     is_dark = find_dark_pixels(page)
     indices = np.flatnonzero(is_dark)
     logits = ink_logits.ravel()[indices]
-    logits = logits + measure_color_evidence(page, indices, logits) + ERASE_BIAS
+    logits = logits + measure_color_evidence(page, indices, logits) + measure_page_evidence(logits)
 
     logits += NEIGHBOR_WEIGHT * measure_neighbor_evidence(is_dark, indices, logits)
 
