@@ -7,7 +7,7 @@ type Schemas = components['schemas'];
 export type SyncRows = Schemas['SyncRows'];
 export type SyncTableName = keyof SyncRows;
 export type SyncRow<Name extends SyncTableName = SyncTableName> = Required<SyncRows>[Name][number];
-export type SyncChanges = Schemas['SyncChanges'];
+export type SyncChanges = Pick<Schemas['PullResponse'], 'rows' | 'purged'>;
 export type PullResponse = Schemas['PullResponse'];
 
 /** The client reports a dropped connection only until the headers arrive, not in a long body. */
@@ -21,7 +21,7 @@ export function pullRows(api: ApiClient, since: string): Promise<PullResponse> {
 }
 
 /** Returns the server's version of each row that it did not store as sent. */
-export function pushRows(api: ApiClient, rows: SyncRows): Promise<SyncChanges> {
+export function pushRows(api: ApiClient, rows: SyncRows): Promise<Schemas['PushResponse']> {
   return getData(api.PUT('/sync', { body: { rows } })).catch(rethrowAsRequestError);
 }
 

@@ -33,10 +33,14 @@ def pull_changes(session: Session, user: User, cursor: str) -> PullResponse:
     return PullResponse(
         rows=changes.rows,
         purged=changes.purged,
-        cursor=f"{user.sync_epoch.hex}.{end_version}",
+        cursor=format_cursor(user, end_version),
         has_more=has_more,
         reset=cursor_version is None,
     )
+
+
+def format_cursor(user: User, version: int) -> str:
+    return f"{user.sync_epoch.hex}.{version}"
 
 
 def parse_cursor(user: User, cursor: str) -> int | None:

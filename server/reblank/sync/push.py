@@ -12,19 +12,21 @@ from reblank.errors import ApiError, ErrorCode
 from reblank.objects.models import StoredObject
 from reblank.sync.changes import describe_records, serialize_content
 from reblank.sync.models import SHARED_ID_TABLES, SyncRecord, SyncTable
+from reblank.sync.pull import format_cursor
 from reblank.sync.rows import SyncRow
-from reblank.sync.schemas import SyncChanges, SyncRows
+from reblank.sync.schemas import PushResponse, SyncRows
 
 MAX_CLOCK_SKEW = timedelta(minutes=5)
 TIMESTAMP_PRECISION = timedelta(milliseconds=1)
 
 
-def push_changes(session: Session, user: User, rows: SyncRows) -> SyncChanges:
+def push_changes(session: Session, user: User, rows: SyncRows) -> PushResponse:
     """Store the winning rows, and return the records that differ from what was pushed.
 
     The caller holds the exclusive lock on `user`, and commits.
     """
     now = get_current_time()
+    previous_version = user.sync_version
     pushed_rows = list(rows.iterate_rows())
     records = load_records(session, user.id, [row for _, row in pushed_rows])
     purged_ids = {
@@ -58,7 +60,13 @@ def push_changes(session: Session, user: User, rows: SyncRows) -> SyncChanges:
             differing_records.append(record)
 
     check_objects_exist(session, user.id, required_hashes)
-    return describe_records(differing_records)
+    changes = describe_records(differing_records)
+    return PushResponse(
+        rows=changes.rows,
+        purged=changes.purged,
+        previous_cursor=format_cursor(user, previous_version),
+        cursor=format_cursor(user, user.sync_version),
+    )
 
 
 def load_records(

@@ -5,7 +5,7 @@ from reblank.request_size import limit_request_size
 from reblank.services import get_session
 from reblank.sync.pull import pull_changes
 from reblank.sync.push import push_changes
-from reblank.sync.schemas import PullQuery, PullResponse, PushRequest, SyncChanges
+from reblank.sync.schemas import PullQuery, PullResponse, PushRequest, PushResponse
 
 MAX_PUSH_MEGABYTES = 16
 
@@ -25,8 +25,8 @@ def pull_rows(query: PullQuery) -> PullResponse:
 @blueprint.auth_required(token_auth)
 @limit_request_size(MAX_PUSH_MEGABYTES)
 @blueprint.input(PushRequest, arg_name="body")
-@blueprint.output(SyncChanges)
-def push_rows(body: PushRequest) -> SyncChanges:
+@blueprint.output(PushResponse)
+def push_rows(body: PushRequest) -> PushResponse:
     """Push at most 500 rows and 16 MB, atomically.
 
     The response holds the server's version of each row that was not stored as sent, because it

@@ -63,6 +63,14 @@ class SyncChanges(ApiModel):
     purged: list[PurgedRow] = Field(description="Rows of which only an id tombstone remains.")
 
 
+class PushResponse(SyncChanges):
+    previous_cursor: str = Field(description="The cursor of a complete pull just before the push.")
+    cursor: str = Field(
+        description="A device that is at `previousCursor` may continue from here, "
+        "instead of pulling its own rows."
+    )
+
+
 class PullQuery(ApiModel):
     since: str = Field("", max_length=100, description="The last `cursor`. Omit it at first.")
 

@@ -90,3 +90,19 @@ def test_cursor_from_before_a_restore_resets_the_pull(
 
 def test_malformed_cursor_resets_the_pull(user_client: FlaskClient) -> None:
     assert pull_page(user_client, "not a cursor")["reset"] is True
+
+
+def test_cursor_of_a_push_skips_its_rows(user_client: FlaskClient) -> None:
+    response = push_rows(user_client, folders=[create_row("folders")])
+
+    assert pull_rows(user_client, "folders", response["cursor"]) == []
+
+
+def test_previous_cursor_of_a_push_reveals_an_earlier_push(user_client: FlaskClient) -> None:
+    cursor = pull_page(user_client)["cursor"]
+
+    first_response = push_rows(user_client, folders=[create_row("folders")])
+    second_response = push_rows(user_client, folders=[create_row("folders")])
+
+    assert first_response["previousCursor"] == cursor
+    assert second_response["previousCursor"] != cursor

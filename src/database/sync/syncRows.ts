@@ -86,7 +86,7 @@ export async function storeServerRows(
   const set = Object.fromEntries(
     keys.map((key) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`]),
   );
-  // A device pulls its own pushes too, and rewriting them would double the cost of an upload.
+  // A pull can repeat rows that this device pushed, and rewriting them is slow.
   const isChanged = sql`${Object.values(getTableColumns(table))} is not ${Object.values(set)}`;
   await transaction
     .insert(table)

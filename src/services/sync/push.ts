@@ -1,5 +1,6 @@
 import { ApiError } from '@/api/apiError';
 import { getMissingHashes, pushRows, uploadObject, type SyncRow, type SyncRows } from '@/api/sync';
+import { findAccount, saveSyncProgress } from '@/database/accountRepository';
 import { acknowledgePush } from '@/database/sync/merge';
 import { listDirtyRows, type DirtyRow } from '@/database/sync/syncRows';
 
@@ -94,7 +95,13 @@ export async function pushChanges(
     if (batch.length === 0) return;
     try {
       const response = await pushRows(api, groupByTable(batch));
-      await database.write((transaction) => acknowledgePush(transaction, batch, response));
+      await database.write(async (transaction) => {
+        await acknowledgePush(transaction, batch, response);
+        // If nothing else changed since the last pull, the next one can skip these rows.
+        if ((await findAccount(transaction))?.cursor === response.previousCursor) {
+          await saveSyncProgress(transaction, { cursor: response.cursor });
+        }
+      });
       result.pushedCount += batch.length;
     } catch (error) {
       const newHashes = getMissingHashes(error).filter((hash) => !attemptedHashes.has(hash));

@@ -104,7 +104,7 @@ export function createSyncEngine(storage: Storage): SyncEngine {
     const { pushedCount, failure } = await pushChanges(storage, (uploadCount) =>
       store.setState({ uploadCount }),
     );
-    // Moves the cursor past the pushed rows, and repairs what the push merged.
+    // Gets what other devices pushed meanwhile, and repairs what the push merged.
     if (pushedCount > 0) await pullChanges(storage);
     if (!failure) {
       const lastSyncedAt = new Date().toISOString();
