@@ -98,3 +98,20 @@ test('erasing at a spot to check changes the saved page there', async ({ app }) 
   expect(await countInkPixels(saved, [SECOND_ANSWER])).toBe(0);
   expect(await countInkPixels(saved, [FIRST_ANSWER])).toBeGreaterThan(80);
 });
+
+test('a mistake’s blank can be touched up from its menu', async ({ app }) => {
+  await app.launch();
+  const { mistakeIds } = await app.control('seedMistakes', SAMPLE_PAGE, [{}]);
+  await app.control('openScreen', 'MistakeDetail', { mistakeId: mistakeIds[0] });
+  await app.getButton('More').click();
+  await app.getButton(/^Touch up the blank/).click();
+  const area = await getDrawingArea(app);
+  await app.page.touchscreen.tap(area.x + area.width / 2, area.y + area.height / 2);
+  await app.getButton('Done').click();
+
+  await expect
+    .poll(async () => (await app.control('listMistakes'))[0]?.strokes)
+    .toMatchObject([
+      { tool: 'erase', points: [{ x: expect.closeTo(0.5, 1), y: expect.closeTo(0.5, 1) }] },
+    ]);
+});

@@ -1,4 +1,4 @@
-import { expect, getFixturePath, test } from './support/app';
+import { expect, getFixturePath, SAMPLE_PAGE, test } from './support/app';
 import { setFakeProcessor } from './support/processor';
 import { confirmAdjust, importPhotos } from './support/scan';
 import { grantVip } from './support/vip';
@@ -57,4 +57,16 @@ test('a free user who converts a paper gets the Paywall', async ({ app }) => {
   await startConversion(app);
 
   await expect(app.getButton('Restore purchases')).toBeVisible();
+});
+
+test('the Word format of the Export sheet converts a paper and shares it', async ({ app }) => {
+  await app.launch();
+  await grantVip(app);
+  await setFakeProcessor(app, { behavior: 'succeed' });
+  const { paperId } = await app.control('seedPaper', {}, [SAMPLE_PAGE]);
+  await app.control('openScreen', 'PaperDetail', { paperId });
+  await app.getButton('Export').click();
+  await app.page.getByRole('radio', { name: /^Word/ }).click();
+
+  expect(await shareWordFile(app)).toContain('I. Reading a graph (20 points)');
 });
