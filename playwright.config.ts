@@ -30,6 +30,7 @@ export default defineConfig({
       executablePath: findChromium(),
       args: [
         '--disable-quic',
+        '--font-render-hinting=none',
         '--enable-unsafe-swiftshader',
         '--use-fake-device-for-media-stream',
         `--use-file-for-fake-video-capture=${path.join(__dirname, 'e2e/fixtures/camera.mjpeg')}`,
