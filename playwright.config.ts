@@ -50,7 +50,8 @@ export default defineConfig({
   ],
   webServer: [
     {
-      command: 'tsx dev/startServer.ts',
+      // A database left by another checkout would name library files that this one lacks.
+      command: '(cd server && .venv/bin/python -m dev drop) && tsx dev/startServer.ts',
       url: `${API_URL}/health`,
       env: {
         PORT: String(API_PORT),
