@@ -8,6 +8,7 @@ from reblank.processing.erase.strokes import find_dark_pixels
 
 MAX_DEPTH_SHARE = 0.055
 MAX_GAP_PX = 3
+MAX_DARK_SHARE_BEYOND = 0.6
 # Longer than two characters of the working page, so that text cut by the edge is not a border.
 MIN_LENGTH_KERNEL = np.ones((1, 61), np.uint8)
 GROWTH_KERNEL = np.ones((5, 9), np.uint8)
@@ -18,7 +19,8 @@ def find_top_border(band: Image) -> Image:
     _, labels = cv2.connectedComponents(runs)
     is_border = np.isin(labels, labels[:MAX_GAP_PX]) & (runs > 0)
     # What continues past the band is a picture, or the desk of a photo that was not cropped.
-    is_border &= ~is_border[-1]
+    dark_shares = cv2.blur(band[-1:].astype(np.float32), MIN_LENGTH_KERNEL.shape[::-1])
+    is_border &= ~is_border[-1] & (dark_shares < MAX_DARK_SHARE_BEYOND)
     return np.asarray(cv2.dilate(is_border.view(np.uint8), GROWTH_KERNEL), bool)
 
 
