@@ -9,7 +9,7 @@ from sqlalchemy import update
 
 from dev.fake_processor import FakeProcessorOptions, get_options_key
 from dev.fake_senders import FakeCodeSender
-from reblank.auth.guards import get_auth_session, token_auth
+from reblank.auth.guards import get_caller, token_auth
 from reblank.auth.models import AuthSession
 from reblank.auth.recipients import Channel, normalize_recipient
 from reblank.errors import ApiError, ErrorCode
@@ -55,7 +55,7 @@ def get_last_code(query: CodeQuery) -> dict[str, str]:
 @blueprint.auth_required(token_auth)
 @blueprint.input(FakeProcessorOptions, arg_name="options")
 def enable_fake_processor(options: FakeProcessorOptions) -> tuple[str, int]:
-    key = get_options_key(get_auth_session().owner_id)
+    key = get_options_key(get_caller().owner_id)
     get_services().object_store.write(key, options.model_dump_json().encode())
     return "", 204
 
@@ -63,7 +63,7 @@ def enable_fake_processor(options: FakeProcessorOptions) -> tuple[str, int]:
 @blueprint.delete("/processor")
 @blueprint.auth_required(token_auth)
 def disable_fake_processor() -> tuple[str, int]:
-    get_services().object_store.delete(get_options_key(get_auth_session().owner_id))
+    get_services().object_store.delete(get_options_key(get_caller().owner_id))
     return "", 204
 
 
@@ -76,7 +76,7 @@ def advance_time(body: TimeAdvance) -> tuple[str, int]:
     for owner_column, time_column in AGED_COLUMNS:
         session.execute(
             update(time_column.class_)
-            .where(owner_column == get_auth_session().owner_id)
+            .where(owner_column == get_caller().owner_id)
             .values({time_column: time_column - timedelta(seconds=body.seconds)})
         )
     session.commit()

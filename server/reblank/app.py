@@ -25,6 +25,7 @@ from reblank.openapi import configure_openapi
 from reblank.request_size import MEGABYTE
 from reblank.services import Services, close_session
 from reblank.sync import routes as sync_routes
+from reblank.uploads import InMemoryUploadRequest
 from reblank.word import routes as word_routes
 
 BLUEPRINTS = [
@@ -69,6 +70,7 @@ def create_routed_app() -> APIFlask:
     """Create an app with its routes and no resources, which suffices to export the OpenAPI file."""
     app = APIFlask("reblank", title="Reblank API", version="1.0.0", docs_path=None, spec_path=None)
     app.config["MAX_CONTENT_LENGTH"] = MEGABYTE
+    app.request_class = InMemoryUploadRequest
     app.json = JsonProvider(app)
     configure_openapi(app)
     register_error_handlers(app)

@@ -1,5 +1,6 @@
 """Binary objects in a directory or an S3-compatible bucket."""
 
+import os
 from contextlib import suppress
 from datetime import datetime
 
@@ -10,13 +11,22 @@ class ObjectStore:
     """Keys are slash-separated paths that the server builds, never raw request input."""
 
     def __init__(self, url: str) -> None:
+        self._is_bucket = url.startswith("s3://")
         # With the listings cache, an object that another process wrote appears to be missing.
-        options = {"use_listings_cache": False} if url.startswith("s3://") else {"auto_mkdir": True}
+        options = {"use_listings_cache": False} if self._is_bucket else {"auto_mkdir": True}
         self._filesystem, root = fsspec.url_to_fs(url, **options)
         self._root: str = root.rstrip("/")
 
     def write(self, key: str, content: bytes) -> None:
         self._filesystem.pipe_file(self._get_path(key), content)
+
+    def write_durably(self, key: str, content: bytes) -> None:
+        """Write an object that must survive a power failure, as its database row does."""
+        self.write(key, content)
+        if not self._is_bucket:
+            path = self._get_path(key)
+            flush_to_disk(path)
+            flush_to_disk(os.path.dirname(path))
 
     def read(self, key: str) -> bytes:
         """Return the object's content. Raises FileNotFoundError if `key` does not exist."""
@@ -44,3 +54,11 @@ class ObjectStore:
 
     def _get_path(self, key: str) -> str:
         return f"{self._root}/{key}"
+
+
+def flush_to_disk(path: str) -> None:
+    descriptor = os.open(path, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)

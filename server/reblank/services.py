@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 
 from flask import current_app, g
-from sqlalchemy import Engine
+from sqlalchemy import Connection, Engine
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
@@ -20,6 +20,10 @@ class Services:
 
     def create_session(self) -> Session:
         return Session(self.engine, expire_on_commit=False)
+
+    def connect_with_autocommit(self) -> Connection:
+        """Connect outside any session. Each statement commits at once, in one round trip."""
+        return self.engine.connect().execution_options(isolation_level="AUTOCOMMIT")
 
 
 def create_services(settings: Settings) -> Services:

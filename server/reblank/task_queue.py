@@ -13,6 +13,7 @@ _deferring_app = procrastinate.App(connector=procrastinate.SyncPsycopgConnector(
 class TaskName(StrEnum):
     RUN_JOB = "run_job"
     DELETE_PREFIXES = "delete_prefixes"
+    DELETE_OBJECT_FILES = "delete_object_files"
 
 
 def defer_task(session: Session, name: TaskName, **arguments: JSONValue) -> None:

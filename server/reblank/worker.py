@@ -15,7 +15,7 @@ from reblank.jobs.lifecycle import purge_expired_jobs, purge_orphaned_job_files
 from reblank.jobs.processor import Processor
 from reblank.rate_limits import purge_expired_counters
 from reblank.services import Services
-from reblank.sync.purge import purge_deleted_rows, purge_unreferenced_objects
+from reblank.sync.purge import delete_object_files, purge_deleted_rows, purge_unreferenced_objects
 from reblank.task_queue import TaskName
 
 HEARTBEAT_INTERVAL_SECONDS = 2
@@ -24,6 +24,7 @@ STALL_TIMEOUT_SECONDS = 10
 STALL_CHECK_CRON = "* * * * * */5"
 # Maintenance runs ahead of queued pages, so that a backlog does not delay recovery or expiry.
 MAINTENANCE_PRIORITY = 1
+RETRY_UNTIL_SUCCESS = procrastinate.RetryStrategy(wait=60)
 
 # Cron expressions are in UTC. 19:00 UTC is 03:00 in China.
 PERIODIC_TASKS: list[tuple[str, Callable[[Services], None]]] = [
@@ -67,7 +68,11 @@ def create_task_app(services: Services, processor: Processor) -> procrastinate.A
     def run_job_task(job_id: str) -> None:
         run_job(services, processor, UUID(job_id))
 
-    @app.task(name=TaskName.DELETE_PREFIXES, retry=procrastinate.RetryStrategy(wait=60))
+    @app.task(name=TaskName.DELETE_OBJECT_FILES, retry=RETRY_UNTIL_SUCCESS)
+    def delete_object_files_task(user_id: str, hashes: list[str]) -> None:
+        delete_object_files(services, UUID(user_id), hashes)
+
+    @app.task(name=TaskName.DELETE_PREFIXES, retry=RETRY_UNTIL_SUCCESS)
     def delete_prefixes(prefixes: list[str]) -> None:
         for prefix in prefixes:
             services.object_store.delete_prefix(prefix)

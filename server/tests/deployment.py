@@ -52,8 +52,9 @@ class ServerProcess:
 
 
 def start_gunicorn(environment: dict[str, str], port: int, process_count: int) -> ServerProcess:
-    options = [f"--bind=127.0.0.1:{port}", f"--workers={process_count}", "--log-level=warning"]
-    return ServerProcess(["gunicorn", *options], environment)
+    """Start the API with the options of docs/deployment.md."""
+    options = [f"--bind=127.0.0.1:{port}", "--reuse-port", f"--workers={process_count}"]
+    return ServerProcess(["gunicorn", *options, "--log-level=warning"], environment)
 
 
 @contextmanager

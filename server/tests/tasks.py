@@ -1,3 +1,5 @@
+from sqlalchemy import text
+
 from reblank.services import Services
 from reblank.worker import create_task_app
 from tests.jobs.helpers import return_fixed_result
@@ -13,3 +15,10 @@ def run_pending_tasks(services: Services, *task_names: str) -> None:
     app.run_worker(
         wait=False, listen_notify=False, install_signal_handlers=False, delete_jobs="successful"
     )
+
+
+def run_retries(services: Services) -> None:
+    """Run the tasks that are waiting to be retried, without their delay."""
+    with services.engine.begin() as connection:
+        connection.execute(text("UPDATE procrastinate_jobs SET scheduled_at = now()"))
+    run_pending_tasks(services)

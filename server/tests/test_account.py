@@ -1,7 +1,7 @@
 import pytest
 from apiflask import APIFlask
 from flask.testing import FlaskClient
-from sqlalchemy import func, select, text
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from reblank.database import Base
@@ -19,7 +19,7 @@ from tests.sync.helpers import (
     push_rows,
     put_object,
 )
-from tests.tasks import run_pending_tasks
+from tests.tasks import run_pending_tasks, run_retries
 
 
 def fill_account(services: Services, client: FlaskClient) -> None:
@@ -70,7 +70,7 @@ def test_deletion_leaves_no_object(services: Services, user_client: FlaskClient)
 
 
 def test_object_deletion_is_retried_after_a_store_error(
-    services: Services, session: Session, user_client: FlaskClient, monkeypatch: pytest.MonkeyPatch
+    services: Services, user_client: FlaskClient, monkeypatch: pytest.MonkeyPatch
 ) -> None:
     def raise_store_error(prefix: str) -> None:
         raise OSError(f"Cannot delete {prefix}.")
@@ -81,9 +81,7 @@ def test_object_deletion_is_retried_after_a_store_error(
         patch.setattr(services.object_store, "delete_prefix", raise_store_error)
         run_pending_tasks(services)
 
-    session.execute(text("UPDATE procrastinate_jobs SET scheduled_at = now()"))
-    session.commit()
-    run_pending_tasks(services)
+    run_retries(services)
 
     assert services.object_store.list_keys("") == []
 

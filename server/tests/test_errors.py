@@ -1,9 +1,11 @@
+import pytest
 from apiflask import APIFlask
 from flask.testing import FlaskClient
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from dev.databases import drop_database
+from reblank import database
 from reblank.app import Adapters, create_app
 from reblank.config import Settings
 from reblank.services import create_services, get_session
@@ -54,6 +56,20 @@ def test_response_survives_a_connection_lost_after_the_last_query(
         return "result"
 
     assert app.test_client().get("/read").text == "result"
+
+
+def test_idle_connection_that_the_database_closed_is_replaced(
+    settings: Settings, session: Session, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    monkeypatch.setattr(database, "PING_AFTER_IDLE_SECONDS", 0)
+    engine = database.create_database_engine(settings.database_url)
+    with engine.connect() as connection:
+        backend_pid = connection.scalar(select(func.pg_backend_pid()))
+    session.execute(select(func.pg_terminate_backend(backend_pid, 30_000)))
+
+    with engine.connect() as connection:
+        assert connection.scalar(select(func.pg_backend_pid())) != backend_pid
+    engine.dispose()
 
 
 def test_health_succeeds_with_a_database(client: FlaskClient) -> None:

@@ -41,6 +41,12 @@ def test_written_object_is_read_back(store: ObjectStore) -> None:
     assert store.read("jobs/1/input") == b"page"
 
 
+def test_durably_written_object_is_read_back(store: ObjectStore) -> None:
+    store.write_durably("users/1/hash", b"page")
+
+    assert store.read("users/1/hash") == b"page"
+
+
 def test_missing_object_raises_file_not_found(store: ObjectStore) -> None:
     with pytest.raises(FileNotFoundError):
         store.read("jobs/1/input")

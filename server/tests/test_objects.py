@@ -1,4 +1,6 @@
+import os
 from concurrent.futures import ThreadPoolExecutor
+from unittest.mock import Mock
 
 import pytest
 from flask.testing import FlaskClient
@@ -17,6 +19,15 @@ def test_uploaded_object_is_downloaded_by_its_hash(user_client: FlaskClient) -> 
     assert put_object(user_client).status_code == 204
 
     assert user_client.get(f"/objects/{IMAGE_HASH}").data == IMAGE
+
+
+def test_upload_is_not_acknowledged_unless_it_reaches_the_disk(
+    user_client: FlaskClient, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    monkeypatch.setattr(os, "fsync", Mock(side_effect=OSError))
+
+    assert get_error(put_object(user_client)) == (500, "internal_error")
+    assert get_used_bytes(user_client) == 0
 
 
 def test_markup_is_served_as_binary(user_client: FlaskClient) -> None:

@@ -32,7 +32,3 @@ class User(Base):
     # The version of the last synced row written, and the history that the versions belong to.
     sync_version: Mapped[int] = mapped_column(BigInteger, default=0)
     sync_epoch: Mapped[UUID] = mapped_column(default=uuid4)
-
-    @property
-    def is_vip(self) -> bool:
-        return self.vip_until is not None and self.vip_until > get_current_time()

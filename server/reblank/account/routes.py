@@ -2,7 +2,7 @@ from apiflask import APIBlueprint
 
 from reblank.account.deletion import delete_user
 from reblank.account.schemas import Account, describe_account
-from reblank.auth.guards import lock_current_user, require_user, token_auth
+from reblank.auth.guards import load_current_user, lock_current_user, token_auth
 from reblank.services import get_session
 
 blueprint = APIBlueprint("account", __name__)
@@ -13,7 +13,7 @@ blueprint = APIBlueprint("account", __name__)
 @blueprint.output(Account)
 def get_account() -> Account:
     """Get the account, its VIP entitlement and its storage use."""
-    return describe_account(require_user())
+    return describe_account(load_current_user())
 
 
 @blueprint.delete("/account")
@@ -25,6 +25,7 @@ def delete_account() -> str:
     From then on, each of its tokens gets 401 with the code `account_deleted`.
     """
     session = get_session()
-    delete_user(session, lock_current_user())
+    lock_current_user()
+    delete_user(session, load_current_user())
     session.commit()
     return ""

@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column
 
 from reblank.account.models import User
 from reblank.database import Base
@@ -20,8 +20,6 @@ class AuthSession(Base):
         ForeignKey(User.id, ondelete="CASCADE"), index=True
     )
     expires_at: Mapped[datetime]
-
-    user: Mapped[User | None] = relationship(lazy="joined")
 
 
 class DeletedAccountToken(Base):

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 from reblank.account.models import User
 from reblank.account.schemas import describe_account
 from reblank.auth.codes import CODE_LIFETIME, issue_code, redeem_code
-from reblank.auth.guards import get_auth_session, token_auth
+from reblank.auth.guards import get_caller, token_auth
 from reblank.auth.models import AuthSession
 from reblank.auth.recipients import Channel, normalize_recipient, normalize_typed_text
 from reblank.auth.schemas import (
@@ -36,7 +36,7 @@ def create_guest() -> GuestSession:
     limit = get_services().settings.guests_per_address_per_hour
     enforce_rate_limit(f"guests:{get_client_address()}", limit)
     session = get_session()
-    token = create_token(session, user=None)
+    token = create_token(session, user_id=None)
     session.commit()
     return GuestSession(token=token)
 
@@ -86,7 +86,7 @@ def verify_code(body: CodeVerification) -> UserSession:
         session.commit()
         raise ApiError(401, ErrorCode.INVALID_CODE, "The code is wrong, used or expired.")
     user = get_or_create_user(session, body.channel, recipient)
-    token = create_token(session, user)
+    token = create_token(session, user.id)
     # Lets the user sign in on a second device without waiting.
     reset_rate_limit(get_resend_key(recipient))
     session.commit()
@@ -99,7 +99,7 @@ def verify_code(body: CodeVerification) -> UserSession:
 def sign_out() -> str:
     """Revoke the request's token."""
     session = get_session()
-    token_hash = get_auth_session().token_hash
+    token_hash = get_caller().token_hash
     session.execute(delete(AuthSession).where(AuthSession.token_hash == token_hash))
     session.commit()
     return ""

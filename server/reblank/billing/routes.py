@@ -4,7 +4,7 @@ from apiflask import APIBlueprint
 from flask import Response, current_app
 
 from reblank.account.schemas import Account, describe_account
-from reblank.auth.guards import require_user, token_auth
+from reblank.auth.guards import load_current_user, require_user_id, token_auth
 from reblank.billing.app_store import AppStoreVerifier
 from reblank.billing.refresh import refresh_user_subscriptions
 from reblank.billing.schemas import AppStoreNotification, PurchaseReceipt
@@ -34,20 +34,20 @@ def submit_purchase(purchase: PurchaseReceipt) -> Account:
 
     Repeating a receipt is safe. An expired or refunded purchase succeeds and grants nothing.
     """
-    user = require_user()
-    enforce_rate_limit(f"receipts:{user.id}", RECEIPTS_PER_USER_PER_HOUR)
+    user_id = require_user_id()
+    enforce_rate_limit(f"receipts:{user_id}", RECEIPTS_PER_USER_PER_HOUR)
     verifier = get_store_verifiers().get(purchase.store)
     if verifier is None:
         raise StoreUnavailableError(f"The store {purchase.store} is not configured.")
     subscription_id = verifier.get_subscription_id(purchase.receipt)
     owner_id = synchronize_subscription(
-        get_session(), purchase.store, verifier, subscription_id, claimant_id=user.id
+        get_session(), purchase.store, verifier, subscription_id, claimant_id=user_id
     )
-    if owner_id != user.id:
+    if owner_id != user_id:
         raise ApiError(
             409, ErrorCode.PURCHASE_OF_OTHER_ACCOUNT, "The purchase belongs to another account."
         )
-    return describe_account(user)
+    return describe_account(load_current_user())
 
 
 @blueprint.post("/refresh")
@@ -58,9 +58,8 @@ def refresh_entitlement() -> Account:
 
     If a store is unavailable, the last known entitlement is returned.
     """
-    user = require_user()
-    refresh_user_subscriptions(get_session(), get_store_verifiers(), user.id)
-    return describe_account(user)
+    refresh_user_subscriptions(get_session(), get_store_verifiers(), require_user_id())
+    return describe_account(load_current_user())
 
 
 @blueprint.post("/apple-notifications")

@@ -45,7 +45,8 @@ def validate_page_image(content: bytes) -> None:
 
 def is_jpeg_complete(content: bytes) -> bool:
     """Neither marker can occur inside scan data, so a complete file ends its last scan."""
-    return content.rfind(JPEG_END_OF_IMAGE) > content.rfind(JPEG_START_OF_SCAN)
+    end_index = content.rfind(JPEG_END_OF_IMAGE)
+    return end_index >= 0 and content.find(JPEG_START_OF_SCAN, end_index) < 0
 
 
 def create_dimensions_error() -> ApiError:

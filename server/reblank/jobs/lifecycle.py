@@ -34,6 +34,8 @@ def fail_job_if_timed_out(services: Services, session: Session, job: Job) -> Non
         .where(Job.id == job.id, Job.state == JobState.RUNNING, Job.started_at <= deadline)
         .values(state=JobState.FAILED, error_code=JobErrorCode.TIMEOUT)
         .returning(Job.id)
+        # By default `job` would change even if a worker had just finished it.
+        .execution_options(synchronize_session="fetch")
     )
     session.commit()
     if failed_job_id:

@@ -49,7 +49,7 @@ def add_entry(
     )
     try:
         for file_name, content in files.items():
-            object_store.write(get_file_key(entry_id, file_name), content)
+            object_store.write_durably(get_file_key(entry_id, file_name), content)
         session.add(entry)
         session.commit()
     except Exception:

@@ -9,7 +9,7 @@ from reblank.database import Base
 
 
 class StoredObject(Base):
-    """A synced image. The row is committed only after the file is completely written."""
+    """A synced image. The row is committed only after the file is durable."""
 
     __tablename__ = "stored_objects"
 

@@ -5,7 +5,7 @@ from uuid import UUID
 from apiflask import APIBlueprint
 from flask import Response, request
 
-from reblank.auth.guards import get_auth_session, lock_current_user, require_user, token_auth
+from reblank.auth.guards import get_caller, lock_current_user, require_user_id, token_auth
 from reblank.errors import ApiError, ErrorCode
 from reblank.jobs.images import detect_media_type
 from reblank.jobs.models import JOBS_PREFIX, Job
@@ -54,13 +54,13 @@ def put_object(key: str) -> str:
 
     `key` is the lower-case hexadecimal SHA-256 of the body. Repeating an upload is safe.
     """
-    require_user()
+    require_user_id()
     content = request.get_data()
     check_content_size(content, MAX_OBJECT_MEGABYTES)
     if hashlib.sha256(content).hexdigest() != key:
         raise ApiError(422, ErrorCode.HASH_MISMATCH, "key is not the SHA-256 of the request body.")
     session = get_session()
-    store_object(get_services(), session, lock_current_user(shared=True).id, key, content)
+    store_object(get_services(), session, lock_current_user(shared=True), key, content)
     session.commit()
     return ""
 
@@ -68,7 +68,7 @@ def put_object(key: str) -> str:
 def find_owned_store_key(key: str) -> str | None:
     """Return where `key` is stored, or None unless the caller owns it."""
     session = get_session()
-    owner_id = get_auth_session().owner_id
+    owner_id = get_caller().owner_id
     if re.fullmatch(CONTENT_HASH_PATTERN, key):
         return get_object_key(owner_id, key) if session.get(StoredObject, (owner_id, key)) else None
     if match := JOB_KEY_PATTERN.fullmatch(key):

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -12,6 +12,13 @@ from reblank.objects.models import StoredObject
 from reblank.services import Services
 
 CONTENT_HASH_PATTERN = "^[0-9a-f]{64}$"
+
+INSERT_STATEMENT = (
+    insert(StoredObject).on_conflict_do_nothing().returning(StoredObject.content_hash)
+)
+USED_BYTES_QUERY = select(func.sum(StoredObject.size_bytes)).where(
+    StoredObject.user_id == bindparam("user_id")
+)
 
 
 def get_user_prefix(user_id: UUID) -> str:
@@ -23,8 +30,7 @@ def get_object_key(user_id: UUID, content_hash: str) -> str:
 
 
 def get_used_bytes(session: Session, user_id: UUID) -> int:
-    query = select(func.sum(StoredObject.size_bytes)).where(StoredObject.user_id == user_id)
-    return session.scalar(query) or 0
+    return session.connection().scalar(USED_BYTES_QUERY, {"user_id": user_id}) or 0
 
 
 def store_object(
@@ -32,18 +38,14 @@ def store_object(
 ) -> None:
     """Store `content` unless the user has it already. The caller commits."""
     now = get_current_time()
+    values = {
+        "user_id": user_id,
+        "content_hash": content_hash,
+        "size_bytes": len(content),
+        "unreferenced_since": now,
+    }
     # A concurrent upload of the same content waits here, so only one request writes the file.
-    is_new = session.scalar(
-        insert(StoredObject)
-        .values(
-            user_id=user_id,
-            content_hash=content_hash,
-            size_bytes=len(content),
-            unreferenced_since=now,
-        )
-        .on_conflict_do_nothing()
-        .returning(StoredObject.content_hash)
-    )
+    is_new = session.connection().scalar(INSERT_STATEMENT, values)
     if not is_new:
         session.get_one(StoredObject, (user_id, content_hash)).unreferenced_since = now
         return
@@ -51,4 +53,4 @@ def store_object(
     if get_used_bytes(session, user_id) > limit_bytes:
         message = f"The account's objects would exceed the limit of {limit_bytes} bytes."
         raise ApiError(413, ErrorCode.STORAGE_LIMIT_EXCEEDED, message)
-    services.object_store.write(get_object_key(user_id, content_hash), content)
+    services.object_store.write_durably(get_object_key(user_id, content_hash), content)

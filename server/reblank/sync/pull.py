@@ -1,8 +1,4 @@
-"""Pages through a user's records in version order.
-
-Versions are assigned under a lock on the user's row that lasts until the commit. They therefore
-become visible in order, and a cursor never skips a concurrent push.
-"""
+"""Pages through a user's records in version order."""
 
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
@@ -10,45 +6,40 @@ from sqlalchemy.orm import Session
 from reblank.account.models import User
 from reblank.request_size import MEGABYTE
 from reblank.sync.changes import describe_records
+from reblank.sync.history import Cursor, parse_cursor
 from reblank.sync.models import SyncRecord
 from reblank.sync.schemas import MAX_ROW_COUNT, PullResponse
 
 MAX_PAGE_BYTES = 4 * MEGABYTE
 
 
-def pull_changes(session: Session, user: User, cursor: str) -> PullResponse:
-    cursor_version = parse_cursor(user, cursor) if cursor else 0
-    start_version = cursor_version or 0
-    end_version, has_more = find_page_end(session, user, start_version)
-    records = session.scalars(
-        select(SyncRecord)
-        .where(
-            SyncRecord.user_id == user.id,
-            SyncRecord.version > start_version,
-            SyncRecord.version <= end_version,
-        )
-        .order_by(SyncRecord.version)
-    )
+def pull_changes(session: Session, user: User, since: str) -> PullResponse:
+    cursor = parse_cursor(user, since)
+    start_version = cursor.version if cursor else 0
+    if cursor and cursor.version == user.sync_version:
+        records, end_version, has_more = [], start_version, False
+    else:
+        end_version, has_more = find_page_end(session, user, start_version)
+        records = load_page(session, user, start_version, end_version)
     changes = describe_records(records)
     return PullResponse(
         rows=changes.rows,
         purged=changes.purged,
-        cursor=format_cursor(user, end_version),
+        cursor=str(Cursor(user.sync_epoch, end_version)),
         has_more=has_more,
-        reset=cursor_version is None,
+        reset=bool(since) and cursor is None,
     )
 
 
-def format_cursor(user: User, version: int) -> str:
-    return f"{user.sync_epoch.hex}.{version}"
-
-
-def parse_cursor(user: User, cursor: str) -> int | None:
-    """Return the cursor's version, or None if it is not from the user's current history."""
-    epoch, _, version = cursor.partition(".")
-    if epoch == user.sync_epoch.hex and version.isdecimal() and int(version) <= user.sync_version:
-        return int(version)
-    return None
+def load_page(
+    session: Session, user: User, start_version: int, end_version: int
+) -> list[SyncRecord]:
+    query = select(SyncRecord).where(
+        SyncRecord.user_id == user.id,
+        SyncRecord.version > start_version,
+        SyncRecord.version <= end_version,
+    )
+    return list(session.scalars(query.order_by(SyncRecord.version)))
 
 
 def find_page_end(session: Session, user: User, start_version: int) -> tuple[int, bool]:

@@ -11,7 +11,9 @@ from reblank.clock import get_current_time
 from reblank.objects.models import StoredObject
 from reblank.objects.storage import get_object_key
 from reblank.services import Services
+from reblank.sync.history import append_records
 from reblank.sync.models import SHARED_ID_TABLES, SyncRecord
+from reblank.task_queue import TaskName, defer_task
 
 SOFT_DELETE_RETENTION = timedelta(days=30)
 UNREFERENCED_OBJECT_RETENTION = timedelta(days=7)
@@ -22,33 +24,34 @@ def purge_deleted_rows(services: Services) -> None:
     is_expired = SyncRecord.deleted_at <= get_current_time() - SOFT_DELETE_RETENTION
     with services.create_session() as session:
         for user_id in session.scalars(select(SyncRecord.user_id).where(is_expired).distinct()):
-            if user := lock_user(session, user_id):
-                parent_ids = purge_records(session, user, is_expired)
+            if lock_user(session, user_id):
+                parent_ids = purge_records(session, user_id, is_expired)
                 while parent_ids:
-                    parent_ids = purge_records(session, user, SyncRecord.parent_id.in_(parent_ids))
+                    is_child = SyncRecord.parent_id.in_(parent_ids)
+                    parent_ids = purge_records(session, user_id, is_child)
             session.commit()
 
 
-def purge_records(session: Session, user: User, condition: ColumnElement[bool]) -> list[UUID]:
+def purge_records(session: Session, user_id: UUID, condition: ColumnElement[bool]) -> list[UUID]:
     """Purge the records that match `condition`, and return the ids of those that can be parents."""
-    records = session.scalars(select(SyncRecord).where(SyncRecord.user_id == user.id, condition))
-    parent_ids = []
-    for record in records:
-        user.sync_version += 1
-        record.version = user.sync_version
-        record.content = record.deleted_at = record.parent_id = None
-        record.object_hashes = []
-        if record.table_name not in SHARED_ID_TABLES:
-            parent_ids.append(record.row_id)
-    return parent_ids
+    query = select(SyncRecord.table_name, SyncRecord.row_id, SyncRecord.updated_at)
+    tombstones = [
+        SyncRecord(user_id=user_id, object_hashes=[], **row._asdict())
+        for row in session.execute(query.where(SyncRecord.user_id == user_id, condition))
+    ]
+    append_records(session, user_id, tombstones)
+    return [record.row_id for record in tombstones if record.table_name not in SHARED_ID_TABLES]
 
 
 def purge_unreferenced_objects(services: Services) -> None:
     with services.create_session() as session:
         for user_id in session.scalars(select(StoredObject.user_id).distinct()):
-            # Rows go first: an interruption may leave a file without a row, never the reverse.
+            # Rows go first, so that an interruption never leaves a row without its file.
             if hashes := delete_unreferenced_object_rows(session, user_id):
-                delete_object_files(services, session, user_id, hashes)
+                defer_task(
+                    session, TaskName.DELETE_OBJECT_FILES, user_id=str(user_id), hashes=[*hashes]
+                )
+            session.commit()
 
 
 def delete_unreferenced_object_rows(session: Session, user_id: UUID) -> list[str]:
@@ -72,20 +75,17 @@ def delete_unreferenced_object_rows(session: Session, user_id: UUID) -> list[str
         delete(StoredObject)
         .where(is_owned, StoredObject.unreferenced_since <= now - UNREFERENCED_OBJECT_RETENTION)
         .returning(StoredObject.content_hash)
-    ).all()
-    session.commit()
+    )
     return list(hashes)
 
 
-def delete_object_files(
-    services: Services, session: Session, user_id: UUID, hashes: list[str]
-) -> None:
-    lock_user(session, user_id)
-    for content_hash in hashes:
-        # The object may have been uploaded again since its row was deleted.
-        if session.get(StoredObject, (user_id, content_hash)) is None:
-            services.object_store.delete(get_object_key(user_id, content_hash))
-    session.commit()
+def delete_object_files(services: Services, user_id: UUID, hashes: list[str]) -> None:
+    with services.create_session() as session:
+        lock_user(session, user_id)
+        for content_hash in hashes:
+            # The object may have been uploaded again since its row was deleted.
+            if session.get(StoredObject, (user_id, content_hash)) is None:
+                services.object_store.delete(get_object_key(user_id, content_hash))
 
 
 def lock_user(session: Session, user_id: UUID) -> User | None:

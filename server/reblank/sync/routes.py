@@ -1,6 +1,12 @@
 from apiflask import APIBlueprint
 
-from reblank.auth.guards import lock_current_user, require_user, token_auth
+from reblank.auth.guards import (
+    check_caller_first,
+    load_current_user,
+    lock_current_user,
+    require_user_id,
+    token_auth,
+)
 from reblank.request_size import limit_request_size
 from reblank.services import get_session
 from reblank.sync.pull import pull_changes
@@ -18,11 +24,12 @@ blueprint = APIBlueprint("sync", __name__)
 @blueprint.output(PullResponse)
 def pull_rows(query: PullQuery) -> PullResponse:
     """Get the rows that changed after `since`, oldest change first, at most 500 a page."""
-    return pull_changes(get_session(), require_user(), query.since)
+    return pull_changes(get_session(), load_current_user(), query.since)
 
 
 @blueprint.put("/sync")
 @blueprint.auth_required(token_auth)
+@check_caller_first(require_user_id)
 @limit_request_size(MAX_PUSH_MEGABYTES)
 @blueprint.input(PushRequest, arg_name="body")
 @blueprint.output(PushResponse)

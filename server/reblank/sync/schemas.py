@@ -20,6 +20,7 @@ from reblank.sync.rows import (
 )
 
 MAX_ROW_COUNT = 500
+FIELD_NAMES_BY_TABLE = {table: to_snake(table) for table in SyncTable}
 
 
 class SyncRows(ApiModel):
@@ -35,8 +36,8 @@ class SyncRows(ApiModel):
     attempts: list[AttemptRow] = []
 
     def iterate_rows(self) -> Iterator[tuple[SyncTable, SyncRow]]:
-        for table in SyncTable:
-            for row in getattr(self, to_snake(table)):
+        for table, field_name in FIELD_NAMES_BY_TABLE.items():
+            for row in getattr(self, field_name):
                 yield table, row
 
 

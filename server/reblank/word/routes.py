@@ -2,7 +2,7 @@ from apiflask import APIBlueprint
 from flask import Response
 from pydantic import Field
 
-from reblank.auth.guards import require_vip, token_auth
+from reblank.auth.guards import check_caller_first, require_vip, token_auth
 from reblank.openapi import describe_binary_response
 from reblank.processing.word.docx_writer import DOCX_MEDIA_TYPE, write_docx
 from reblank.processing.word.layout import LayoutDocument
@@ -21,10 +21,10 @@ class WordExportRequest(ApiModel):
 
 @blueprint.post("/word/export")
 @blueprint.auth_required(token_auth)
+@check_caller_first(require_vip)
 @limit_request_size(MAX_REQUEST_MEGABYTES)
 @blueprint.input(WordExportRequest, arg_name="body")
 @blueprint.doc(responses=describe_binary_response("The Word document", DOCX_MEDIA_TYPE))
 def export_word_document(body: WordExportRequest) -> Response:
     """Write at most 40 layout documents as one .docx. Needs VIP. Nothing is stored."""
-    require_vip()
     return Response(write_docx(body.pages), mimetype=DOCX_MEDIA_TYPE)

@@ -55,6 +55,13 @@ def test_guest_cannot_use_account_routes(guest_client: FlaskClient, method: str,
     assert get_error(response) == (403, "account_required")
 
 
+@pytest.mark.parametrize(("method", "path"), [("PUT", "/sync"), ("POST", "/word/export")])
+def test_guest_is_refused_before_a_large_body_is_parsed(
+    guest_client: FlaskClient, method: str, path: str
+) -> None:
+    assert guest_client.open(path, method=method, data="{").status_code == 403
+
+
 def test_unknown_token_is_refused(app: APIFlask) -> None:
     assert get_error(create_token_client(app, "unknown").get("/account")) == (401, "unauthorized")
 

@@ -6,6 +6,7 @@ from flask.testing import FlaskClient
 from sqlalchemy.orm import Session
 
 from reblank.jobs.execution import finish_attempt, run_job, start_attempt
+from reblank.jobs.lifecycle import fail_job_if_timed_out
 from reblank.jobs.models import Job
 from reblank.jobs.processor import (
     JobErrorCode,
@@ -137,6 +138,20 @@ def test_result_after_the_timeout_is_discarded(
 
     assert get_job(guest_client, attempt.id)["state"] == "failed"
     assert services.object_store.list_keys("jobs") == []
+
+
+def test_job_that_finishes_during_the_timeout_check_is_not_reported_as_failed(
+    services: Services, session: Session, guest_client: FlaskClient
+) -> None:
+    attempt = start_job(services, guest_client)
+    move_start_back(session, attempt.id, 61)
+    with services.create_session() as request_session:
+        job = request_session.get_one(Job, attempt.id)
+        finish_attempt(services, attempt, ProcessingResult(b"blank page"))
+
+        fail_job_if_timed_out(services, request_session, job)
+
+    assert job.error_code is None
 
 
 def test_interrupted_job_completes_on_retry(services: Services, guest_client: FlaskClient) -> None:

@@ -1,5 +1,7 @@
 from datetime import timedelta
+from unittest.mock import Mock
 
+import pytest
 from flask.testing import FlaskClient
 from sqlalchemy import update
 from sqlalchemy.orm import Session
@@ -19,6 +21,7 @@ from tests.sync.helpers import (
     put_object,
     put_rows,
 )
+from tests.tasks import run_pending_tasks, run_retries
 
 PAGE_ID = "11111111-1111-4111-8111-111111111111"
 
@@ -172,9 +175,36 @@ def test_unreferenced_object_is_deleted_after_seven_days(
     put_object(user_client)
 
     purge_after(services, days=7)
+    run_pending_tasks(services)
 
     assert services.object_store.list_keys("users") == []
     assert put_rows(user_client, pages=[create_row("pages")]).status_code == 409
+
+
+def test_object_uploaded_again_before_its_file_is_deleted_is_kept(
+    services: Services, user_client: FlaskClient
+) -> None:
+    put_object(user_client)
+    purge_after(services, days=7)
+    put_object(user_client)
+
+    run_pending_tasks(services)
+
+    assert has_image(user_client)
+
+
+def test_file_deletion_is_retried_after_a_store_error(
+    services: Services, user_client: FlaskClient, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    put_object(user_client)
+    with monkeypatch.context() as patch:
+        patch.setattr(services.object_store, "delete", Mock(side_effect=OSError))
+        purge_after(services, days=7)
+        run_pending_tasks(services)
+
+    run_retries(services)
+
+    assert services.object_store.list_keys("users") == []
 
 
 def test_repeated_upload_restarts_the_seven_days(
