@@ -1,3 +1,6 @@
+// Hermes has no Intl.PluralRules. Without it, i18next looks up `_one` keys, which Chinese lacks.
+import 'intl-pluralrules';
+
 import { registerRootComponent } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
 
