@@ -1,6 +1,7 @@
 import type { SqliteConnection } from '@/platform/sqlite';
 
 import bundle from './migrations/migrations';
+import { runInTransaction } from './transaction';
 
 // drizzle-kit names the scripts m0000, m0001 and so on, in order.
 const MIGRATION_SCRIPTS: string[] = Object.values(bundle.migrations);
@@ -13,16 +14,11 @@ export async function applyMigrations(connection: SqliteConnection): Promise<voi
   const appliedCount = Number((await connection.execute('pragma user_version', []))[0]?.[0]);
   for (const [index, script] of MIGRATION_SCRIPTS.entries()) {
     if (index < appliedCount) continue;
-    await connection.execute('begin', []);
-    try {
+    await runInTransaction(connection, async () => {
       for (const statement of script.split('--> statement-breakpoint')) {
         await connection.execute(statement, []);
       }
       await connection.execute(`pragma user_version = ${index + 1}`, []);
-      await connection.execute('commit', []);
-    } catch (error) {
-      await connection.execute('rollback', []);
-      throw error;
-    }
+    });
   }
 }

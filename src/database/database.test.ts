@@ -1,7 +1,8 @@
 import { createMemorySqlite } from '@testing/memorySqlite';
 
 import { openDatabase } from './database';
-import { tags } from './schema';
+import { folders, tags } from './schema';
+import { countMistakesByTag } from './tagRepository';
 
 const TAG = { id: 'tag-1', name: 'Careless', color: '#2447c5' };
 
@@ -45,4 +46,33 @@ test('listeners are notified only of transactions that change a row', async () =
   await database.write(async (transaction) => transaction.update(tags).set({ name: 'No rows' }));
   await database.write(async (transaction) => transaction.insert(tags).values(TAG));
   expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('listeners receive only the tables in which a row changed', async () => {
+  const database = await openTestDatabase();
+  const listener = jest.fn();
+  database.subscribe(listener);
+  await database.write(async (transaction) => {
+    await transaction.insert(tags).values(TAG);
+    await transaction.update(folders).set({ name: 'No rows' });
+  });
+  expect(listener).toHaveBeenCalledWith(new Set(['tags']));
+});
+
+test('a tracking reader records the tables of built and of raw queries', async () => {
+  const tableNames = new Set<string>();
+  const reader = (await openTestDatabase()).createTrackingReader(tableNames);
+  await reader.select().from(folders);
+  await countMistakesByTag(reader);
+  expect([...tableNames]).toEqual(['folders', 'mistakes']);
+});
+
+test('a write to a full disk rejects with that cause', async () => {
+  const connection = await createMemorySqlite().open('test.db');
+  const database = await openDatabase(connection);
+  await connection.execute('pragma max_page_count = 1', []);
+  const write = database.write(async (transaction) =>
+    transaction.insert(tags).values({ ...TAG, name: 'x'.repeat(100_000) }),
+  );
+  await expect(write).rejects.toMatchObject({ cause: { message: 'database or disk is full' } });
 });

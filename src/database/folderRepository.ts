@@ -6,6 +6,7 @@ import type { Subject } from '@/domain/subject';
 
 import type { Executor } from './database';
 import { folders, papers } from './schema';
+import { REPAIR_VERSION } from './sync/repairs';
 
 export interface FolderFields {
   name: string;
@@ -55,8 +56,9 @@ export async function updateFolder(
 /** Marks the folder as deleted and moves its papers to Unfiled. */
 export async function softDeleteFolder(transaction: Executor, folderId: string): Promise<void> {
   await transaction.update(folders).set({ deleted: true }).where(eq(folders.id, folderId));
+  // The move is a side effect, so it must not beat another device's edit or deletion of a paper.
   await transaction
     .update(papers)
-    .set({ folderId: null })
+    .set({ folderId: null, ...REPAIR_VERSION })
     .where(and(eq(papers.folderId, folderId), eq(papers.deleted, false)));
 }

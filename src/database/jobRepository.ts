@@ -48,6 +48,10 @@ export function listUnfinishedJobs(executor: Executor): Promise<Job[]> {
   return executor.select().from(jobs).where(ne(jobs.status, 'failed')).orderBy(jobs.sequence);
 }
 
+export function listFailedJobs(executor: Executor): Promise<Job[]> {
+  return executor.select().from(jobs).where(eq(jobs.status, 'failed'));
+}
+
 export async function updateJob(
   transaction: Executor,
   job: Job,

@@ -1,5 +1,4 @@
 import { and, count, desc, eq, getTableColumns, isNull, or, sql, type SQL } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { JobFailure } from '@/domain/job';
 import type { PracticeState } from '@/domain/mastery';
@@ -9,6 +8,7 @@ import type { Subject } from '@/domain/subject';
 import type { Stroke } from '@/domain/touchUp';
 
 import type { Executor } from './database';
+import { matchAny } from './jsonSql';
 import {
   correctStreak,
   lastAttemptAt,
@@ -38,11 +38,6 @@ export interface SubjectCount {
 
 const isLive = eq(mistakes.deleted, false);
 const NEWEST_FIRST = desc(mistakes.createdAt);
-
-/** Binds the list as one parameter, so that it may exceed SQLite's parameter limit. */
-function matchAnyId(column: SQLiteColumn, ids: readonly string[]): SQL {
-  return sql`${column} in (select value from json_each(${JSON.stringify(ids)}))`;
-}
 
 function matchFilter({ tagIds, mastery }: MistakeFilter): SQL | undefined {
   // A substring search is exact for a UUID, and faster than parsing each row's JSON.
@@ -87,7 +82,7 @@ export async function findMistake(executor: Executor, id: string): Promise<Mista
 }
 
 export function listMistakesById(executor: Executor, ids: readonly string[]): Promise<Mistake[]> {
-  return selectMistakes(executor, matchAnyId(mistakes.id, ids), ids.length);
+  return selectMistakes(executor, matchAny(mistakes.id, ids), ids.length);
 }
 
 export function listSubjectMistakes(
@@ -141,10 +136,7 @@ export function countMistakesMasteredSince(executor: Executor, start: Date): Pro
 }
 
 export function countMistakesWithoutBlank(executor: Executor, ids: string[]): Promise<number> {
-  return countWhere(
-    executor,
-    and(isLive, isNull(mistakes.blankHash), matchAnyId(mistakes.id, ids)),
-  );
+  return countWhere(executor, and(isLive, isNull(mistakes.blankHash), matchAny(mistakes.id, ids)));
 }
 
 export function countMistakesBySubject(
@@ -211,11 +203,11 @@ export async function updateMistake(
 /** Soft-deletes mistakes with their attempts and touch-ups. */
 export async function deleteMistakes(transaction: Executor, ids: string[]): Promise<void> {
   const changes = { deleted: true };
-  await transaction.update(mistakes).set(changes).where(matchAnyId(mistakes.id, ids));
+  await transaction.update(mistakes).set(changes).where(matchAny(mistakes.id, ids));
   // An undone attempt keeps its timestamp, so that sync never restores it with the mistake.
   await transaction
     .update(attempts)
     .set(changes)
-    .where(and(eq(attempts.deleted, false), matchAnyId(attempts.mistakeId, ids)));
-  await transaction.update(touchUps).set(changes).where(matchAnyId(touchUps.id, ids));
+    .where(and(eq(attempts.deleted, false), matchAny(attempts.mistakeId, ids)));
+  await transaction.update(touchUps).set(changes).where(matchAny(touchUps.id, ids));
 }

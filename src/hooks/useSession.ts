@@ -12,7 +12,7 @@ export function useSession(): Session {
   return session;
 }
 
-/** The current owner's workspace. It changes on sign-in and sign-out, without a remount. */
+/** The current owner's workspace. Sign-out replaces it, without a remount. */
 export function useWorkspace(): Workspace {
   return useStore(useSession().store, (state) => state.workspace);
 }

@@ -1,4 +1,5 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { Semaphore } from 'async-mutex';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 export type SqlValue = string | number | null;
 
@@ -14,21 +15,31 @@ export interface Sqlite {
   delete(name: string): Promise<void>;
 }
 
+const MAX_RUNNING_STATEMENTS = 16;
+
+async function executeStatement(
+  database: SQLiteDatabase,
+  statement: string,
+  parameters: SqlValue[],
+): Promise<unknown[][]> {
+  const prepared = await database.prepareAsync(statement);
+  try {
+    const result = await prepared.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
+    return await result.getAllAsync();
+  } finally {
+    await prepared.finalizeAsync();
+  }
+}
+
 export const expoSqlite: Sqlite = {
   async open(name) {
     const database = await openDatabaseAsync(name);
+    const semaphore = new Semaphore(MAX_RUNNING_STATEMENTS);
     return {
-      async execute(statement, parameters) {
-        const prepared = await database.prepareAsync(statement);
-        try {
-          const result =
-            await prepared.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
-          return await result.getAllAsync();
-        } finally {
-          await prepared.finalizeAsync();
-        }
-      },
-      close: () => database.closeAsync(),
+      execute: (statement, parameters) =>
+        semaphore.runExclusive(() => executeStatement(database, statement, parameters)),
+      // Closing frees every statement, even one that runs on another thread, so it takes all permits.
+      close: () => semaphore.runExclusive(() => database.closeAsync(), MAX_RUNNING_STATEMENTS),
     };
   },
   delete: (name) => deleteDatabaseAsync(name),

@@ -5,8 +5,8 @@ import { and, desc, eq, gte, inArray, isNotNull, notInArray, or, sql } from 'dri
 import { normalizeName } from '@/domain/names';
 
 import type { Executor } from '../database';
+import { matchAny } from '../jsonSql';
 import { attempts, folders, layouts, mistakes, pages, papers, tags, touchUps } from '../schema';
-import { matchAny } from './syncRows';
 
 /** A repair is only 1 ms newer than the row, so that it never beats a user's later edit. */
 export const REPAIR_VERSION = {

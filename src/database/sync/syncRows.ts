@@ -1,10 +1,10 @@
-import { and, count, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, getTableName, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { SyncRow, SyncTableName } from '@/api/sync';
 
 import type { Executor } from '../database';
+import { matchAny, selectFromJson } from '../jsonSql';
 import { mistakes, pages, syncedTables } from '../schema';
 
 /** The push order. Another device gets a paper only after its folder and its pages. */
@@ -26,14 +26,8 @@ export interface DirtyRow {
 
 export type RowVersion = Pick<SyncRow, 'id' | 'updatedAt' | 'deleted'> & { isDirty: boolean };
 
-/** Selects the elements of `values` as `value`, with one parameter however many there are. */
-function selectFromJson(selection: SQL, values: readonly unknown[]): SQL {
-  // Without a where clause, SQLite reads the `on` of an upsert as a join condition.
-  return sql`select ${selection} from json_each(${JSON.stringify(values)}) where true`;
-}
-
-export function matchAny(column: SQLiteColumn, values: readonly string[]): SQL {
-  return inArray(column, sql`(${selectFromJson(sql`value`, values)})`);
+export function includesSyncedTable(tableNames: ReadonlySet<string>): boolean {
+  return Object.values(syncedTables).some((table) => tableNames.has(getTableName(table)));
 }
 
 /** Pass a transaction: the reader can see another transaction's uncommitted rows. */

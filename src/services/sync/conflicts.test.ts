@@ -27,7 +27,7 @@ import { papers } from '@/database/schema';
 import { getMistakeCounts } from '../mistakes/mistakes';
 import { listPages } from '../pages/pages';
 import { deleteFolder } from '../papers/folders';
-import { deletePapers } from '../papers/papers';
+import { deletePapers, movePapers } from '../papers/papers';
 
 const server = startTestServer();
 
@@ -164,6 +164,17 @@ describe('folders and tags', () => {
       { folderId: null },
       { folderId: null },
     ]);
+  });
+
+  test('deleting a folder does not revive a paper that another device deleted', async () => {
+    const folderId = await addFolder(phone, 'Mid-terms');
+    await movePapers(phone.workspace, { paperIds: [paper.paperId], folderId });
+    await syncInOrder(phone, tablet);
+    await deletePapers(tablet.workspace, [paper.paperId]);
+    await waitForLaterTimestamp();
+    await deleteFolder(phone.workspace, folderId);
+    await syncInOrder(phone, tablet, phone);
+    await expectTitlesOnBoth([]);
   });
 
   test('a repair does not beat an earlier edit that has not synced yet', async () => {

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { ApiError, NetworkError } from '@/api/apiError';
 import { findAccount, saveSyncProgress } from '@/database/accountRepository';
-import { countDirtyRows } from '@/database/sync/syncRows';
+import { countDirtyRows, includesSyncedTable } from '@/database/sync/syncRows';
 import { INITIAL_SYNC_PROGRESS, type SyncFailure, type SyncProgress } from '@/domain/syncState';
 
 import { subscribeToResume } from '../connectivity';
@@ -88,6 +88,10 @@ export function createSyncEngine(storage: Storage): SyncEngine {
     }
   }
 
+  function handleChange(tableNames: ReadonlySet<string>): void {
+    if (includesSyncedTable(tableNames)) void requestChangeCheck();
+  }
+
   async function runDownloads(): Promise<void> {
     if (lifecycle !== 'started') return;
     try {
@@ -136,7 +140,7 @@ export function createSyncEngine(storage: Storage): SyncEngine {
     start() {
       if (lifecycle === 'new') {
         lifecycle = 'started';
-        unsubscribers.push(database.subscribe(requestChangeCheck), subscribeToResume(syncNow));
+        unsubscribers.push(database.subscribe(handleChange), subscribeToResume(syncNow));
       }
       void syncNow();
     },
