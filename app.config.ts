@@ -4,8 +4,13 @@ const CAMERA_PERMISSION = 'Reblank uses the camera only to photograph your paper
 const PHOTOS_PERMISSION = 'Reblank opens only the photos of papers that you choose.';
 const APPLICATION_ID = 'app.reblank';
 
-if (process.env.EAS_BUILD && !process.env.API_URL) {
-  throw new Error('Set API_URL in the EAS environment of this build profile');
+// A release build cannot send cleartext requests, and the app appends paths that start with a slash.
+const API_URL_PATTERN = /^https:\/\/.*[^/]$/;
+
+const apiUrl = process.env.API_URL;
+const isReleaseBuild = process.env.EAS_BUILD && process.env.EAS_BUILD_PROFILE !== 'development';
+if (isReleaseBuild && !API_URL_PATTERN.test(apiUrl ?? '')) {
+  throw new Error(`API_URL must be an https URL without a trailing slash, but is ${apiUrl}`);
 }
 
 const config: ExpoConfig = {
@@ -66,7 +71,7 @@ const config: ExpoConfig = {
     'expo-sqlite',
     'expo-web-browser',
   ],
-  extra: { apiUrl: process.env.API_URL },
+  extra: { apiUrl },
 };
 
 export default config;

@@ -13,7 +13,8 @@ export const expoHtmlToPdf: HtmlToPdf = {
   async print(html) {
     const { width, height, margin } = PRINT_PAGE;
     const margins = { top: margin, right: margin, bottom: margin, left: margin };
-    const { uri } = await printToFileAsync({ html, width, height, margins });
+    // Without textZoom, Android applies the system's font size, which moves the page breaks.
+    const { uri } = await printToFileAsync({ html, width, height, margins, textZoom: 100 });
     const file = new File(uri);
     try {
       return await file.bytes();

@@ -8,7 +8,7 @@ jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ isAvailableAsync: async () => true, shareAsync: jest.fn() }));
 jest.mock('expo-mail-composer', () => ({
   MailComposerStatus: { CANCELLED: 'cancelled' },
-  isAvailableAsync: async () => true,
+  isAvailableAsync: jest.fn(async () => true),
   composeAsync: jest.fn(),
 }));
 
@@ -39,6 +39,6 @@ test('discarding the e-mail is a cancellation', async () => {
 });
 
 test('a device without a mail app makes e-mail unavailable', async () => {
-  jest.mocked(MailComposer.composeAsync).mockRejectedValue(new Error('No Activity found'));
+  jest.mocked(MailComposer.isAvailableAsync).mockResolvedValueOnce(false);
   await expect(phoneOutput.email(FILE)).rejects.toThrow(OutputUnavailableError);
 });

@@ -48,13 +48,8 @@ export const phoneOutput: Output = {
 
   async email({ uri, name }) {
     if (!(await MailComposer.isAvailableAsync())) throw new OutputUnavailableError('email');
-    try {
-      const { status } = await MailComposer.composeAsync({ subject: name, attachments: [uri] });
-      return status === MailComposer.MailComposerStatus.CANCELLED ? 'cancelled' : 'completed';
-    } catch (error) {
-      // Android always reports mail as available, and rejects here if it has no mail app.
-      throw new OutputUnavailableError('email', error);
-    }
+    const { status } = await MailComposer.composeAsync({ subject: name, attachments: [uri] });
+    return status === MailComposer.MailComposerStatus.CANCELLED ? 'cancelled' : 'completed';
   },
 
   async print({ uri }) {
