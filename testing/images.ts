@@ -4,7 +4,7 @@ import type { Point, Rectangle, Size } from '@/domain/geometry';
 import { decodeImage, encodeJpeg, renderImage } from '@/imaging/canvas';
 import { readPixels } from '@/imaging/drawing';
 
-export const TEST_PAGE_SIZE = { width: 210, height: 297 };
+const TEST_PAGE_SIZE = { width: 210, height: 297 };
 
 /** Returns a JPEG of `paperColor` with black `marks`, given in pixels. */
 export function createTestImage(

@@ -7,7 +7,7 @@ import { createHomography } from '@/imaging/perspective';
 import { scaleQuad } from '@/imaging/quad';
 import type { PhotoFile } from '@/platform/photos';
 
-export const TEST_PHOTO_SIZE = { width: 240, height: 320 };
+const TEST_PHOTO_SIZE = { width: 240, height: 320 };
 
 /** Takes `x, y` for each of the four corners. */
 export function createQuad(...values: number[]): Quad {

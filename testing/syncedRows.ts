@@ -25,7 +25,7 @@ export interface TestPaper {
 }
 
 /** Sync never decodes an image, so `content` stands in for one. */
-export function storeImage(device: Device, content: string): Promise<string> {
+function storeImage(device: Device, content: string): Promise<string> {
   return device.workspace.images.put(new Uint8Array(Buffer.from(content)));
 }
 

@@ -2,11 +2,11 @@ import { subDays } from 'date-fns/subDays';
 import { randomUUID } from 'expo-crypto';
 
 import { attempts, mistakes } from '@/database/schema';
+import { splitIntoChunks } from '@/domain/chunks';
 import type { Rectangle } from '@/domain/geometry';
 import { EMPTY_FILTER, suggestTagColor } from '@/domain/mistake';
 import { SUBJECTS, type Subject } from '@/domain/subject';
 import { createMistakes, loadPaperSource } from '@/services/mistakes/capture';
-import { splitIntoChunks } from '@/services/mistakes/mistakeHtml';
 import { buildMistakePdf } from '@/services/mistakes/mistakePdf';
 import { loadNotebook, type Mistake } from '@/services/mistakes/mistakes';
 import { recordAttempt } from '@/services/mistakes/practice';

@@ -8,6 +8,7 @@ import { getDueSummary, getProgress, listDueMistakeIds } from '@/services/mistak
 import { countMistakesByTag, listTags } from '@/services/mistakes/tags';
 import type { Storage } from '@/services/storage';
 
+import { measureMedianDuration } from '../measureMedianDuration';
 import type { ControlContext } from './context';
 
 function loadFirstPage(storage: Storage, changes: Partial<MistakeFilter>): Promise<unknown> {
@@ -41,11 +42,5 @@ export async function timeNotebookQuery(
   runCount: number,
 ): Promise<number> {
   const tagIds = (await listTags(workspace)).slice(0, 1).map(({ id }) => id);
-  const durations: number[] = [];
-  for (let run = 0; run < runCount; run += 1) {
-    const startTime = performance.now();
-    await QUERIES[name](workspace, tagIds);
-    durations.push(performance.now() - startTime);
-  }
-  return durations.sort((a, b) => a - b)[Math.floor(runCount / 2)]!;
+  return measureMedianDuration(() => QUERIES[name](workspace, tagIds), runCount);
 }

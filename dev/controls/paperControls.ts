@@ -8,8 +8,11 @@ import { listFolderSummaries, saveFolder } from '@/services/papers/folders';
 import { getPaperTotals, listPapers } from '@/services/papers/papers';
 
 import type { Delivery, FakeOutputBehavior } from '../fakes/fakeOutput';
+import { measureMedianDuration } from '../measureMedianDuration';
 import type { ControlContext } from './context';
 import { storeSeedPage, type SeedPage } from './pageControls';
+
+const QUERY_RUN_COUNT = 9;
 
 export async function seedFolder(
   { workspace }: Pick<ControlContext, 'workspace'>,
@@ -71,13 +74,7 @@ export async function measurePaperQueries({
   };
   const medians: Record<string, number> = {};
   for (const [name, runQuery] of Object.entries(queries)) {
-    const durations: number[] = [];
-    while (durations.length < 9) {
-      const startTime = performance.now();
-      await runQuery();
-      durations.push(performance.now() - startTime);
-    }
-    medians[name] = durations.sort((first, second) => first - second)[4] ?? NaN;
+    medians[name] = await measureMedianDuration(runQuery, QUERY_RUN_COUNT);
   }
   return medians;
 }

@@ -1,4 +1,4 @@
-import type { FileEntry, FileStore } from '@/platform/fileStore';
+import type { FileInfo, FileStore } from '@/platform/fileStore';
 
 import type { KeyValueStore } from './keyValueStore';
 
@@ -32,14 +32,13 @@ export class FakeFileStore implements FileStore {
     return (await this.store.get(this.getKey(path))) !== undefined;
   }
 
-  async list(directory: string): Promise<FileEntry[]> {
-    const entries: FileEntry[] = [];
-    for (const name of await this.listDescendants(directory)) {
-      if (name.includes('/')) continue;
-      const { blob, modifiedAt } = await this.getFile(`${directory}/${name}`);
-      entries.push({ name, byteCount: blob.size, modifiedAt });
-    }
-    return entries;
+  async list(directory: string): Promise<string[]> {
+    return (await this.listDescendants(directory)).filter((name) => !name.includes('/'));
+  }
+
+  async getInfo(path: string): Promise<FileInfo> {
+    const { blob, modifiedAt } = await this.getFile(path);
+    return { byteCount: blob.size, modifiedAt };
   }
 
   async deleteFile(path: string): Promise<void> {

@@ -37,6 +37,7 @@ export function createFakePlatform(
     ...dependencies,
     documents: new FakeFileStore(store, 'documents'),
     deleteUri: async (uri) => URL.revokeObjectURL(uri),
+    clearImageCache: async () => undefined,
     sqlite,
     output: createFakeOutput(dependencies),
     htmlToPdf: createFakeHtmlToPdf(dependencies),

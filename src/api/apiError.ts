@@ -2,10 +2,10 @@ import type { components } from './schema';
 
 export type ErrorCode = components['schemas']['ErrorResponse']['code'];
 
-/** The request got no response: the device is offline, or the server is unreachable. */
+/** No complete response arrived: the device is offline, or the server is unreachable. */
 export class NetworkError extends Error {
-  constructor(url: string, cause: unknown) {
-    super(`No response from ${url}`, { cause });
+  constructor(message: string, cause?: unknown) {
+    super(message, { cause });
     this.name = 'NetworkError';
   }
 }

@@ -19,14 +19,17 @@ async function sendRequest(request: Request, sessionSignal?: AbortSignal): Promi
   const signals = [request.signal, sessionSignal, AbortSignal.timeout(REQUEST_TIMEOUT_MS)];
   const signal = AbortSignal.any(signals.filter((item) => item !== undefined));
   let response: Response;
+  let errorBody: unknown;
   try {
     response = await fetch(request, { signal });
+    if (response.ok) return response;
+    if (response.headers.get('Content-Type') === 'application/json') {
+      errorBody = await response.json();
+    }
   } catch (cause) {
-    throw new NetworkError(request.url, cause);
+    throw new NetworkError(`No response from ${request.url}`, cause);
   }
-  if (response.ok) return response;
-  const isJson = response.headers.get('Content-Type') === 'application/json';
-  throw new ApiError(response, isJson ? await response.json() : undefined);
+  throw new ApiError(response, errorBody);
 }
 
 async function sendAuthenticatedRequest(
@@ -54,11 +57,29 @@ export function createApiClient(baseUrl: string, credentials?: Credentials): Api
   });
 }
 
+type ApiCall<Data> = Promise<{ data?: Data; response: Response }>;
+
+/** The body is read after `sendRequest` has returned, so a connection can still drop. */
+function rethrowAsRequestError(error: unknown): never {
+  if (error instanceof ApiError || error instanceof NetworkError) throw error;
+  throw new NetworkError('The response body could not be read', error);
+}
+
 /** Returns the body of a call that responds with one. */
-export async function getData<Data>(
-  call: Promise<{ data?: Data; response: Response }>,
-): Promise<Data> {
-  const { data, response } = await call;
+export async function getData<Data>(call: ApiCall<Data>): Promise<Data> {
+  const { data, response } = await call.catch(rethrowAsRequestError);
   if (data === undefined) throw new Error(`${response.url} responded without a body`);
   return data;
+}
+
+/** Returns the body of a call made with `parseAs: 'arrayBuffer'`. */
+export async function getBytes(call: ApiCall<ArrayBuffer>): Promise<Uint8Array> {
+  const bytes = new Uint8Array(await getData(call));
+  const { headers, url } = (await call).response;
+  // On Android, a dropped connection or an abort resolves with the bytes that have arrived.
+  const expectedLength = Number(headers.get('Content-Length'));
+  if (!headers.has('Content-Encoding') && bytes.length < expectedLength) {
+    throw new NetworkError(`${url} sent ${bytes.length} of ${expectedLength} bytes`);
+  }
+  return bytes;
 }

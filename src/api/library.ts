@@ -1,7 +1,6 @@
 import type { Grade, LibraryFilter } from '@/domain/library';
 
-import { getData, type ApiClient } from './client';
-import { readResponseBytes } from './objects';
+import { getBytes, getData, type ApiClient } from './client';
 import type { components } from './schema';
 
 type Schemas = components['schemas'];
@@ -27,15 +26,12 @@ export async function listEditions(api: ApiClient): Promise<string[]> {
   return (await getData(api.GET('/library/editions'))).editions;
 }
 
-export async function downloadLibraryPage(
+export function downloadLibraryPage(
   api: ApiClient,
   path: { id: string; index: number },
   signal?: AbortSignal,
 ): Promise<Uint8Array> {
-  const { response } = await api.GET('/library/{id}/pages/{index}', {
-    params: { path },
-    parseAs: 'stream',
-    signal,
-  });
-  return readResponseBytes(response);
+  return getBytes(
+    api.GET('/library/{id}/pages/{index}', { params: { path }, parseAs: 'arrayBuffer', signal }),
+  );
 }

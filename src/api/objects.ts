@@ -1,18 +1,15 @@
-import { NetworkError } from './apiError';
-import type { ApiClient } from './client';
+import { getBytes, type ApiClient } from './client';
 
-export async function readResponseBytes(response: Response): Promise<Uint8Array> {
-  try {
-    return new Uint8Array(await response.arrayBuffer());
-  } catch (cause) {
-    throw new NetworkError(response.url, cause);
-  }
+export function downloadObject(api: ApiClient, key: string): Promise<Uint8Array> {
+  return getBytes(api.GET('/objects/{key}', { params: { path: { key } }, parseAs: 'arrayBuffer' }));
 }
 
-export async function downloadObject(api: ApiClient, key: string): Promise<Uint8Array> {
-  const { response } = await api.GET('/objects/{key}', {
-    params: { path: { key } },
-    parseAs: 'stream',
+export async function uploadObject(api: ApiClient, hash: string, bytes: Uint8Array): Promise<void> {
+  await api.PUT('/objects/{key}', {
+    params: { path: { key: hash } },
+    headers: { 'Content-Type': 'application/octet-stream' },
+    // The generated type is Blob, which a phone cannot build from bytes. fetch takes either.
+    body: bytes as unknown as Blob,
+    bodySerializer: (body) => body,
   });
-  return readResponseBytes(response);
 }

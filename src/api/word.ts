@@ -1,5 +1,4 @@
-import { NetworkError } from './apiError';
-import type { ApiClient } from './client';
+import { getBytes, type ApiClient } from './client';
 import { downloadObject } from './objects';
 import type { components } from './schema';
 
@@ -23,19 +22,10 @@ export async function downloadLayout(api: ApiClient, key: string): Promise<Layou
 }
 
 /** Returns one .docx with a page for each layout document. */
-export async function exportDocx(
+export function exportDocx(
   api: ApiClient,
   pages: LayoutDocument[],
   signal: AbortSignal,
 ): Promise<Uint8Array> {
-  const { response } = await api.POST('/word/export', {
-    body: { pages },
-    parseAs: 'stream',
-    signal,
-  });
-  try {
-    return new Uint8Array(await response.arrayBuffer());
-  } catch (cause) {
-    throw new NetworkError(response.url, cause);
-  }
+  return getBytes(api.POST('/word/export', { body: { pages }, parseAs: 'arrayBuffer', signal }));
 }

@@ -2,7 +2,7 @@
 import { clamp, type Point, type Rectangle, type Size } from './geometry';
 
 /** About two characters of print on A4. */
-export const MIN_REGION_SIZE: Size = { width: 0.04, height: 0.015 };
+const MIN_REGION_SIZE: Size = { width: 0.04, height: 0.015 };
 
 /** A drag in progress. `anchor` is the fixed corner; `offset` leads from the pointer to the other. */
 export type RegionDrag =
@@ -49,7 +49,7 @@ export function findBoxAt(boxes: readonly PlacedBox[], point: Point): PlacedBox 
     .sort((a, b) => a.region.width * a.region.height - b.region.width * b.region.height)[0];
 }
 
-function beginResize({ id, region }: PlacedBox, point: Point, reach: Size): RegionDrag | null {
+function beginResize({ id, region }: PlacedBox, point: Point, hitSlop: Size): RegionDrag | null {
   'worklet';
   const right = region.x + region.width;
   const bottom = region.y + region.height;
@@ -59,24 +59,24 @@ function beginResize({ id, region }: PlacedBox, point: Point, reach: Size): Regi
     x: (isLeft ? region.x : right) - point.x,
     y: (isTop ? region.y : bottom) - point.y,
   };
-  if (Math.abs(offset.x) > reach.width || Math.abs(offset.y) > reach.height) return null;
+  if (Math.abs(offset.x) > hitSlop.width || Math.abs(offset.y) > hitSlop.height) return null;
   const anchor = { x: isLeft ? right : region.x, y: isTop ? bottom : region.y };
   return { type: 'resize', boxId: id, anchor, offset };
 }
 
 /**
- * Decides what a drag from `point` does: within `reach` of a corner of the selected box it
+ * Decides what a drag from `point` does: within `hitSlop` of a corner of the selected box it
  * resizes that box, inside a box it moves the box, and elsewhere it draws a new one.
  */
 export function beginRegionDrag(
   boxes: readonly PlacedBox[],
   selectedId: number | null,
   point: Point,
-  reach: Size,
+  hitSlop: Size,
 ): RegionDrag {
   'worklet';
   const selectedBox = boxes.find(({ id }) => id === selectedId);
-  const resize = selectedBox && beginResize(selectedBox, point, reach);
+  const resize = selectedBox && beginResize(selectedBox, point, hitSlop);
   if (resize) return resize;
   const box = findBoxAt(boxes, point);
   if (box) return { type: 'move', boxId: box.id, region: box.region, start: point };

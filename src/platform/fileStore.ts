@@ -1,7 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-export interface FileEntry {
-  name: string;
+export interface FileInfo {
   byteCount: number;
   /** Milliseconds since the epoch. */
   modifiedAt: number;
@@ -10,11 +9,12 @@ export interface FileEntry {
 /** Files under one root. Paths are relative, because iOS moves the container on update. */
 export interface FileStore {
   read(path: string): Promise<Uint8Array<ArrayBuffer>>;
-  /** Creates missing directories and replaces the file atomically. */
+  /** Creates missing directories and never leaves a partly written file at `path`. */
   write(path: string, bytes: Uint8Array): Promise<void>;
   exists(path: string): Promise<boolean>;
-  /** Lists the files directly in `directory`, which may be absent. */
-  list(directory: string): Promise<FileEntry[]>;
+  /** Lists the names directly in `directory`, which may be absent. */
+  list(directory: string): Promise<string[]>;
+  getInfo(path: string): Promise<FileInfo>;
   deleteFile(path: string): Promise<void>;
   deleteDirectory(directory: string): Promise<void>;
   /** Returns a URI that native modules and image views can open. */
@@ -35,15 +35,12 @@ function createFileStore(root: Directory): FileStore {
     exists: async (path) => new File(root, path).exists,
     async list(directoryPath) {
       const directory = new Directory(root, directoryPath);
-      if (!directory.exists) return [];
-      return directory
-        .list()
-        .filter((entry) => entry instanceof File)
-        .map((file) => ({
-          name: file.name,
-          byteCount: file.size,
-          modifiedAt: file.lastModified ?? Date.now(),
-        }));
+      // `Directory.list` creates a native object for each file, which blocks the JavaScript thread.
+      return directory.exists ? (directory.info().files ?? []) : [];
+    },
+    async getInfo(path) {
+      const file = new File(root, path);
+      return { byteCount: file.size, modifiedAt: file.lastModified ?? Date.now() };
     },
     async deleteFile(path) {
       const file = new File(root, path);

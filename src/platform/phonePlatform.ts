@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import * as ExpoSecureStore from 'expo-secure-store';
 import { Linking } from 'react-native';
 
@@ -8,6 +9,9 @@ import { phoneOutput } from './output';
 import type { Platform } from './platform';
 import { expoSqlite } from './sqlite';
 
+// By default, iOS refuses to read a token while the screen is locked, as it may be during a job.
+const KEYCHAIN_OPTIONS = { keychainAccessible: ExpoSecureStore.AFTER_FIRST_UNLOCK };
+
 export function createPhonePlatform(apiUrl: string): Platform {
   return {
     apiUrl,
@@ -15,10 +19,11 @@ export function createPhonePlatform(apiUrl: string): Platform {
     cache: createCacheStore(),
     readUri,
     deleteUri,
+    clearImageCache: () => Image.clearDiskCache(),
     sqlite: expoSqlite,
     secureStore: {
       get: ExpoSecureStore.getItemAsync,
-      set: ExpoSecureStore.setItemAsync,
+      set: (key, value) => ExpoSecureStore.setItemAsync(key, value, KEYCHAIN_OPTIONS),
       delete: ExpoSecureStore.deleteItemAsync,
     },
     output: phoneOutput,

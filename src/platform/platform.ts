@@ -21,6 +21,8 @@ export interface Platform {
   readUri(uri: string): Promise<Uint8Array<ArrayBuffer>>;
   /** Deletes a temporary file that a native module produced. */
   deleteUri(uri: string): Promise<void>;
+  /** Deletes the copies that the image library keeps of every photo that it has decoded. */
+  clearImageCache(): Promise<unknown>;
   sqlite: Sqlite;
   secureStore: SecureStore;
   output: Output;

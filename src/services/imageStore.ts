@@ -1,12 +1,13 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 
-import type { FileEntry, FileStore } from '@/platform/fileStore';
+import { splitIntoChunks } from '@/domain/chunks';
+import type { FileStore } from '@/platform/fileStore';
+
+import { yieldToEventLoop } from './eventLoop';
 
 const EXTENSION = '.jpg';
-
-export interface StoredImage extends Omit<FileEntry, 'name'> {
-  hash: string;
-}
+// Measuring a file is synchronous on a phone.
+const MEASUREMENTS_PER_CHUNK = 100;
 
 /** JPEG files addressed by the SHA-256 of their bytes. A stored image never changes. */
 export interface ImageStore {
@@ -18,7 +19,12 @@ export interface ImageStore {
   read(hash: string): Promise<Uint8Array<ArrayBuffer>>;
   getUri(hash: string): Promise<string>;
   openBlob(hash: string): Promise<Blob>;
-  list(): Promise<StoredImage[]>;
+  /** Returns the hashes of the images on this device. */
+  list(): Promise<string[]>;
+  /** Returns the size of each image on this device, by hash. */
+  getByteCounts(): Promise<Map<string, number>>;
+  /** Returns when the image was last stored, in milliseconds since the epoch. */
+  getStoredAt(hash: string): Promise<number>;
   delete(hash: string): Promise<void>;
 }
 
@@ -33,6 +39,7 @@ export function createImageStore(
   downloadImage: (hash: string) => Promise<Uint8Array>,
 ): ImageStore {
   const activeDownloads = new Map<string, Promise<void>>();
+  const knownByteCounts = new Map<string, number>();
 
   function getPath(hash: string): string {
     return `${directory}/${hash}${EXTENSION}`;
@@ -54,6 +61,24 @@ export function createImageStore(
     return getPath(hash);
   }
 
+  async function listHashes(): Promise<string[]> {
+    return (await files.list(directory))
+      .filter((name) => name.endsWith(EXTENSION))
+      .map((name) => name.slice(0, -EXTENSION.length));
+  }
+
+  async function getByteCounts(): Promise<Map<string, number>> {
+    const hashes = await listHashes();
+    const newHashes = hashes.filter((hash) => !knownByteCounts.has(hash));
+    for (const chunk of splitIntoChunks(newHashes, MEASUREMENTS_PER_CHUNK)) {
+      for (const hash of chunk) {
+        knownByteCounts.set(hash, (await files.getInfo(getPath(hash))).byteCount);
+      }
+      await yieldToEventLoop();
+    }
+    return new Map(hashes.map((hash) => [hash, knownByteCounts.get(hash) ?? 0]));
+  }
+
   return {
     async put(bytes) {
       const hash = await computeSha256(bytes);
@@ -65,11 +90,9 @@ export function createImageStore(
     read: async (hash) => files.read(await getLocalPath(hash)),
     getUri: async (hash) => files.getUri(await getLocalPath(hash)),
     openBlob: async (hash) => files.openBlob(await getLocalPath(hash)),
-    async list() {
-      return (await files.list(directory))
-        .filter(({ name }) => name.endsWith(EXTENSION))
-        .map(({ name, ...entry }) => ({ hash: name.slice(0, -EXTENSION.length), ...entry }));
-    },
+    list: listHashes,
+    getByteCounts,
+    getStoredAt: async (hash) => (await files.getInfo(getPath(hash))).modifiedAt,
     delete: (hash) => files.deleteFile(getPath(hash)),
   };
 }

@@ -9,7 +9,7 @@ export async function getStorageUsage({ database, images }: Storage): Promise<St
   const paperHashes = await listPaperImageHashes(database.reader);
   const mistakeHashes = await listMistakeImageHashes(database.reader);
   const usage = { papers: 0, mistakes: 0, other: 0 };
-  for (const { hash, byteCount } of await images.list()) {
+  for (const [hash, byteCount] of await images.getByteCounts()) {
     if (paperHashes.has(hash)) usage.papers += byteCount;
     else if (mistakeHashes.has(hash)) usage.mistakes += byteCount;
     else usage.other += byteCount;

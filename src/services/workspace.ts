@@ -3,7 +3,7 @@ import type { Platform } from '@/platform/platform';
 
 import { subscribeToResume } from './connectivity';
 import { createJobQueue, type JobQueue } from './jobs/jobQueue';
-import { mistakeJobConsumers } from './mistakes/mistakeJobConsumers';
+import { pendingBlankConsumer } from './mistakes/pendingBlankConsumer';
 import { erasedPageConsumer } from './pages/erasedPageConsumer';
 import { openStorage, type Storage } from './storage';
 import { wordJobConsumers } from './word/wordJobConsumers';
@@ -22,7 +22,7 @@ export async function openWorkspace(
   const storage = await openStorage(ownerId, platform, api);
   const jobs = createJobQueue(storage, [
     erasedPageConsumer,
-    ...mistakeJobConsumers,
+    pendingBlankConsumer,
     ...wordJobConsumers,
   ]);
   const unsubscribe = subscribeToResume(jobs.resume);

@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from '../eventLoop';
+
 export interface BuildContext {
   signal: AbortSignal;
   /** Receives the completed fraction, from 0 to 1. */
@@ -8,8 +10,8 @@ export interface BuildContext {
 export type FileBuilder = (context: BuildContext) => Promise<Uint8Array>;
 
 /** Reports progress, lets the interface draw and handle presses, and throws after a cancellation. */
-export async function checkpoint(context: BuildContext, fraction: number): Promise<void> {
+export async function reportProgress(context: BuildContext, fraction: number): Promise<void> {
   context.onProgress(fraction);
-  await new Promise((resolve) => setTimeout(resolve, 0));
+  await yieldToEventLoop();
   if (context.signal.aborted) throw new Error(`Export cancelled at fraction=${fraction}`);
 }

@@ -2,7 +2,7 @@ import type { ExportKind } from '@/domain/exportQuota';
 import type { OutputChannel, OutputOutcome } from '@/platform/output';
 
 import type { Storage } from '../storage';
-import { checkpoint, type BuildContext } from './buildContext';
+import { reportProgress, type BuildContext } from './buildContext';
 import type { ExportFile } from './exportFile';
 import { addExportRecords, getRemainingExportCount } from './exportRecords';
 
@@ -27,10 +27,10 @@ export async function isExportAllowed(job: ExportJob): Promise<boolean> {
 async function writeToCache(storage: Storage, { name, bytes }: ExportFile): Promise<string> {
   const { cache } = storage.platform;
   const directory = `${storage.cacheDirectory}/exports`;
-  for (const entry of await cache.list(directory)) {
-    if (Date.now() - entry.modifiedAt > FILE_RETENTION_MS) {
-      await cache.deleteFile(`${directory}/${entry.name}`);
-    }
+  for (const earlierName of await cache.list(directory)) {
+    const path = `${directory}/${earlierName}`;
+    const { modifiedAt } = await cache.getInfo(path);
+    if (Date.now() - modifiedAt > FILE_RETENTION_MS) await cache.deleteFile(path);
   }
   await cache.write(`${directory}/${name}`, bytes);
   return cache.getUri(`${directory}/${name}`);
@@ -49,7 +49,7 @@ export async function deliverExport(
   }
   const file = await job.buildFile(context);
   const uri = await writeToCache(storage, file);
-  await checkpoint(context, 1);
+  await reportProgress(context, 1);
   const { name, mimeType } = file;
   const outcome = await storage.platform.output[channel]({ uri, name, mimeType });
   if (outcome === 'completed') await addExportRecords({ kind, hd, watermark: !isVip }, exportCount);

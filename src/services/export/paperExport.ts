@@ -4,10 +4,11 @@ import { renderStandardImage } from '@/imaging/exportImage';
 
 import { readFinalImage } from '../pages/finalImage';
 import { listPages, type Page } from '../pages/pages';
+import { renderInForeground } from '../renderInForeground';
 import type { Storage } from '../storage';
 import { buildPaperDocx } from '../word/docxExport';
 import type { Workspace } from '../workspace';
-import { checkpoint, type BuildContext } from './buildContext';
+import { reportProgress, type BuildContext } from './buildContext';
 import type { ExportJob } from './deliverExport';
 import { bundleFiles, createExportFile, type ExportFile } from './exportFile';
 import { buildPagePdf } from './pagePdf';
@@ -59,11 +60,13 @@ async function renderPages(
   const files: ExportFile[] = [];
   for (const paper of plan.papers) {
     for (const { number, image } of paper.pages) {
-      await checkpoint(context, files.length / plan.pageCount);
+      await reportProgress(context, files.length / plan.pageCount);
       const fullSize = await (typeof image === 'string'
         ? storage.images.read(image)
         : readFinalImage(storage, image));
-      const jpeg = hd ? fullSize : renderStandardImage(fullSize, watermark);
+      const jpeg = hd
+        ? fullSize
+        : await renderInForeground(() => renderStandardImage(fullSize, watermark));
       files.push(createExportFile(paper.title, 'jpg', jpeg, getPageSuffix(paper, number)));
     }
   }
@@ -95,8 +98,9 @@ export function createPaperExportJob(workspace: Workspace, request: PaperExportR
     exportCount: plan.papers.length,
     async buildFile(context) {
       if (plan.problem) throw new Error(`Cannot export a plan with problem=${plan.problem}`);
-      if (format === 'word')
+      if (format === 'word') {
         return bundleFiles(title, await buildWordFiles(workspace, plan, context));
+      }
       const pageFiles = await renderPages(workspace, request, context);
       if (format === 'jpg') return bundleFiles(title, pageFiles);
       const jpegs = pageFiles.map(({ bytes }) => bytes);

@@ -7,8 +7,9 @@ import { waitUntil } from '@testing/waitUntil';
 import { listUnfinishedJobs } from '@/database/jobRepository';
 import { updatePage } from '@/database/pageRepository';
 import { replacePageImages } from '@/database/paperWriter';
+import { jobs } from '@/database/schema';
 
-import { listPages } from '../pages/pages';
+import { listPages, requestErasure } from '../pages/pages';
 import type { Workspace } from '../workspace';
 
 let server: FakeJobServer;
@@ -100,6 +101,28 @@ test('a rejected guest token leaves the page to be submitted with a new one', as
   const { workspace, paperId } = await scanPages();
   await waitForStatuses(workspace, paperId, ['processing']);
   expect(server.submittedKeys).toHaveLength(2);
+});
+
+test('a token that is rejected twice delays the next upload by five minutes', async () => {
+  server.refuseNextSubmission(401, 'unauthorized');
+  const { workspace } = await scanPages();
+  await waitForPause(workspace, 'unauthorized');
+  const setTimer = jest.spyOn(globalThis, 'setTimeout');
+  server.refuseNextSubmission(401, 'unauthorized');
+  workspace.jobs.resume();
+  await waitUntil(() => expect(setTimer).toHaveBeenCalledWith(expect.any(Function), 300_000));
+});
+
+test('a page without a job on this device can be erased here', async () => {
+  server.isReachable = false;
+  const { workspace, paperId } = await scanPages();
+  await waitForPause(workspace, 'offline');
+  await workspace.database.write(async (transaction) => transaction.delete(jobs));
+  server.isReachable = true;
+  const [page] = await listPages(workspace, paperId);
+  await requestErasure(workspace, page!);
+  await waitForStatuses(workspace, paperId, ['processing']);
+  expect(server.submittedKeys).toHaveLength(1);
 });
 
 test('Retry submits with a new idempotency key', async () => {

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand';
 
-import { findJob, listUnfinishedJobs } from '@/database/jobRepository';
+import { findJob, listFailedJobs, listUnfinishedJobs } from '@/database/jobRepository';
 import type { JobKind } from '@/domain/job';
 
 import type { Storage } from '../storage';
@@ -11,10 +11,14 @@ import { createJobRunner } from './jobRunner';
 const MAX_RUNNING_JOBS = 3;
 const POLL_INTERVAL_MS = 2000;
 const RECONNECT_INTERVAL_MS = 5000;
+// Each attempt uploads a page, and signing in resumes the queue anyway.
+const EXPIRED_SESSION_INTERVAL_MS = 300_000;
+
+type PauseReason = 'offline' | 'rateLimited' | 'unauthorized' | null;
 
 export interface JobQueueState {
   /** Why pending jobs are not being submitted, if they are not. */
-  pauseReason: 'offline' | 'rateLimited' | 'unauthorized' | null;
+  pauseReason: PauseReason;
 }
 
 export interface JobQueue {
@@ -23,8 +27,17 @@ export interface JobQueue {
   resume(): void;
   /** Submits a failed job again, with a new idempotency key. */
   retry(kind: JobKind, imageHash: string): Promise<void>;
+  /** Deletes the failed jobs that nothing waits for, which releases their images. */
+  deleteUnusedJobs(): Promise<void>;
   /** Resolves once the queue no longer touches the database. */
   stop(): Promise<void>;
+}
+
+function getPassDelayMs(pauseReason: PauseReason, previousReason: PauseReason): number {
+  if (pauseReason === 'offline') return RECONNECT_INTERVAL_MS;
+  // After a single refusal, a guest continues with a new token.
+  const isSessionExpired = pauseReason === 'unauthorized' && previousReason === 'unauthorized';
+  return isSessionExpired ? EXPIRED_SESSION_INTERVAL_MS : POLL_INTERVAL_MS;
 }
 
 export function createJobQueue(storage: Storage, consumers: JobConsumer[]): JobQueue {
@@ -36,7 +49,7 @@ export function createJobQueue(storage: Storage, consumers: JobConsumer[]): JobQ
   let isStopped = false;
 
   /** Polls the submitted jobs, then submits pending ones into the free slots. */
-  async function runPass(): Promise<JobQueueState['pauseReason']> {
+  async function runPass(): Promise<PauseReason> {
     const jobs = await listUnfinishedJobs(storage.database.reader);
     const submittedJobs = jobs.filter((job) => job.remoteId);
     const pendingJobs = jobs.filter((job) => !job.remoteId);
@@ -64,10 +77,11 @@ export function createJobQueue(storage: Storage, consumers: JobConsumer[]): JobQ
     if (isStopped) return;
     clearTimeout(timer);
     try {
+      const previousReason = store.getState().pauseReason;
       const pauseReason = await runPass();
       store.setState({ pauseReason });
       if ((await listUnfinishedJobs(storage.database.reader)).length > 0) {
-        schedulePass(pauseReason === 'offline' ? RECONNECT_INTERVAL_MS : POLL_INTERVAL_MS);
+        schedulePass(getPassDelayMs(pauseReason, previousReason));
       }
     } catch (error) {
       // The database could not be written, as on a full disk. The jobs stay queued.
@@ -87,6 +101,11 @@ export function createJobQueue(storage: Storage, consumers: JobConsumer[]): JobQ
       const job = await findJob(storage.database.reader, kind, imageHash);
       if (job?.status === 'failed') await runner.restart(job);
       resume();
+    },
+    async deleteUnusedJobs() {
+      for (const job of await listFailedJobs(storage.database.reader)) {
+        await runner.deleteIfUnused(job);
+      }
     },
     async stop() {
       isStopped = true;

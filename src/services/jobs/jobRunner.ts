@@ -24,6 +24,8 @@ export interface JobRunner {
   /** Submits `job`, or polls it if the server has it. */
   advance(job: Job): Promise<StepOutcome>;
   restart(job: Job): Promise<void>;
+  /** Deletes `job` unless a consumer waits for it, and returns whether it did. */
+  deleteIfUnused(job: Job): Promise<boolean>;
 }
 
 function getFailure(error: unknown): JobFailure {
@@ -66,13 +68,17 @@ export function createJobRunner(storage: Storage, allConsumers: JobConsumer[]): 
     return { type: 'ended' };
   }
 
-  async function removeJob(job: Job): Promise<StepOutcome> {
-    await database.write((transaction) => deleteJob(transaction, job));
-    return { type: 'ended' };
+  function deleteIfUnused(job: Job): Promise<boolean> {
+    // One transaction, so that no row can start to wait between the check and the deletion.
+    return database.write(async (transaction) => {
+      if ((await listWaitingConsumers(job)).length > 0) return false;
+      await deleteJob(transaction, job);
+      return true;
+    });
   }
 
   async function submit(job: Job): Promise<StepOutcome> {
-    if ((await listWaitingConsumers(job)).length === 0) return removeJob(job);
+    if (await deleteIfUnused(job)) return { type: 'ended' };
     const image = await images.openBlob(job.imageHash);
     const { id } = await submitJob(api, job.kind, image, job.idempotencyKey);
     await saveChanges(job, { status: 'processing', remoteId: id });
@@ -88,8 +94,7 @@ export function createJobRunner(storage: Storage, allConsumers: JobConsumer[]): 
       await consumer.storeResult(storage, job.imageHash, result);
     }
     // A row may have started to wait for the same image while the result was being stored.
-    if ((await listWaitingConsumers(job)).length > 0) return { type: 'running' };
-    return removeJob(job);
+    return { type: (await deleteIfUnused(job)) ? 'ended' : 'running' };
   }
 
   async function handleError(job: Job, error: unknown): Promise<StepOutcome> {
@@ -121,5 +126,6 @@ export function createJobRunner(storage: Storage, allConsumers: JobConsumer[]): 
       }
     },
     restart: (job) => saveChanges(job, createPendingState()),
+    deleteIfUnused,
   };
 }

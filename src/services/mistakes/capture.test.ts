@@ -3,6 +3,8 @@ import { jobs, papers, pendingBlanks } from '@/database/schema';
 import { saveStrokes } from '@/database/touchUpRepository';
 import type { Workspace } from '@/services/workspace';
 
+import { purgeDeletedRows } from '../cleanup/purge';
+import { deleteUnusedImages } from '../cleanup/unusedImages';
 import { listMistakes, seedMistakes } from '@dev/controls/mistakeControls';
 import { seedPaper } from '@dev/controls/pageControls';
 import { seedDraft } from '@dev/controls/scanControls';
@@ -21,9 +23,7 @@ import {
 import { openTestSession } from '@testing/session';
 import { waitUntil } from '@testing/waitUntil';
 import { deletePapers } from '../papers/papers';
-import { purgeDeletedRows } from '../papers/purge';
 import { countDraftPhotos } from '../scans/draft';
-import { deleteUnusedImages } from '../unusedImages';
 import { createMistakes, loadDraftSource, loadPaperSource, type MarkedQuestion } from './capture';
 import { deleteMistakes, requestBlank } from './mistakes';
 
@@ -140,9 +140,9 @@ describe('from a paper', () => {
     ]);
     await deletePapers(workspace, [paperId]);
     await purgeDeletedRows(workspace, new Date(Date.now() + YEAR_MS));
-    await deleteUnusedImages(workspace, Date.now() + YEAR_MS);
+    await deleteUnusedImages(workspace, new Date(Date.now() + YEAR_MS));
     const { originalHash, blankHash } = await getMistake(workspace, mistakeIds[0]!);
-    const storedHashes = (await workspace.images.list()).map(({ hash }) => hash);
+    const storedHashes = await workspace.images.list();
     expect(storedHashes.sort()).toEqual([originalHash, blankHash].sort());
   });
 

@@ -21,6 +21,7 @@ import { whitenPaper } from '@/imaging/whitenPaper';
 
 import { readFinalImage } from '../pages/finalImage';
 import { findPaper } from '../papers/papers';
+import { renderInForeground } from '../renderInForeground';
 import { straightenDraft } from '../scans/draft';
 import type { Storage } from '../storage';
 import type { Workspace } from '../workspace';
@@ -88,16 +89,18 @@ async function cutQuestions(
 ): Promise<NewMistake[]> {
   const originalBytes = await storage.images.read(page.originalHash);
   const blankBytes = page.blank && (await readFinalImage(storage, page.blank));
-  const crops = withDisposal((track) => {
-    const answered = track(whitenPaper(track(decodeImage(originalBytes))));
-    const blank = blankBytes && track(decodeImage(blankBytes));
-    return questions.map((question) => {
-      const size = getPixelRegion(question.region, page);
-      const answeredJpeg = cropToJpeg(answered, question.region, size);
-      const blankJpeg = blank && cropToJpeg(blank, question.region, size);
-      return { question, size, answeredJpeg, blankJpeg };
-    });
-  });
+  const crops = await renderInForeground(() =>
+    withDisposal((track) => {
+      const answered = track(whitenPaper(track(decodeImage(originalBytes))));
+      const blank = blankBytes && track(decodeImage(blankBytes));
+      return questions.map((question) => {
+        const size = getPixelRegion(question.region, page);
+        const answeredJpeg = cropToJpeg(answered, question.region, size);
+        const blankJpeg = blank && cropToJpeg(blank, question.region, size);
+        return { question, size, answeredJpeg, blankJpeg };
+      });
+    }),
+  );
   const rows: NewMistake[] = [];
   for (const { question, size, answeredJpeg, blankJpeg } of crops) {
     rows.push({

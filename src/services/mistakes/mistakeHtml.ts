@@ -1,5 +1,6 @@
 // The pages of the mistake PDF. iOS and Android print a CSS millimetre at different sizes, so
 // every length that decides a page break is a percentage of the printable width.
+import { splitIntoChunks } from '@/domain/chunks';
 import type { Rectangle, Size } from '@/domain/geometry';
 import type { Subject } from '@/domain/subject';
 import { i18n } from '@/i18n';
@@ -95,12 +96,6 @@ function renderPage(questions: PrintedQuestion[], { title, pageCount }: PageHead
 <header><h1>${escapeHtml(title)}</h1><span class="muted">${i18n.t('mistakes:pdf.nameAndDate')}</span></header>
 ${questions.map(renderQuestion).join('')}
 <footer class="muted">${pageNumber} / ${pageCount}</footer></div></div>`;
-}
-
-export function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
-    items.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
 }
 
 export function renderQuestionPages(questions: PrintedQuestion[], heading: PageHeading): string {

@@ -1,16 +1,16 @@
 import { encodeToBase64, PDFDocument } from 'pdf-lib/cjs';
 
 import { countMistakesWithoutBlank, listMistakesById } from '@/database/mistakeRepository';
+import { splitIntoChunks } from '@/domain/chunks';
 import { getBlankLayers, MAX_MISTAKES_PER_PDF, resolveTags } from '@/domain/mistake';
 
-import { checkpoint, type BuildContext } from '../export/buildContext';
+import { reportProgress, type BuildContext } from '../export/buildContext';
 import { readFinalImage } from '../pages/finalImage';
 import type { Storage } from '../storage';
 import {
   QUESTIONS_PER_PAGE,
   renderAnswerKey,
   renderQuestionPages,
-  splitIntoChunks,
   type PrintedQuestion,
 } from './mistakeHtml';
 import { sortBySubject } from './mistakes';
@@ -63,7 +63,7 @@ export async function buildMistakePdf(
   for (const batch of splitIntoChunks(items, QUESTIONS_PER_BATCH)) {
     const questions: PrintedQuestion[] = [];
     for (const item of batch) {
-      await checkpoint(context, item.number / (items.length + 1));
+      await reportProgress(context, item.number / (items.length + 1));
       questions.push({
         ...item,
         tagNames: resolveTags(item.tagIds, tags).map(({ name }) => name),
@@ -73,6 +73,6 @@ export async function buildMistakePdf(
     await appendPages(renderQuestionPages(questions, heading));
   }
   if (hasAnswerKey) await appendPages(renderAnswerKey(items, title));
-  await checkpoint(context, 1);
+  await reportProgress(context, 1);
   return document.save();
 }

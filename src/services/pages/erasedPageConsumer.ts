@@ -1,18 +1,18 @@
 import { listUnprocessedPages, updateUnprocessedPages } from '@/database/pageRepository';
-import { createThumbnail } from '@/imaging/thumbnail';
 
 import type { JobConsumer } from '../jobs/jobConsumer';
+import { storeThumbnail } from './pageImages';
 
 export const erasedPageConsumer: JobConsumer = {
   kind: 'erase',
   async isWaiting({ database }, imageHash) {
     return (await listUnprocessedPages(database.reader, imageHash)).length > 0;
   },
-  async storeResult({ database, images }, imageHash, { job, bytes }) {
+  async storeResult(storage, imageHash, { job, bytes }) {
     // The thumbnail comes first: it throws if the result is not an image.
-    const thumbnailHash = await images.put(createThumbnail(bytes));
-    const processedHash = await images.put(bytes);
-    await database.write((transaction) =>
+    const thumbnailHash = await storeThumbnail(storage, bytes);
+    const processedHash = await storage.images.put(bytes);
+    await storage.database.write((transaction) =>
       updateUnprocessedPages(transaction, imageHash, {
         status: 'done',
         processedHash,

@@ -2,6 +2,7 @@ import type { ImageLayers } from '@/domain/touchUp';
 import { composeFinalImage } from '@/imaging/finalImage';
 
 import { computeSha256 } from '../imageStore';
+import { renderInForeground } from '../renderInForeground';
 import type { Storage } from '../storage';
 
 /** Returns the cache path of the image with its strokes applied, rendering it if necessary. */
@@ -13,7 +14,8 @@ async function renderToCache(storage: Storage, layers: ImageLayers): Promise<str
   if (!(await platform.cache.exists(path))) {
     const original = await images.read(originalHash);
     const processed = await images.read(processedHash);
-    await platform.cache.write(path, composeFinalImage(original, processed, strokes));
+    const jpeg = await renderInForeground(() => composeFinalImage(original, processed, strokes));
+    await platform.cache.write(path, jpeg);
   }
   return path;
 }

@@ -1,6 +1,8 @@
+import { enqueueJob } from '@/database/jobRepository';
 import * as pageRepository from '@/database/pageRepository';
 
 import type { Storage } from '../storage';
+import type { Workspace } from '../workspace';
 
 export type Page = pageRepository.Page;
 
@@ -10,4 +12,15 @@ export function listPages({ database }: Storage, paperId: string): Promise<Page[
 
 export function findPage({ database }: Storage, pageId: string): Promise<Page | null> {
   return pageRepository.findPage(database.reader, pageId);
+}
+
+/** Retries a failed page, or takes over a page that another device has not finished. */
+export async function requestErasure({ database, jobs }: Workspace, page: Page): Promise<void> {
+  await database.write(async (transaction) => {
+    await enqueueJob(transaction, 'erase', page.originalHash);
+    await pageRepository.updateUnprocessedPages(transaction, page.originalHash, {
+      status: 'pending',
+    });
+  });
+  jobs.resume();
 }

@@ -2,10 +2,10 @@ import { findPage, updatePage } from '@/database/pageRepository';
 import { saveStrokes } from '@/database/touchUpRepository';
 import type { Rectangle } from '@/domain/geometry';
 import type { ImageLayers } from '@/domain/touchUp';
-import { createThumbnail } from '@/imaging/thumbnail';
 
 import type { Storage } from '../storage';
 import { readFinalImage } from './finalImage';
+import { storeThumbnail } from './pageImages';
 
 /** Saves a page's strokes and its new thumbnail. `uncheckedSpots` replace the page's spots. */
 export async function savePageTouchUp(
@@ -15,7 +15,7 @@ export async function savePageTouchUp(
   uncheckedSpots: Rectangle[],
 ): Promise<void> {
   const finalImage = await readFinalImage(storage, layers);
-  const thumbnailHash = await storage.images.put(createThumbnail(finalImage));
+  const thumbnailHash = await storeThumbnail(storage, finalImage);
   await storage.database.write(async (transaction) => {
     const page = await findPage(transaction, pageId);
     // Another device may have retaken the page while it was being edited.

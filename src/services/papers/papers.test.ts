@@ -10,7 +10,8 @@ import { findOrCreateFolder } from '@/database/folderRepository';
 import type { NewPaper } from '@/database/paperWriter';
 import { folders, pages, papers } from '@/database/schema';
 
-import { deleteUnusedImages } from '../unusedImages';
+import { purgeDeletedRows } from '../cleanup/purge';
+import { deleteUnusedImages } from '../cleanup/unusedImages';
 import type { Workspace } from '../workspace';
 import { deleteFolder, listFolders, listFolderSummaries, saveFolder } from './folders';
 import {
@@ -22,7 +23,6 @@ import {
   updatePaper,
   type PaperFilter,
 } from './papers';
-import { purgeDeletedRows } from './purge';
 
 let workspace: Workspace;
 

@@ -71,9 +71,9 @@ export function moveDraftSheet(
 ): Promise<void> {
   return database.write(async (transaction) => {
     const sheets = await draftRepository.listDraftSheets(transaction);
-    const position = sheets.findIndex(({ id }) => id === sheetId);
-    const sheet = sheets[position];
-    const neighbor = sheets[position + direction];
+    const arrayIndex = sheets.findIndex(({ id }) => id === sheetId);
+    const sheet = sheets[arrayIndex];
+    const neighbor = sheets[arrayIndex + direction];
     if (!sheet || !neighbor) return;
     await draftRepository.updateDraftSheet(transaction, sheet.id, { index: neighbor.index });
     await draftRepository.updateDraftSheet(transaction, neighbor.id, { index: sheet.index });

@@ -9,6 +9,7 @@ import { splitSheet } from '@/imaging/splitSheet';
 import { encodePage, straightenPage } from '@/imaging/straightenPage';
 
 import { storePageImages } from '../pages/pageImages';
+import { renderInForeground } from '../renderInForeground';
 import type { Storage } from '../storage';
 
 interface RenderedPage {
@@ -35,15 +36,17 @@ export async function renderPage(
   mode: PaperMode,
 ): Promise<PageImages> {
   const photoBytes = await storage.images.read(sheet.sourceHash);
-  const { size, original, processed } = withDisposal((track) => {
-    const page = track(straightenPage(track(decodeImage(photoBytes)), sheet));
-    const jpeg = encodePage(page);
-    return {
-      size: getImageSize(page),
-      original: jpeg,
-      processed: createProcessed(page, jpeg, mode),
-    };
-  });
+  const { size, original, processed } = await renderInForeground(() =>
+    withDisposal((track) => {
+      const page = track(straightenPage(track(decodeImage(photoBytes)), sheet));
+      const jpeg = encodePage(page);
+      return {
+        size: getImageSize(page),
+        original: jpeg,
+        processed: createProcessed(page, jpeg, mode),
+      };
+    }),
+  );
   return storePageImages(storage, size, original, processed);
 }
 

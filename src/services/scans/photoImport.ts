@@ -10,6 +10,7 @@ import { repairWebpExif } from '@/imaging/webpExif';
 import { convertPhoto, type PhotoFile } from '@/platform/photos';
 import type { Platform } from '@/platform/platform';
 
+import { renderInForeground } from '../renderInForeground';
 import type { Storage } from '../storage';
 
 /** Holds a 12-megapixel photo unchanged, and is a texture size that every phone's GPU supports. */
@@ -34,11 +35,13 @@ function readFocalLength({ exif }: PhotoFile): number | null {
   return millimeters > 0 ? millimeters / (FULL_FRAME_DIAGONAL_MM * SENSOR_LONG_EDGE_RATIO) : null;
 }
 
-function flattenOnWhite(bytes: Uint8Array): Uint8Array {
-  return withDisposal((track) => {
-    const image = track(decodeImage(bytes));
-    return encodeJpeg(track(resizeImage(image, getImageSize(image))), FLATTENED_JPEG_QUALITY);
-  });
+function flattenOnWhite(bytes: Uint8Array): Promise<Uint8Array> {
+  return renderInForeground(() =>
+    withDisposal((track) => {
+      const image = track(decodeImage(bytes));
+      return encodeJpeg(track(resizeImage(image, getImageSize(image))), FLATTENED_JPEG_QUALITY);
+    }),
+  );
 }
 
 async function readAsJpeg(platform: Platform, photo: PhotoFile): Promise<Uint8Array> {
@@ -72,7 +75,7 @@ export async function storePhoto({ platform, images }: Storage, photo: PhotoFile
   });
   const sourceHash = await images.put(bytes);
   await platform.deleteUri(photo.uri);
-  const analysis = analyzePhoto(bytes);
+  const analysis = await renderInForeground(() => analyzePhoto(bytes));
   return {
     ...analysis,
     sourceHash,

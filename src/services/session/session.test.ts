@@ -120,6 +120,13 @@ describe('sign-out', () => {
     expect(await phone.platform.secureStore.get(`sessionToken.${ownerId}`)).toBeNull();
   });
 
+  test('clears the image library’s copies of the photos', async () => {
+    const [phone] = await openSignedInDevice();
+    const clearImageCache = jest.spyOn(phone.platform, 'clearImageCache');
+    await signOut(phone);
+    expect(clearImageCache).toHaveBeenCalledTimes(1);
+  });
+
   test('revokes the token', async () => {
     const [phone] = await openSignedInDevice();
     const token = await phone.platform.secureStore.get(`sessionToken.${phone.workspace.ownerId}`);

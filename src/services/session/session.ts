@@ -83,6 +83,7 @@ export async function openSession(platform: Platform): Promise<Session> {
       store.setState({ ...getInitialState(guest), ...changes });
       await removedOwner.close();
       await deleteRemovedOwners(platform);
+      await platform.clearImageCache();
     });
   }
 

@@ -24,7 +24,7 @@ export function createImageDownloader(
   }
 
   return async () => {
-    const knownHashes = (localHashes ??= new Set((await images.list()).map(({ hash }) => hash)));
+    const knownHashes = (localHashes ??= new Set(await images.list()));
     const hashes = await listSyncedImageHashes(database.reader);
     const missingHashes = hashes.filter((hash) => !knownHashes.has(hash));
     await transferImages(missingHashes, downloadImage, reportRemainingCount);

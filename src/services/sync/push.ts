@@ -1,5 +1,6 @@
 import { ApiError } from '@/api/apiError';
-import { getMissingHashes, pushRows, uploadObject, type SyncRow, type SyncRows } from '@/api/sync';
+import { uploadObject } from '@/api/objects';
+import { getMissingHashes, pushRows, type SyncRow, type SyncRows } from '@/api/sync';
 import { findAccount, saveSyncProgress } from '@/database/accountRepository';
 import { acknowledgePush } from '@/database/sync/merge';
 import { listDirtyRows, type DirtyRow } from '@/database/sync/syncRows';

@@ -1,7 +1,7 @@
 import { NetworkError } from '@/api/apiError';
 import { exportDocx, type LayoutDocument } from '@/api/word';
 
-import { checkpoint, type BuildContext } from '../export/buildContext';
+import { reportProgress, type BuildContext } from '../export/buildContext';
 import { findPaper } from '../papers/papers';
 import type { Workspace } from '../workspace';
 import {
@@ -52,12 +52,12 @@ async function waitForConversions(
     const failedPage = wordPages.find(({ status, hasLayout }) => status === 'failed' && !hasLayout);
     if (failedPage) throw new WordExportError(failedPage.page.index + 1);
     const unfinishedCount = wordPages.filter(isUnfinished).length;
-    await checkpoint(context, RECOGNITION_PROGRESS * (1 - unfinishedCount / wordPages.length));
+    await reportProgress(context, RECOGNITION_PROGRESS * (1 - unfinishedCount / wordPages.length));
     if (unfinishedCount === 0) return wordPages;
     await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
-    if (workspace.jobs.store.getState().pauseReason === 'offline') {
-      throw new NetworkError(workspace.platform.apiUrl, 'The job queue is offline');
-    }
+    const { pauseReason } = workspace.jobs.store.getState();
+    if (pauseReason === 'offline') throw new NetworkError('The job queue is offline');
+    if (pauseReason === 'unauthorized') throw new Error('The job queue has no valid token');
   }
 }
 

@@ -1,7 +1,7 @@
 import type { Paragraph, Run, TextRun } from '@/api/word';
 
 /** Represents an inline picture in a text input. Deleting it deletes the picture. */
-export const PICTURE_PLACEHOLDER = '▣';
+const PICTURE_PLACEHOLDER = '▣';
 
 export type TextStyle = 'bold' | 'italic' | 'underline';
 

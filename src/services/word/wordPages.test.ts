@@ -150,6 +150,11 @@ test('an export does not wait for a conversion while offline', async () => {
   await expect((await createPaper([null])).build()).rejects.toBeInstanceOf(NetworkError);
 });
 
+test('an export does not wait for a conversion with an expired session', async () => {
+  server.refuseNextSubmission(401, 'unauthorized');
+  await expect((await createPaper([null])).build()).rejects.toThrow('no valid token');
+});
+
 test('a cancelled export stops waiting', async () => {
   await expect((await createPaper([null])).build(AbortSignal.abort())).rejects.toThrow('cancelled');
 });

@@ -8,6 +8,7 @@ import { cropToJpeg } from '@/imaging/crop';
 import { withDisposal } from '@/imaging/drawing';
 
 import type { JobConsumer } from '../jobs/jobConsumer';
+import { renderInForeground } from '../renderInForeground';
 
 /** Cuts the pending blanks out of an erased page. */
 export const pendingBlankConsumer: JobConsumer = {
@@ -17,21 +18,22 @@ export const pendingBlankConsumer: JobConsumer = {
   },
   async storeResult({ database, images }, imageHash, { bytes }) {
     const waitingMistakes = await listWaitingMistakes(database.reader, imageHash);
-    const crops = withDisposal((track) => {
-      const page = track(decodeImage(bytes));
-      return waitingMistakes.map(({ id, region, ...size }) => ({
-        id,
-        jpeg: cropToJpeg(page, region, size),
-      }));
-    });
+    const crops = await renderInForeground(() =>
+      withDisposal((track) => {
+        const page = track(decodeImage(bytes));
+        return waitingMistakes.map(({ id, region, ...size }) => ({
+          id,
+          jpeg: cropToJpeg(page, region, size),
+        }));
+      }),
+    );
     const blankHashes = new Map<string, string>();
     for (const { id, jpeg } of crops) blankHashes.set(id, await images.put(jpeg));
     await database.write(async (transaction) => {
-      for (const [id, blankHash] of blankHashes)
+      for (const [id, blankHash] of blankHashes) {
         await updateMistake(transaction, id, { blankHash });
+      }
       await deleteObsoletePendingBlanks(transaction);
     });
   },
 };
-
-export const mistakeJobConsumers: JobConsumer[] = [pendingBlankConsumer];
