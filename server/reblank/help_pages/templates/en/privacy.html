@@ -1,24 +1,29 @@
 {% extends "layout.html" %}
 {% block content %}
-<section>
+<section class="highlighted">
   <h2>In short</h2>
   <p>We use your pages only to give you the result you asked for and, if you sign in, to back them up. We show no ads, sell no data and do not train models on your pages.</p>
 </section>
 <section>
+  <h2>Erasing and converting a page</h2>
+  <p>The app sends the cropped page to our server, whether or not you are signed in. We delete that upload when processing ends, and the result within an hour. A Word export sends the page’s text and pictures, and we keep no copy of that request. A photo’s location data, and whatever you crop away, are never sent.</p>
+</section>
+<section>
   <h2>Without an account</h2>
-  <p>Your papers and mistakes stay on your device. To erase a page, the app sends it to our server. We delete that upload when processing ends, and the result within an hour. Location data in your photos is never sent.</p>
+  <p>Your papers and mistakes are stored only on your device. The server knows the app by a random identifier, which we delete after six months without use.</p>
 </section>
 <section>
   <h2>With an account</h2>
   <ul>
     <li>We store your phone number or e-mail address, to sign you in.</li>
-    <li>We store your folders, papers, mistakes, tags, practice results and their images, to sync your devices.</li>
+    <li>We store your folders, papers, touch-ups, recognised text, mistakes, tags, practice results and their images, to sync your devices.</li>
     <li>If you subscribe, we store the store’s purchase reference, your plan and its end date. We never see your payment details.</li>
   </ul>
 </section>
 <section>
   <h2>Who else receives data</h2>
-  <p>Our e-mail or SMS provider receives your address or number to deliver the sign-in code. Apple or Google confirms your subscription. Our server uses your network address to limit abuse.</p>
+  <p>Our e-mail or SMS provider receives your address or number to deliver the sign-in code. When you subscribe, Apple or Google receives your account’s random identifier, and confirms the subscription to us.</p>
+  <p>To limit abuse, our server counts requests by network address. It keeps the address in scrambled form, for about two hours.</p>
 </section>
 <section>
   <h2>Camera and photos</h2>
@@ -26,7 +31,8 @@
 </section>
 <section>
   <h2>Deleting your data</h2>
-  <p>What you delete in the app is removed from the server after 30 days, and its images about a week later. Deleting your account in the Me tab signs out all your devices and removes your account and images from the server within 24 hours. Backups are kept for at most 30 days.</p>
+  <p>What you delete in the app is removed from the server after 30 days, and its images about a week later. Only its random identifier stays, so that your other devices delete it too.</p>
+  <p>Deleting your account on the Me tab removes it and its images from the server within 24 hours. Your other devices remove their copies when they next connect. Backups are kept for at most 30 days.</p>
 </section>
 <section>
   <h2>Children</h2>

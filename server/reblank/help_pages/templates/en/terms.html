@@ -27,10 +27,10 @@
 </section>
 <section>
   <h2>Limits and availability</h2>
-  <p>An account can store up to {{ storage_limit_gigabytes }} GB. We limit automated or excessive use, and the service may sometimes be unavailable. Export a copy of anything you cannot afford to lose.</p>
+  <p>An account can store up to {{ storage_limit_gigabytes }}&nbsp;GB. We limit automated or excessive use, and the service may sometimes be unavailable. Export a copy of anything you cannot afford to lose.</p>
 </section>
 <section>
   <h2>Ending and changes</h2>
-  <p>You can delete your account at any time in the Me tab. Cancel your subscription separately, in the store. We publish changes to these terms on this page. Nothing here limits your rights as a consumer.</p>
+  <p>You can delete your account at any time on the Me tab. Cancel your subscription separately, in the store. We publish changes to these terms on this page. Nothing here limits your rights as a consumer.</p>
 </section>
 {% endblock %}
