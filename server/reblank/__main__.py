@@ -5,6 +5,7 @@ from pathlib import Path
 import click
 
 from reblank.app import create_routed_app
+from reblank.billing.stores import StoreSettings, create_store_verifiers
 from reblank.config import DatabaseSettings, Settings
 from reblank.jobs.page_processor import PageProcessor
 from reblank.logs import configure_logging
@@ -31,6 +32,8 @@ def migrate_database() -> None:
 def start_worker() -> None:
     """Run jobs and periodic maintenance."""
     settings = Settings()
+    # The subscription checks would otherwise be the first to find a wrong store setting.
+    create_store_verifiers(StoreSettings())
     run_worker(create_services(settings), PageProcessor(settings.processor_thread_count))
 
 

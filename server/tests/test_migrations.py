@@ -21,19 +21,27 @@ SAMPLE_ROW_COUNTS = {
     "auth_sessions": 2,
     "deleted_account_tokens": 1,
     "jobs": 1,
+    "library_entries": 1,
     "sign_in_codes": 1,
     "stored_objects": 1,
+    "subscriptions": 1,
     "sync_records": 9,
     "users": 1,
 }
+
+
+def execute_fixture(database_url: str, file_name: str) -> None:
+    with psycopg.connect(database_url) as connection:
+        connection.execute((FIXTURES_DIRECTORY / file_name).read_bytes())
 
 
 @pytest.fixture
 def sample_services(settings: Settings) -> Iterator[Services]:
     """Services on the sample database, after every migration."""
     with create_temporary_database() as url:
-        with psycopg.connect(url) as connection:
-            connection.execute((FIXTURES_DIRECTORY / "sample_database.sql").read_bytes())
+        execute_fixture(url, "sample_database.sql")
+        command.upgrade(create_alembic_config(url), "0002")
+        execute_fixture(url, "sample_rows_0002.sql")
         upgrade_database(url)
         services = create_services(settings.model_copy(update={"database_url": url}))
         yield services
@@ -73,3 +81,11 @@ def test_sample_account_is_served_whole(sample_services: Services, adapters: Ada
     account = get_json(client.get("/account"))
     assert (account["vipPlan"], account["storageUsedBytes"]) == ("month", 11)
     assert pull_page(client) == expected_page
+
+
+def test_sample_library_is_served(sample_services: Services, adapters: Adapters) -> None:
+    client = create_app(sample_services, adapters).test_client()
+
+    [paper] = get_json(client.get("/library?subject=math&edition=PEP&grade=7&term=final"))["papers"]
+
+    assert (paper["title"], paper["pageCount"]) == ("七年级数学期末试卷", 2)

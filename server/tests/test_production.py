@@ -6,12 +6,14 @@ from collections.abc import Iterable, Iterator
 from contextlib import closing
 from http.client import HTTPConnection
 from pathlib import Path
+from unittest.mock import Mock
 
 import pytest
 import requests
 from flask.testing import FlaskClient
 from pydantic import ValidationError
 
+from reblank.__main__ import cli
 from reblank.wsgi import create_production_app
 from tests.deployment import SERVER_DIRECTORY, create_production_environment, serve_api
 
@@ -58,6 +60,16 @@ def test_short_secret_key_is_refused_without_being_shown(environment: pytest.Mon
         create_production_app()
 
     assert "hunter2" not in str(error.value)
+
+
+def test_worker_does_not_start_with_a_partly_configured_store(
+    environment: pytest.MonkeyPatch,
+) -> None:
+    environment.setenv("PLAY_STORE__PACKAGE_NAME", "app.reblank")
+    environment.setattr("reblank.__main__.run_worker", Mock())
+
+    with pytest.raises(ValidationError, match="play_store"):
+        cli(["worker"])
 
 
 def test_api_imports_neither_dev_code_nor_model_libraries() -> None:

@@ -1,7 +1,8 @@
 from apiflask import APIBlueprint
 
 from reblank.account.deletion import delete_user
-from reblank.account.schemas import Account, describe_account
+from reblank.account.description import describe_account
+from reblank.account.schemas import Account
 from reblank.auth.guards import load_current_user, lock_current_user, token_auth
 from reblank.services import get_session
 

@@ -1,9 +1,7 @@
 from uuid import UUID
 
-from reblank.account.models import User, VipPlan
-from reblank.objects.storage import get_used_bytes
+from reblank.account.models import VipPlan
 from reblank.schemas import ApiModel, Timestamp
-from reblank.services import get_services, get_session
 
 
 class Account(ApiModel):
@@ -16,17 +14,3 @@ class Account(ApiModel):
     in_trial: bool
     storage_used_bytes: int
     storage_limit_bytes: int
-
-
-def describe_account(user: User) -> Account:
-    return Account(
-        id=user.id,
-        phone=user.phone,
-        email=user.email,
-        created_at=user.created_at,
-        vip_until=user.vip_until,
-        vip_plan=user.vip_plan,
-        in_trial=user.in_trial,
-        storage_used_bytes=get_used_bytes(get_session(), user.id),
-        storage_limit_bytes=get_services().settings.storage_limit_bytes,
-    )

@@ -5,8 +5,8 @@ from flask import current_app
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
+from reblank.account.description import describe_account
 from reblank.account.models import User
-from reblank.account.schemas import describe_account
 from reblank.auth.codes import CODE_LIFETIME, issue_code, redeem_code
 from reblank.auth.guards import get_caller, token_auth
 from reblank.auth.models import AuthSession

@@ -128,9 +128,8 @@ class AppStoreVerifier:
             return transaction.expires_date
         if last_transaction.status == GRACE_PERIOD_STATUS:
             signed_info = last_transaction.signed_renewal_info
-            return verify_signed_data(
-                RenewalInfo, signed_info, self._root
-            ).grace_period_expires_date
+            renewal_info = verify_signed_data(RenewalInfo, signed_info, self._root)
+            return renewal_info.grace_period_expires_date
         return min(transaction.expires_date, get_current_time())
 
     def _create_api_token(self) -> str:

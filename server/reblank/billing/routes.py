@@ -3,7 +3,8 @@ from collections.abc import Mapping
 from apiflask import APIBlueprint
 from flask import Response, current_app
 
-from reblank.account.schemas import Account, describe_account
+from reblank.account.description import describe_account
+from reblank.account.schemas import Account
 from reblank.auth.guards import load_current_user, require_user_id, token_auth
 from reblank.billing.app_store import AppStoreVerifier
 from reblank.billing.refresh import refresh_user_subscriptions

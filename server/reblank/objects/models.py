@@ -7,6 +7,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 from reblank.account.models import User
 from reblank.database import Base
 
+CONTENT_HASH_PATTERN = "^[0-9a-f]{64}$"
+
 
 class StoredObject(Base):
     """A synced image. The row is committed only after the file is durable."""

@@ -9,8 +9,8 @@ from reblank.auth.guards import get_caller, lock_current_user, require_user_id, 
 from reblank.errors import ApiError, ErrorCode
 from reblank.jobs.images import detect_media_type
 from reblank.jobs.models import JOBS_PREFIX, Job
-from reblank.objects.models import StoredObject
-from reblank.objects.storage import CONTENT_HASH_PATTERN, get_object_key, store_object
+from reblank.objects.models import CONTENT_HASH_PATTERN, StoredObject
+from reblank.objects.storage import get_object_key, store_object
 from reblank.openapi import describe_binary_request, describe_binary_response
 from reblank.request_size import check_content_size, limit_request_size
 from reblank.services import get_services, get_session

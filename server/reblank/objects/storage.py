@@ -11,8 +11,6 @@ from reblank.errors import ApiError, ErrorCode
 from reblank.objects.models import StoredObject
 from reblank.services import Services
 
-CONTENT_HASH_PATTERN = "^[0-9a-f]{64}$"
-
 INSERT_STATEMENT = (
     insert(StoredObject).on_conflict_do_nothing().returning(StoredObject.content_hash)
 )

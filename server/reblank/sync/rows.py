@@ -6,7 +6,7 @@ from uuid import UUID
 
 from pydantic import Field, field_validator
 
-from reblank.objects.storage import CONTENT_HASH_PATTERN
+from reblank.objects.models import CONTENT_HASH_PATTERN
 from reblank.request_size import MEGABYTE
 from reblank.schemas import ApiModel, Rectangle, Subject, Timestamp
 

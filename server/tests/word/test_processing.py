@@ -9,7 +9,7 @@ from reblank.jobs.page_processor import PageProcessor
 from reblank.jobs.processor import JobKind, ProcessingError, ProcessingRequest, ProcessingResult
 from reblank.processing.word.layout import LayoutDocument
 from tests.processing.word.documents import list_docx_texts, list_texts
-from tests.processing.word.test_converter import CHINESE_PAGE_PATH, encode_png
+from tests.processing.word.images import CHINESE_PAGE_PATH, encode_png
 
 
 def process_page(image: bytes) -> ProcessingResult:

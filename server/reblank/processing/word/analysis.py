@@ -50,12 +50,12 @@ def analyze_page(image: MatLike, line_boxes: list[Box], engine: OcrEngine) -> Pa
     marks = [
         box
         for box in drawings.marks
-        if interior.contains_center(box) and not _is_inside(box, picture_boxes)
+        if interior.contains_center(box) and not _is_mostly_inside(box, picture_boxes)
     ]
     stray_text = read_marks(page, engine, marks, text_boxes + [item.box for item in blanks])
     text: list[Element] = [*fragments, *blanks, *stray_text]
-    elements = [element for element in text if not _is_inside(element.box, picture_boxes)]
-    elements += [formula for formula in formulas if not _is_inside(formula.box, figures)]
+    elements = [element for element in text if not _is_mostly_inside(element.box, picture_boxes)]
+    elements += [formula for formula in formulas if not _is_mostly_inside(formula.box, figures)]
     # Text that reaches into a figure's rectangle would otherwise appear twice.
     figure_image = image.copy()
     for element in elements:
@@ -71,5 +71,5 @@ def analyze_page(image: MatLike, line_boxes: list[Box], engine: OcrEngine) -> Pa
     return PageContent(page.bounds, page.em, elements, [*binding_margins, *decorations])
 
 
-def _is_inside(box: Box, containers: list[Box]) -> bool:
+def _is_mostly_inside(box: Box, containers: list[Box]) -> bool:
     return any(container.get_shared_area(box) > 0.6 * box.area for container in containers)

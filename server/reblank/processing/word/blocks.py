@@ -42,7 +42,7 @@ class ColumnBuilder:
         figures = [
             item
             for item in elements
-            if isinstance(item, Crop) and _floats(item, elements, typography.em)
+            if isinstance(item, Crop) and _is_floating(item, elements, typography.em)
         ]
         self._frame.figures.extend(figure.box for figure in figures)
         rows = group_rows([element for element in elements if element not in figures])
@@ -155,7 +155,7 @@ class ColumnBuilder:
         return paragraph
 
 
-def _floats(crop: Crop, elements: list[Element], em: float) -> bool:
+def _is_floating(crop: Crop, elements: list[Element], em: float) -> bool:
     """Tell whether `crop` stands beside a table, a sentence or several rows, and is not inline."""
     if crop.is_formula or crop.box.height < 1.8 * em:
         return False

@@ -23,8 +23,10 @@ def compose_layout(content: PageContent, picture_scale: float) -> LayoutDocument
     typography = Typography(content, picture_scale)
     to_points = typography.to_points
     regions = find_regions(content)
-    body = _enclose([element for band in regions.bands for column in band for element in column])
-    text_area = _enclose(content.elements)
+    body = _enclose_elements(
+        [element for band in regions.bands for column in band for element in column]
+    )
+    text_area = _enclose_elements(content.elements)
     left = text_area.left
     right = text_area.right + round(0.5 * typography.em)
 
@@ -72,7 +74,7 @@ def _round_length(length: float) -> float:
     return round(max(0.0, length), 1)
 
 
-def _enclose(elements: list[Element]) -> Box:
+def _enclose_elements(elements: list[Element]) -> Box:
     return enclose_boxes(element.box for element in elements)
 
 
@@ -87,7 +89,7 @@ def _build_margin_text(
     text: list[Element] = [element for element in elements if not isinstance(element, Crop)]
     if not text:
         return 0, [], 0
-    top = max(0.0, typography.to_points(_enclose(text).top - 0.2 * typography.em))
+    top = max(0.0, typography.to_points(_enclose_elements(text).top - 0.2 * typography.em))
     builder = ColumnBuilder(typography, left, right, top)
     paragraphs = [block for block in builder.build_blocks(text) if isinstance(block, Paragraph)]
     return top, paragraphs, builder.cursor
@@ -97,7 +99,7 @@ def _build_section(
     band: Band, typography: Typography, left: int, right: int, cursor: float
 ) -> tuple[Section, float]:
     """Return the section and the predicted bottom of its longest column."""
-    boxes = [_enclose(elements) for elements in band]
+    boxes = [_enclose_elements(elements) for elements in band]
     lefts = [left, *(box.left for box in boxes[1:])]
     rights = [
         min(box.right + round(0.5 * typography.em), following.left)

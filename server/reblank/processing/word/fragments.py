@@ -10,7 +10,7 @@ from cv2.typing import MatLike
 
 from reblank.processing.word.elements import Fragment, Phrase
 from reblank.processing.word.geometry import Box, enclose_boxes, merge_boxes
-from reblank.processing.word.metrics import SCRIPT_BOUNDARY_PATTERN, contains_chinese
+from reblank.processing.word.metrics import SCRIPT_BOUNDARY_PATTERN, is_mostly_chinese
 from reblank.processing.word.ocr import Glyph, OcrEngine
 from reblank.processing.word.page import Component, Mask, Page, apply_morphology
 from reblank.processing.word.phrases import create_phrases
@@ -185,13 +185,12 @@ def _measure_font(text: str, boxes: list[Box], em: float) -> tuple[float, float]
     # Measuring in windows keeps a curved or tilted line from appearing taller than it is.
     windows: dict[int, list[Box]] = {}
     for box in boxes:
-        windows.setdefault(int((box.center_x - ink_box.left) / (6 * ink_box.height)), []).append(
-            box
-        )
+        window_index = int((box.center_x - ink_box.left) / (6 * ink_box.height))
+        windows.setdefault(window_index, []).append(box)
     extents = [enclose_boxes(window) for window in windows.values()]
     if not any(character.isalnum() for character in text) or ink_box.height < 0.35 * em:
         return em, ink_box.bottom - (0.15 * em if ink_box.height > 0.6 * em else 0)
-    if sum(contains_chinese(item) and item.isalpha() for item in text) >= 0.3 * len(text):
+    if is_mostly_chinese(text):
         size = float(np.median([extent.height for extent in extents])) / 0.95
         return size, float(np.median([extent.bottom for extent in extents])) - 0.12 * size
     letters = [box for box in boxes if box.height > 0.3 * ink_box.height] or boxes

@@ -61,6 +61,10 @@ def contains_chinese(text: str) -> bool:
     return CHINESE_PATTERN.search(text) is not None
 
 
+def is_mostly_chinese(text: str) -> bool:
+    return sum(contains_chinese(item) and item.isalpha() for item in text) >= 0.3 * len(text)
+
+
 def measure_text(text: str, is_chinese: bool, is_bold: bool = False) -> float:
     """Return the width of `text` in ems. `is_chinese` sets shared characters at full width."""
     width = SCRIPT_BOUNDARY_WIDTH * len(SCRIPT_BOUNDARY_PATTERN.findall(text))

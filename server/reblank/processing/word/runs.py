@@ -44,12 +44,12 @@ def create_line(row: Row, typography: Typography) -> Line:
     return line
 
 
-def join_lines(lines: list[Line], separator: str | None = None) -> list[Run]:
-    """Concatenate `lines`. By default only Latin text gets a space at a line break."""
+def join_lines(lines: list[Line]) -> list[Run]:
+    """Concatenate `lines`. Only Latin text gets a space at a line break."""
     runs: list[Run] = []
     for line in lines:
         if runs:
-            _append_run(runs, TextRun(text=separator or _join_words(runs[-1], line.runs[0])))
+            _append_run(runs, TextRun(text=_join_words(runs[-1], line.runs[0])))
         for run in line.runs:
             _append_run(runs, run)
     return runs or [TextRun(text="")]

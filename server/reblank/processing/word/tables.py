@@ -41,7 +41,10 @@ def extract_tables(page: Page, engine: OcrEngine) -> list[Grid]:
             continue
         xs, ys = lines
         spans = list(_find_cell_spans(xs, ys, horizontal, vertical, em))
-        boxes = [Box(xs[c.start], ys[r.start], xs[c.stop], ys[r.stop]) for r, c in spans]
+        boxes = [
+            Box(xs[columns.start], ys[rows.start], xs[columns.stop], ys[rows.stop])
+            for rows, columns in spans
+        ]
         if not _is_table(page, boxes):
             continue
         box = enclose_boxes(boxes)

@@ -18,7 +18,7 @@ from reblank.processing.word.elements import (
 )
 from reblank.processing.word.geometry import compute_weighted_median
 from reblank.processing.word.layout import Picture
-from reblank.processing.word.metrics import contains_chinese, measure_text
+from reblank.processing.word.metrics import contains_chinese, is_mostly_chinese, measure_text
 from reblank.processing.word.page import format_color
 from reblank.processing.word.rows import Row
 
@@ -77,7 +77,7 @@ class Typography:
         """Return the row's size relative to the body, as far as its height and width agree."""
         if row.size is None:
             return 1
-        by_height = row.size / self._body_fonts[_is_mostly_chinese(row.text)].measured_size
+        by_height = row.size / self._body_fonts[is_mostly_chinese(row.text)].measured_size
         text_width = sum(
             measure_text(item.text, contains_chinese(item.text)) for item in row.fragments
         )
@@ -90,7 +90,7 @@ class Typography:
         size_ratio = max(1.0, font_size / self.body_font_size)
         is_heading = size_ratio > 1 or SECTION_NUMBER_PATTERN.match(row.text)
         stroke_ratio = HEADING_BOLD_STROKE_RATIO if is_heading else BOLD_STROKE_RATIO
-        body_font = self._body_fonts[_is_mostly_chinese(phrase.text)]
+        body_font = self._body_fonts[is_mostly_chinese(phrase.text)]
         return phrase.stroke_width > stroke_ratio * body_font.stroke_width * size_ratio
 
     def get_color(self, phrase: Phrase) -> str | None:
@@ -120,10 +120,6 @@ def round_font_size(size: float) -> float:
     return min(MAX_FONT_SIZE, max(MIN_FONT_SIZE, round(size * 2 - 0.2) / 2))
 
 
-def _is_mostly_chinese(text: str) -> bool:
-    return sum(contains_chinese(item) and item.isalpha() for item in text) >= 0.3 * len(text)
-
-
 def _collect_fragments(content: PageContent) -> list[Fragment]:
     cells = [cell for item in content.elements if isinstance(item, Grid) for cell in item.cells]
     elements = [*content.elements, *(element for cell in cells for element in cell.content)]
@@ -132,7 +128,7 @@ def _collect_fragments(content: PageContent) -> list[Fragment]:
 
 def _measure_body_font(fragments: list[Fragment], is_chinese: bool) -> BodyFont:
     """Measure the text in one script, or all text when that script is a small part of it."""
-    matching = [item for item in fragments if _is_mostly_chinese(item.text) == is_chinese]
+    matching = [item for item in fragments if is_mostly_chinese(item.text) == is_chinese]
     is_common = sum(item.box.width for item in matching) > 0.15 * sum(
         item.box.width for item in fragments
     )

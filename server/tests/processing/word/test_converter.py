@@ -1,8 +1,6 @@
 """The real OCR models on small pages that the tests draw."""
 
-import io
 import re
-from pathlib import Path
 
 import pytest
 from PIL import Image, ImageDraw, ImageFont
@@ -10,47 +8,40 @@ from PIL import Image, ImageDraw, ImageFont
 from reblank.processing.word.converter import WordConverter
 from reblank.processing.word.layout import Figure, LayoutDocument, Table
 from tests.processing.word.documents import get_text, list_blocks, list_paragraphs, list_texts
-
-CHINESE_PAGE_PATH = Path(__file__).with_name("chinese-page.png")
+from tests.processing.word.images import CHINESE_PAGE_PATH, encode_png
 
 
 def draw_worksheet() -> Image.Image:
     image = Image.new("RGB", (1200, 1200), "white")
     draw = ImageDraw.Draw(image)
 
-    def write(x: int, baseline: int, text: str, size: int = 28, anchor: str = "ls") -> None:
+    def draw_text(x: int, baseline: int, text: str, size: int = 28, anchor: str = "ls") -> None:
         draw.text((x, baseline), text, "black", ImageFont.load_default(size), anchor=anchor)
 
-    write(600, 160, "Science Test", size=48, anchor="ms")
-    write(100, 260, "1. Water boils at")
+    draw_text(600, 160, "Science Test", size=48, anchor="ms")
+    draw_text(100, 260, "1. Water boils at")
     draw.line([(320, 264), (480, 264)], "black", 2)
-    write(490, 260, "degrees.")
-    write(100, 330, "2. Which animal can fly?")
+    draw_text(490, 260, "degrees.")
+    draw_text(100, 330, "2. Which animal can fly?")
     for x, option in ((140, "A. horse"), (440, "B. eagle"), (740, "C. shark")):
-        write(x, 390, option)
-    write(100, 480, "3. Tom has eaten")
-    write(350, 462, "3", anchor="ms")
+        draw_text(x, 390, option)
+    draw_text(100, 480, "3. Tom has eaten")
+    draw_text(350, 462, "3", anchor="ms")
     draw.line([(336, 470), (364, 470)], "black", 2)
-    write(350, 498, "8", anchor="ms")
-    write(380, 480, "of the cake.")
-    write(100, 600, "4. Measure the triangle.")
-    write(100, 700, "5. Name its longest side.")
+    draw_text(350, 498, "8", anchor="ms")
+    draw_text(380, 480, "of the cake.")
+    draw_text(100, 600, "4. Measure the triangle.")
+    draw_text(100, 700, "5. Name its longest side.")
     draw.polygon([(850, 720), (1100, 720), (1100, 560)], outline="black", width=3)
     for row, texts in enumerate([("Name", "Mass", "Volume"), ("Iron", "79", "")]):
         for column, text in enumerate(texts):
             x, y = 100 + 330 * column, 800 + 70 * row
             draw.rectangle([x, y, x + 330, y + 70], outline="black", width=2)
-            write(x + 165, y + 45, text, anchor="ms")
+            draw_text(x + 165, y + 45, text, anchor="ms")
     return image
 
 
-def encode_png(image: Image.Image) -> bytes:
-    content = io.BytesIO()
-    image.save(content, "PNG")
-    return content.getvalue()
-
-
-def recognize(converter: WordConverter, image: Image.Image) -> LayoutDocument:
+def recognize_image(converter: WordConverter, image: Image.Image) -> LayoutDocument:
     layout = converter.recognize_page(encode_png(image))
     assert layout is not None
     return layout
@@ -63,7 +54,7 @@ def converter() -> WordConverter:
 
 @pytest.fixture(scope="module")
 def worksheet(converter: WordConverter) -> LayoutDocument:
-    return recognize(converter, draw_worksheet())
+    return recognize_image(converter, draw_worksheet())
 
 
 def test_title_is_a_centred_heading(worksheet: LayoutDocument) -> None:
@@ -99,11 +90,11 @@ def test_ruled_grid_is_a_table(worksheet: LayoutDocument) -> None:
 @pytest.mark.parametrize("degrees", [90, 180, 270, 3])
 def test_rotated_page_is_read_upright(converter: WordConverter, degrees: int) -> None:
     image = draw_worksheet().rotate(degrees, Image.Resampling.BICUBIC, fillcolor="white")
-    assert list_texts(recognize(converter, image))[2] == "2. Which animal can fly?"
+    assert list_texts(recognize_image(converter, image))[2] == "2. Which animal can fly?"
 
 
 def test_chinese_page_is_read(converter: WordConverter) -> None:
-    texts = list_texts(recognize(converter, Image.open(CHINESE_PAGE_PATH)))
+    texts = list_texts(recognize_image(converter, Image.open(CHINESE_PAGE_PATH)))
     assert texts == ["一、填空题", "小明每天步行上学，往返一共要走三千米。"]
 
 
