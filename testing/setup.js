@@ -1,6 +1,16 @@
 require('@shopify/react-native-skia/jestSetup');
 
-jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
+// The library's mock renders a sheet in place. The app's sheets render outside their screen.
+jest.mock('@gorhom/bottom-sheet', () => {
+  const mock = require('@gorhom/bottom-sheet/mock');
+  const { Portal, PortalProvider } = require('@gorhom/portal');
+  class BottomSheetModal extends mock.BottomSheetModal {
+    render() {
+      return <Portal>{super.render()}</Portal>;
+    }
+  }
+  return { ...mock, BottomSheetModal, BottomSheetModalProvider: PortalProvider };
+});
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -23,3 +33,8 @@ jest.mock('expo-crypto', () => {
 // Expo's URL creates object URLs through a native module.
 const { createObjectURL, revokeObjectURL } = require('node:url').URL;
 Object.assign(URL, { createObjectURL, revokeObjectURL });
+
+// The library's own cleanup first yields to timers, whose updates would fall outside act().
+if (expect.getState().testPath.endsWith('.tsx')) {
+  afterEach(() => require('@testing-library/react-native/pure').cleanup());
+}

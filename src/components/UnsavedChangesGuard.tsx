@@ -10,6 +10,8 @@ interface UnsavedChangesGuardProps {
   message: string;
   /** Tried before asking. If it resolves to true, the screen closes. */
   trySave?: () => Promise<boolean>;
+  /** Why `trySave` failed. */
+  error?: string;
 }
 
 /** Asks before the screen is left while it `hasChanges`. */
@@ -18,6 +20,7 @@ export function UnsavedChangesGuard({
   title,
   message,
   trySave,
+  error,
 }: UnsavedChangesGuardProps) {
   const { t } = useTranslation('common');
   const navigation = useNavigation();
@@ -32,6 +35,7 @@ export function UnsavedChangesGuard({
       visible
       title={title}
       message={message}
+      error={error}
       confirmLabel={t('discard')}
       cancelLabel={t('keepEditing')}
       onCancel={() => setBlockedAction(null)}

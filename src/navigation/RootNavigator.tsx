@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { useIsSignedIn, useSyncEngine } from '@/hooks/useAccount';
 import { useSessionNotices } from '@/hooks/useSessionNotices';
 import { LibraryScreen } from '@/screens/library/LibraryScreen';
 import { MeScreen } from '@/screens/me/MeScreen';
@@ -21,13 +22,18 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 function Tabs({ navigation }: ScreenProps<'Tabs'>) {
   useSessionNotices();
+  const isSignedIn = useIsSignedIn();
+  const { syncNow } = useSyncEngine();
+  // Nothing notifies a device of another's changes, so opening a synced list asks for them.
+  const syncListeners = isSignedIn ? { tabPress: () => void syncNow() } : undefined;
+
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} onScanPress={() => navigation.navigate('Capture')} />}
     >
-      <Tab.Screen name="Papers" component={PapersScreen} />
-      <Tab.Screen name="Mistakes" component={MistakesScreen} />
+      <Tab.Screen name="Papers" component={PapersScreen} listeners={syncListeners} />
+      <Tab.Screen name="Mistakes" component={MistakesScreen} listeners={syncListeners} />
       <Tab.Screen name="Library" component={LibraryScreen} />
       <Tab.Screen name="Me" component={MeScreen} />
     </Tab.Navigator>

@@ -5,7 +5,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import styled from 'styled-components/native';
 
 import { Column, Icon, Row, Text, Touchable, useIsKeyboardVisible } from '@/components/ui';
-import { radii, useTheme } from '@/theme';
+import { MAX_BAR_FONT_SCALE, radii, useScreenMargin, useTheme } from '@/theme';
 
 const TAB_ICONS = {
   Papers: 'file-text',
@@ -21,7 +21,6 @@ const SCAN_BUTTON_SIZE = 58;
 const SCAN_RING_WIDTH = 4;
 /** How far the Scan button and its ring rise above the icons of the other tabs. */
 const SCAN_RISE = SCAN_BUTTON_SIZE + 2 * SCAN_RING_WIDTH - ICON_HEIGHT - 2;
-const MAX_LABEL_SCALE = 1.3;
 
 const Bar = styled.View`
   background-color: ${({ theme }) => theme.colors.surface};
@@ -36,7 +35,7 @@ function TabLabel({ name, isSelected = false }: { name: TabName | 'Scan'; isSele
       variant="micro"
       color={isSelected ? 'primaryText' : 'textMuted'}
       numberOfLines={1}
-      maxFontSizeMultiplier={MAX_LABEL_SCALE}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
     >
       {t(`tabs.${name}`)}
     </Text>
@@ -69,6 +68,7 @@ interface TabBarProps extends BottomTabBarProps {
 /** Four tabs around the raised Scan button. A tab hides it with `tabBarStyle.display: 'none'`. */
 export function TabBar({ state, descriptors, navigation, insets, onScanPress }: TabBarProps) {
   const isKeyboardVisible = useIsKeyboardVisible();
+  const screenMargin = useScreenMargin();
   const focusedKey = state.routes[state.index]?.key ?? '';
   const focusedStyle = descriptors[focusedKey]?.options.tabBarStyle as StyleProp<ViewStyle>;
   if (isKeyboardVisible || StyleSheet.flatten(focusedStyle)?.display === 'none') return null;
@@ -115,7 +115,7 @@ export function TabBar({ state, descriptors, navigation, insets, onScanPress }: 
       <Row
         role="tablist"
         align="flex-end"
-        paddingX={6}
+        paddingX={screenMargin - 14}
         paddingTop={9}
         paddingBottom={Math.max(insets.bottom, 10)}
       >

@@ -22,6 +22,8 @@ const fixedColors = {
   inkPrint: '#1e293b',
   inkPen: '#2450c8',
   inkMarking: '#e5383f',
+  /** The outline of a spot to check, with a contrast of 3 on the page. */
+  spotOutline: '#c96a00',
   chartNegative: '#e66a70',
   chartSecondary: '#2196d3',
 };
@@ -98,6 +100,7 @@ export const darkColors: Record<ColorName, string> = {
   headerStart: '#075c42',
   headerEnd: '#06392e',
   headerCircle: '#00b6791f',
+  scrim: '#000000',
   danger: '#ff9a9a',
   dangerSoft: '#431e26',
   warning: '#fccb6b',

@@ -1,4 +1,5 @@
 export const spacing = {
+  /** The smallest side margin of a screen; see `useScreenMargin`. */
   screen: 20,
   card: 16,
   betweenCards: 12,

@@ -40,3 +40,22 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** Limits the system's text scale: large type and the labels of packed controls grow less. */
+export const maxFontScales: Record<TextVariant, number> = {
+  display: 1.25,
+  title: 1.4,
+  heading: 1.6,
+  button: 1.5,
+  strong: 1.8,
+  row: 1.8,
+  body: 2,
+  control: 1.5,
+  label: 1.6,
+  caption: 1.8,
+  tool: 1.3,
+  micro: 1.6,
+};
+
+/** The limit in headers and the tab bar, which do not scroll and leave the rest to the content. */
+export const MAX_BAR_FONT_SCALE = 1.25;

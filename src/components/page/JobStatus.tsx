@@ -8,6 +8,7 @@ import {
   Column,
   FieldError,
   Row,
+  ScrollBody,
   StatusBanner,
   Text,
   type IconName,
@@ -16,7 +17,7 @@ import type { JobFailure } from '@/domain/job';
 import type { PageStatus } from '@/domain/page';
 import { useLocalMutation } from '@/hooks/useLocalQuery';
 import { useJobPauseReason } from '@/hooks/usePages';
-import type { Page } from '@/services/pages/pages';
+import { requestErasure, type Page } from '@/services/pages/pages';
 import type { Tone } from '@/theme';
 
 import { StoredThumbnail } from './PageImage';
@@ -63,12 +64,12 @@ export function useJobStatusMessage({ status, failure, hasLocalJob }: JobState):
   return pauseReason === 'offline' ? t('status.offline') : t(`status.${status}`);
 }
 
-/** A page's thumbnail and erase status, with Retry and Retake after a failure. */
+/** A page's thumbnail and erase status, with the actions that can finish the page. */
 export function PageStatusCard({ page }: { page: Page }) {
   const { t } = useTranslation(['result', 'common']);
   const navigation = useNavigation();
   const message = useJobStatusMessage(page);
-  const retry = useLocalMutation(({ jobs }) => jobs.retry('erase', page.originalHash));
+  const erasure = useLocalMutation(requestErasure);
   return (
     <Card direction="row" gap={12} padding={10} testID={`page-status-${page.index + 1}`}>
       <StoredThumbnail hash={page.thumbnailHash} width={92} />
@@ -86,8 +87,8 @@ export function PageStatusCard({ page }: { page: Page }) {
               size="small"
               icon="refresh-cw"
               label={t('common:retry')}
-              busy={retry.isPending}
-              onPress={() => retry.mutate()}
+              busy={erasure.isPending}
+              onPress={() => erasure.mutate(page)}
               style={{ flexGrow: 1 }}
             />
             <Button
@@ -100,8 +101,28 @@ export function PageStatusCard({ page }: { page: Page }) {
             />
           </Row>
         )}
-        {retry.isError && <FieldError message={t('common:saveFailed')} />}
+        {page.status !== 'done' && !page.hasLocalJob && (
+          <Button
+            size="small"
+            variant="tonal"
+            icon="eraser"
+            label={t('eraseHere')}
+            busy={erasure.isPending}
+            onPress={() => erasure.mutate(page)}
+          />
+        )}
+        {erasure.isError && <FieldError message={t('common:saveFailed')} />}
       </Column>
     </Card>
+  );
+}
+
+/** Replaces the image of a page that has no blank yet. */
+export function UnfinishedPage({ page }: { page: Page }) {
+  return (
+    <ScrollBody contentContainerStyle={{ justifyContent: 'center' }}>
+      <JobPauseBanner />
+      <PageStatusCard page={page} />
+    </ScrollBody>
   );
 }

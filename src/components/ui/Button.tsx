@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getToneColors, MIN_TOUCH_SIZE, type ToneColors } from '@/theme';
+import { getToneColors, MIN_TOUCH_SIZE, useIsCompactWidth, type ToneColors } from '@/theme';
 
 import { Column, Row } from './Box';
 import { Icon, Spinner, type IconName } from './Icon';
@@ -42,6 +42,8 @@ export function Button({
 }: ButtonProps) {
   const { foreground, background } = VARIANT_COLORS[variant];
   const isSmall = size === 'small';
+  // Beside another control in a compact row, the label needs the icon's space.
+  const isIconHidden = useIsCompactWidth() && (isSmall || props.flex !== undefined);
   return (
     <Touchable
       center
@@ -58,7 +60,7 @@ export function Button({
       {...props}
     >
       <Row gap={isSmall ? 6 : 8} style={{ opacity: busy ? 0 : 1, maxWidth: '100%' }}>
-        {icon && <Icon name={icon} size={isSmall ? 17 : 20} color={foreground} />}
+        {icon && !isIconHidden && <Icon name={icon} size={isSmall ? 17 : 20} color={foreground} />}
         <Text variant={isSmall ? 'control' : 'button'} color={foreground} align="center">
           {label}
         </Text>

@@ -1,6 +1,6 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 
-import { spacing, type ColorName } from '@/theme';
+import { MAX_BAR_FONT_SCALE, spacing, useIsCompactWidth, type ColorName } from '@/theme';
 
 import { Column, Divider, Row, type BoxProps } from './Box';
 import { Icon, type IconName } from './Icon';
@@ -55,6 +55,9 @@ export function ListRow({
   selected,
   onPress,
 }: ListRowProps) {
+  // A compact row has no room for a value beside its title.
+  const isValueBelow = useIsCompactWidth() && subtitle === undefined;
+  const detail = isValueBelow ? value : subtitle;
   const hasChevron = onPress && !destructive && trailing === undefined;
   const content = (
     <Row gap={12} minHeight={54} paddingY={8}>
@@ -64,13 +67,13 @@ export function ListRow({
         <Text variant="row" color={destructive ? 'danger' : 'text'}>
           {title}
         </Text>
-        {subtitle ? (
+        {detail ? (
           <Text variant="caption" color="textMuted">
-            {subtitle}
+            {detail}
           </Text>
         ) : null}
       </Column>
-      {value ? (
+      {value && !isValueBelow ? (
         <Text variant="caption" color="textMuted">
           {value}
         </Text>
@@ -92,7 +95,7 @@ export function ListRow({
   );
 }
 
-export interface Stat {
+interface Stat {
   label: string;
   value: string | number;
   color?: ColorName;
@@ -109,7 +112,12 @@ export function StatRow({ stats }: { stats: readonly Stat[] }) {
             <Text variant="title" color={color}>
               {value}
             </Text>
-            <Text variant="caption" color="textMuted" align="center">
+            <Text
+              variant="caption"
+              color="textMuted"
+              align="center"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {label}
             </Text>
           </Column>
@@ -122,7 +130,7 @@ export function StatRow({ stats }: { stats: readonly Stat[] }) {
 /** A section's heading, with optional content at the trailing edge. */
 export function SectionHeader({ title, children }: { title: string; children?: ReactNode }) {
   return (
-    <Row gap={8} justify="space-between">
+    <Row wrap justify="space-between" style={{ columnGap: 8 }}>
       <Text role="heading" variant="heading">
         {title}
       </Text>

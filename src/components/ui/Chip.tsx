@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView } from 'react-native';
 
-import { MIN_TOUCH_SIZE, spacing, type ColorName } from '@/theme';
+import { MIN_TOUCH_SIZE, useScreenMargin, type ColorName } from '@/theme';
 
 import { Row } from './Box';
 import { Icon, type IconName } from './Icon';
@@ -63,18 +63,21 @@ export function Chip({
 interface ChipRowProps {
   /** Extends the row over the screen margins of a padded parent. */
   bleed?: boolean;
+  ref?: Ref<ScrollView>;
   children: ReactNode;
 }
 
 /** A horizontally scrolling row whose first chip aligns with the screen margin. */
-export function ChipRow({ bleed = false, children }: ChipRowProps) {
+export function ChipRow({ bleed = false, ref, children }: ChipRowProps) {
+  const screenMargin = useScreenMargin();
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={{ flexGrow: 0, flexShrink: 0, marginHorizontal: bleed ? -spacing.screen : 0 }}
-      contentContainerStyle={{ gap: 8, paddingHorizontal: spacing.screen }}
+      style={{ flexGrow: 0, flexShrink: 0, marginHorizontal: bleed ? -screenMargin : 0 }}
+      contentContainerStyle={{ gap: 8, paddingHorizontal: screenMargin }}
     >
       {children}
     </ScrollView>

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { spacing } from '@/theme';
+import { useIsCompactHeight } from '@/theme';
 
 import { AnimatedEntrance } from './AnimatedEntrance';
 import { Column } from './Box';
 import { Button, type ButtonProps } from './Button';
 import { IconTile, type IconName } from './Icon';
 import { PaperIllustration } from './PaperIllustration';
+import { ScrollBody } from './Screen';
 import { Text } from './Text';
 
 interface EmptyStateProps {
@@ -35,10 +36,12 @@ export function EmptyState({
   secondaryAction,
   children,
 }: EmptyStateProps) {
+  const isCompactHeight = useIsCompactHeight();
+  const isSmall = compact || isCompactHeight;
   return (
-    <AnimatedEntrance style={{ flexGrow: 1, justifyContent: 'center', gap: compact ? 16 : 26 }}>
+    <AnimatedEntrance style={{ flexGrow: 1, justifyContent: 'center', gap: isSmall ? 16 : 26 }}>
       <Column align="center">
-        {illustration ?? <PaperIllustration icon={icon} width={compact ? 190 : 290} />}
+        {illustration ?? <PaperIllustration icon={icon} width={isSmall ? 190 : 290} />}
       </Column>
       <Column gap={6} paddingX={12}>
         <Text role="heading" variant="title" align="center">
@@ -66,11 +69,11 @@ interface ErrorStateProps {
   onRetry: () => void;
 }
 
-/** Replaces content that failed to load. It has its own margins. */
+/** Replaces content that failed to load. It has its own margins, and scrolls. */
 export function ErrorState({ title, message, icon = 'alert-circle', onRetry }: ErrorStateProps) {
   const { t } = useTranslation('common');
   return (
-    <Column padding={spacing.screen} style={{ flexGrow: 1 }}>
+    <ScrollBody>
       <EmptyState
         compact
         title={title ?? t('loadFailed')}
@@ -78,6 +81,6 @@ export function ErrorState({ title, message, icon = 'alert-circle', onRetry }: E
         illustration={<IconTile round icon={icon} tone="danger" size={72} />}
         action={{ label: t('retry'), icon: 'refresh-cw', onPress: () => onRetry() }}
       />
-    </Column>
+    </ScrollBody>
   );
 }

@@ -5,7 +5,14 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
-import { MIN_TOUCH_SIZE, radii, spacing, useTheme, type ColorName } from '@/theme';
+import {
+  MAX_BAR_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  radii,
+  useScreenMargin,
+  useTheme,
+  type ColorName,
+} from '@/theme';
 
 import { Column, Row } from './Box';
 import { Icon, type IconName } from './Icon';
@@ -90,7 +97,8 @@ function HeaderBar({
             role="heading"
             variant={onBack || onClose ? 'heading' : 'display'}
             color={isOnGradient ? 'onHeader' : 'text'}
-            numberOfLines={1}
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {title}
           </Text>
@@ -98,7 +106,12 @@ function HeaderBar({
         {subtitle ? (
           <Row gap={5}>
             {subtitleIcon && <Icon name={subtitleIcon} size={13} color={subtitleColor} />}
-            <Text variant="caption" color={subtitleColor} numberOfLines={1}>
+            <Text
+              variant="caption"
+              color={subtitleColor}
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {subtitle}
             </Text>
           </Row>
@@ -122,6 +135,7 @@ interface GradientHeaderProps extends HeaderBarProps {
 }
 
 export function GradientHeader({ gradient, children, overlap, ...barProps }: GradientHeaderProps) {
+  const screenMargin = useScreenMargin();
   const paddingTop = useHeaderTopPadding();
   const hasBar = Object.values(barProps).some(Boolean);
   const contentPadding = children ? 18 : 14;
@@ -130,7 +144,7 @@ export function GradientHeader({ gradient, children, overlap, ...barProps }: Gra
       <Column
         clip
         gap={12}
-        paddingX={spacing.screen}
+        paddingX={screenMargin}
         paddingTop={paddingTop}
         paddingBottom={contentPadding + (overlap ? OVERLAP_HEIGHT : 0)}
         style={{ borderBottomLeftRadius: radii.panel, borderBottomRightRadius: radii.panel }}
@@ -140,7 +154,7 @@ export function GradientHeader({ gradient, children, overlap, ...barProps }: Gra
         {children}
       </Column>
       {overlap ? (
-        <Column paddingX={spacing.screen} style={{ marginTop: -OVERLAP_HEIGHT }}>
+        <Column paddingX={screenMargin} style={{ marginTop: -OVERLAP_HEIGHT }}>
           {overlap}
         </Column>
       ) : null}
@@ -150,9 +164,10 @@ export function GradientHeader({ gradient, children, overlap, ...barProps }: Gra
 
 /** A header without a background, for the dark screens. */
 export function PlainHeader(props: HeaderBarProps) {
+  const screenMargin = useScreenMargin();
   const paddingTop = useHeaderTopPadding();
   return (
-    <Column paddingX={spacing.screen} paddingTop={paddingTop} paddingBottom={12}>
+    <Column paddingX={screenMargin} paddingTop={paddingTop} paddingBottom={12}>
       <HeaderBar {...props} isOnGradient={false} />
     </Column>
   );

@@ -1,4 +1,4 @@
-import { getToneColors, MIN_TOUCH_SIZE, type ToneColors } from '@/theme';
+import { getToneColors, MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, type ToneColors } from '@/theme';
 
 import { Column } from './Box';
 import { Icon, Spinner, type IconName } from './Icon';
@@ -89,7 +89,12 @@ export function HeaderPill({
       {...props}
     >
       {icon && <Icon name={icon} size={16} color={foreground} />}
-      <Text variant="label" color={foreground} numberOfLines={1}>
+      <Text
+        variant="label"
+        color={foreground}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={16} color={foreground} />}

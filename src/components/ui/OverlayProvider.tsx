@@ -3,20 +3,21 @@ import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+import { MIN_TOUCH_SIZE, useScreenMargin } from '@/theme';
 
 import { AnimatedEntrance } from './AnimatedEntrance';
-import { Row } from './Box';
+import { Column, Row } from './Box';
 import { Icon } from './Icon';
+import { SetSheetCountContext } from './Sheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const TOAST_DURATION_MS = 3500;
 const ACTION_TOAST_DURATION_MS = 6000;
-/** Clears the tab bar and a panel with one row of buttons. */
-const TOAST_BOTTOM_OFFSET = 100;
+/** Clears the tab bar and a panel with two rows of buttons. */
+const TOAST_BOTTOM_OFFSET = 140;
 
-export interface Toast {
+interface Toast {
   message: string;
   tone?: 'success' | 'error';
   action?: { label: string; onPress: () => void };
@@ -34,6 +35,8 @@ export function useToast(): (toast: Toast) => void {
 /** Hosts sheets and toasts. Mount it inside every provider that a sheet's content reads. */
 export function OverlayProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<Toast | null>(null);
+  const [sheetCount, setSheetCount] = useState(0);
+  const isCovered = sheetCount > 0;
 
   useEffect(() => {
     if (!toast) return;
@@ -45,21 +48,34 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
 
   return (
     <ShowToastContext value={setToast}>
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <SetSheetCountContext value={setSheetCount}>
+        <BottomSheetModalProvider>
+          {/* A sheet is not a native modal, so screen readers would still reach the screen under it. */}
+          <Column
+            flex={1}
+            collapsable={false}
+            accessibilityElementsHidden={isCovered}
+            importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+          >
+            {children}
+          </Column>
+        </BottomSheetModalProvider>
+      </SetSheetCountContext>
       {toast && <ToastView key={toast.message} toast={toast} onDismiss={() => setToast(null)} />}
     </ShowToastContext>
   );
 }
 
 function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }) {
+  const screenMargin = useScreenMargin();
   const insets = useSafeAreaInsets();
   const { message, tone, action } = toast;
   return (
     <AnimatedEntrance
       style={{
         position: 'absolute',
-        left: spacing.screen,
-        right: spacing.screen,
+        left: screenMargin,
+        right: screenMargin,
         bottom: insets.bottom + TOAST_BOTTOM_OFFSET,
         pointerEvents: action ? 'auto' : 'none',
       }}

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode, type Ref } from 'react';
 import { Keyboard, KeyboardAvoidingView, ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, spacing, useTheme, type ColorName } from '@/theme';
+import { radii, spacing, useScreenMargin, useTheme, type ColorName } from '@/theme';
 
 import { Column, type BoxProps } from './Box';
 
@@ -37,6 +37,7 @@ export function ScrollBody({
   contentContainerStyle,
   ...props
 }: ScrollBodyProps) {
+  const screenMargin = useScreenMargin();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
@@ -46,7 +47,7 @@ export function ScrollBody({
         {
           flexGrow: 1,
           gap,
-          paddingHorizontal: spacing.screen,
+          paddingHorizontal: screenMargin,
           paddingTop: spacing.card,
           paddingBottom: spacing.listEnd,
         },
@@ -70,6 +71,7 @@ export function useIsKeyboardVisible(): boolean {
 
 /** Holds a screen's tools and actions above the home indicator or the keyboard. */
 export function BottomPanel({ style, ...props }: BoxProps) {
+  const screenMargin = useScreenMargin();
   const insets = useSafeAreaInsets();
   const bottomInset = useIsKeyboardVisible() ? 0 : insets.bottom;
   return (
@@ -77,7 +79,7 @@ export function BottomPanel({ style, ...props }: BoxProps) {
       background="surface"
       shadow="panel"
       gap={spacing.betweenButtons}
-      paddingX={spacing.screen}
+      paddingX={screenMargin}
       paddingTop={spacing.card}
       paddingBottom={Math.max(bottomInset + 4, spacing.card)}
       {...props}

@@ -1,9 +1,11 @@
+import { useIsCompactWidth } from '@/theme';
+
 import { Row, type BoxProps } from './Box';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface Segment<Value> {
+interface Segment<Value> {
   value: Value;
   label: string;
   icon?: IconName;
@@ -25,6 +27,7 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
   ...props
 }: SegmentedControlProps<Value>) {
+  const isCompact = useIsCompactWidth();
   return (
     <Row
       role="radiogroup"
@@ -58,7 +61,7 @@ export function SegmentedControl<Value extends string | number>({
               background={isSelected ? 'surfaceRaised' : 'transparent'}
               style={{ flexGrow: 1 }}
             >
-              {option.icon && <Icon name={option.icon} size={16} color={color} />}
+              {option.icon && !isCompact && <Icon name={option.icon} size={16} color={color} />}
               <Text variant="control" color={color} align="center">
                 {option.label}
               </Text>

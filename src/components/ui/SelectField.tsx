@@ -1,6 +1,13 @@
-import { getToneColors, type Tone, type ToneColors } from '@/theme';
+import {
+  getToneColors,
+  MAX_BAR_FONT_SCALE,
+  maxFontScales,
+  useIsCompactWidth,
+  type Tone,
+  type ToneColors,
+} from '@/theme';
 
-import { Column } from './Box';
+import { Column, Row } from './Box';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -27,7 +34,9 @@ export function SelectField({
   ...props
 }: SelectFieldProps) {
   const isOnHeader = variant === 'header';
+  const isCompact = useIsCompactWidth();
   const { foreground, background } = isOnHeader ? HEADER_COLORS : getToneColors(tone);
+  const chevron = <Icon name="chevron-down" size={17} color={foreground} />;
   return (
     <Touchable
       aria-label={`${label}: ${value}`}
@@ -41,22 +50,26 @@ export function SelectField({
       background={background}
       {...props}
     >
-      {icon && <Icon name={icon} size={17} color={foreground} />}
+      {icon && !isCompact && <Icon name={icon} size={17} color={foreground} />}
       <Column shrink style={{ flexGrow: 1 }}>
         {isOnHeader && (
-          <Text variant="tool" color={foreground} numberOfLines={1}>
-            {label}
-          </Text>
+          <Row justify="space-between">
+            <Text variant="tool" color={foreground} numberOfLines={1}>
+              {label}
+            </Text>
+            {chevron}
+          </Row>
         )}
         <Text
           variant="strong"
           color={tone === 'neutral' && !isOnHeader ? 'text' : foreground}
           numberOfLines={1}
+          maxFontSizeMultiplier={isOnHeader ? MAX_BAR_FONT_SCALE : maxFontScales.control}
         >
           {value}
         </Text>
       </Column>
-      <Icon name="chevron-down" size={17} color={foreground} />
+      {!isOnHeader && chevron}
     </Touchable>
   );
 }

@@ -5,13 +5,22 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, useCallback, useEffect, useRef, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppThemeProvider, motion, radii, spacing, useTheme } from '@/theme';
+import { AppThemeProvider, motion, radii, spacing, useScreenMargin, useTheme } from '@/theme';
 
 import { Column, Row } from './Box';
 import { IconButton } from './IconButton';
@@ -21,6 +30,9 @@ import { useAndroidBackButton } from './useAndroidBackButton';
 const ANIMATION = { duration: motion.sheetDuration, easing: Easing.out(Easing.cubic) };
 
 export const IsInSheetContext = createContext(false);
+
+/** Lets `OverlayProvider` count the open sheets. */
+export const SetSheetCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
 export interface SheetProps {
   visible: boolean;
@@ -48,6 +60,21 @@ function SheetBackground({ style }: BottomSheetBackgroundProps) {
   return <View style={[style, { pointerEvents: 'none' }]} />;
 }
 
+/** Replaces the library's handle, which screen readers announce in English. */
+function SheetHandle() {
+  return (
+    <Column align="center" paddingTop={8} paddingBottom={6}>
+      <Column
+        width={38}
+        height={4}
+        radius="round"
+        background="borderStrong"
+        style={{ opacity: 0.45 }}
+      />
+    </Column>
+  );
+}
+
 function PresentedSheet({
   onClose,
   title,
@@ -59,6 +86,7 @@ function PresentedSheet({
   const { t } = useTranslation('common');
   const { colors, scheme } = useTheme();
   const insets = useSafeAreaInsets();
+  const screenMargin = useScreenMargin();
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
 
@@ -71,6 +99,12 @@ function PresentedSheet({
       isMountedRef.current = false;
     };
   }, []);
+  const setSheetCount = use(SetSheetCountContext);
+  useEffect(() => {
+    setSheetCount?.((count) => count + 1);
+    return () => setSheetCount?.((count) => count - 1);
+  }, [setSheetCount]);
+
   useAndroidBackButton(onClose);
 
   const renderBackdrop = useCallback(
@@ -95,6 +129,7 @@ function PresentedSheet({
       accessibilityRole="none"
       accessibilityLabel={null}
       stackBehavior="push"
+      style={{ marginHorizontal: screenMargin - spacing.screen }}
       topInset={insets.top + 12}
       animationConfigs={ANIMATION}
       enablePanDownToClose={dismissible}
@@ -106,8 +141,7 @@ function PresentedSheet({
         borderTopLeftRadius: radii.panel,
         borderTopRightRadius: radii.panel,
       }}
-      handleStyle={{ paddingTop: 8, paddingBottom: 6 }}
-      handleIndicatorStyle={{ width: 38, backgroundColor: colors.borderStrong, opacity: 0.45 }}
+      handleComponent={SheetHandle}
       onDismiss={() => {
         if (isMountedRef.current) onClose();
       }}

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { getToneColors, type Tone } from '@/theme';
+import { getToneColors, MIN_TOUCH_SIZE, useIsCompactWidth, type Tone } from '@/theme';
 
 import { Column, Row } from './Box';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 interface StatusBannerProps {
   tone?: Tone;
@@ -26,10 +27,12 @@ export function StatusBanner({
   children,
 }: StatusBannerProps) {
   const { foreground, background } = getToneColors(tone);
+  const isCompact = useIsCompactWidth();
+  useAnnouncement([title, message].filter(Boolean).join('. '));
   return (
     <Column gap={10} paddingX={16} paddingY={12} radius="button" background={background}>
       <Row gap={12}>
-        <Icon name={icon} size={22} color={foreground} />
+        {!isCompact && <Icon name={icon} size={22} color={foreground} />}
         <Column
           accessible
           flex={1}
@@ -48,7 +51,12 @@ export function StatusBanner({
           ) : null}
         </Column>
         {action && (
-          <Touchable center minHeight={44} minWidth={44} onPress={action.onPress}>
+          <Touchable
+            center
+            minHeight={MIN_TOUCH_SIZE}
+            minWidth={MIN_TOUCH_SIZE}
+            onPress={action.onPress}
+          >
             <Text underline variant="control" color={foreground}>
               {action.label}
             </Text>

@@ -5,56 +5,33 @@ import { SUBJECTS, type Subject } from '@/domain/subject';
 import { subjectIcons } from '@/theme';
 
 import { SubjectIcon } from './Badge';
-import { Row } from './Box';
-import { OptionCard } from './OptionCard';
+import { OptionGridSheet, type GridOption } from './OptionGridSheet';
 import { SelectField } from './SelectField';
-import { Sheet } from './Sheet';
-import { Text } from './Text';
 
-interface SubjectChoiceProps {
+export function useSubjectOptions(): GridOption<Subject>[] {
+  const { t } = useTranslation('common');
+  return SUBJECTS.map((subject) => ({
+    value: subject,
+    label: t(`subjects.${subject}`),
+    leading: <SubjectIcon subject={subject} size={32} />,
+  }));
+}
+
+interface SubjectPickerProps {
   value: Subject;
   onChange: (subject: Subject) => void;
+  flex?: number;
 }
 
-interface SubjectSheetProps extends SubjectChoiceProps {
-  visible: boolean;
-  onClose: () => void;
-}
-
-export function SubjectSheet({ visible, onClose, value, onChange }: SubjectSheetProps) {
+/** A field in the subject's colours that opens a grid of the subjects. */
+export function SubjectPicker({ value, onChange, flex }: SubjectPickerProps) {
   const { t } = useTranslation('common');
-  return (
-    <Sheet visible={visible} onClose={onClose} title={t('subject')}>
-      <Row wrap role="radiogroup" gap={10} align="stretch">
-        {SUBJECTS.map((subject) => (
-          <OptionCard
-            key={subject}
-            label={t(`subjects.${subject}`)}
-            selected={subject === value}
-            onPress={() => {
-              onClose();
-              onChange(subject);
-            }}
-            gap={10}
-            paddingX={10}
-            style={{ flexBasis: '40%', flexGrow: 1 }}
-          >
-            <SubjectIcon subject={subject} size={32} />
-            <Text variant="strong">{t(`subjects.${subject}`)}</Text>
-          </OptionCard>
-        ))}
-      </Row>
-    </Sheet>
-  );
-}
-
-/** A field in the subject's colours that opens a `SubjectSheet`. */
-export function SubjectPicker({ value, onChange, flex }: SubjectChoiceProps & { flex?: number }) {
-  const { t } = useTranslation('common');
+  const options = useSubjectOptions();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <SelectField
+        shrink
         label={t('subject')}
         value={t(`subjects.${value}`)}
         icon={subjectIcons[value]}
@@ -62,11 +39,14 @@ export function SubjectPicker({ value, onChange, flex }: SubjectChoiceProps & { 
         flex={flex}
         onPress={() => setIsOpen(true)}
       />
-      <SubjectSheet
+      <OptionGridSheet
         visible={isOpen}
-        onClose={() => setIsOpen(false)}
+        title={t('subject')}
+        options={options}
+        columnCount={2}
         value={value}
-        onChange={onChange}
+        onSelect={onChange}
+        onClose={() => setIsOpen(false)}
       />
     </>
   );

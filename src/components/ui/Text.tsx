@@ -1,10 +1,8 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { typography, useTheme, type ColorName, type TextVariant } from '@/theme';
+import { maxFontScales, typography, useTheme, type ColorName, type TextVariant } from '@/theme';
 
-const MAX_FONT_SCALE = 2;
-
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';
@@ -24,7 +22,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScales[variant]}
       {...props}
       style={[
         typography[variant],

@@ -3,13 +3,14 @@ import { use, useState, type ComponentType, type ReactNode, type Ref } from 'rea
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { typography, useTheme, type ColorName } from '@/theme';
+import { maxFontScales, typography, useTheme, type ColorName } from '@/theme';
 
 import { Column, Row } from './Box';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { IsInSheetContext } from './Sheet';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 
@@ -19,7 +20,7 @@ const VARIANT_COLORS = {
   surface: { background: 'surface', border: 'surface' },
 } satisfies Record<string, { background: ColorName; border: ColorName }>;
 
-export interface TextFieldProps extends InputProps {
+interface TextFieldProps extends InputProps {
   label: string;
   /** A hidden label is read only by screen readers. */
   labelPosition?: 'above' | 'inline' | 'hidden';
@@ -75,7 +76,7 @@ export function TextField({
           placeholderTextColor={colors.textMuted}
           selectionColor={colors.brand}
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={maxFontScales.row}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
@@ -118,6 +119,7 @@ export function FieldLabel({ children }: { children: string }) {
 }
 
 export function FieldError({ message }: { message: string }) {
+  useAnnouncement(message);
   return (
     <Row accessible role="alert" aria-live="polite" gap={6} align="flex-start">
       <Icon name="alert-circle" size={17} color="danger" />

@@ -66,13 +66,17 @@ export const account = defineTranslations({
       resend: 'Send a new code',
       resent: 'A new code is on its way.',
     },
+    firstSync: {
+      title: 'Can’t sync yet',
+      message: 'What you saved on other phones appears here after the first sync.',
+    },
     subtitle: {
       local: 'Saved on this phone',
-      syncing: 'syncing…',
-      syncedJustNow: 'synced just now',
-      syncedAt: 'synced {{time}}',
-      offline: 'offline, saved on this phone',
-      error: 'not synced yet',
+      syncing: 'Syncing…',
+      syncedJustNow: 'Synced just now',
+      syncedAt: 'Synced {{time}}',
+      offline: 'Offline, saved on this phone',
+      error: 'Not synced yet',
     },
     help: {
       help: 'Help',
@@ -149,6 +153,7 @@ export const account = defineTranslations({
       resend: '重新获取验证码',
       resent: '新的验证码已发出。',
     },
+    firstSync: { title: '暂时无法同步', message: '首次同步完成后，其他设备上的内容会显示在这里。' },
     subtitle: {
       local: '已保存在本机',
       syncing: '同步中…',

@@ -31,6 +31,11 @@ export const common = defineTranslations({
     loadFailed: 'This didn’t load',
     loadFailedHint: 'Nothing is lost. Please try again.',
     saveFailed: 'That wasn’t saved. Please try again.',
+    deleted: {
+      paper: 'This paper was deleted',
+      mistake: 'This mistake was deleted',
+      message: 'It may have been deleted on another device.',
+    },
     nameProblems: {
       empty: 'Enter a name.',
       tooLong: 'Use {{maxLength}} characters or fewer.',
@@ -91,6 +96,11 @@ export const common = defineTranslations({
     loadFailed: '加载失败',
     loadFailedHint: '内容没有丢失，请再试一次。',
     saveFailed: '没能保存，请再试一次。',
+    deleted: {
+      paper: '这份试卷已删除',
+      mistake: '这道错题已删除',
+      message: '它可能已在另一台设备上被删除。',
+    },
     nameProblems: {
       empty: '请输入名称。',
       tooLong: '最多 {{maxLength}} 个字。',

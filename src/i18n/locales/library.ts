@@ -120,7 +120,7 @@ export const library = defineTranslations({
     empty: { title: '题库还没有试卷', message: '新试卷上架后会显示在这里。', action: '刷新' },
     offline: {
       title: '当前没有网络',
-      message: '浏览题库需要联网，已下载的试卷仍在“试卷”里。',
+      message: '题库需要联网，已下载的仍在“试卷”里。',
       action: '查看我的试卷',
     },
     loadFailed: '题库加载失败',

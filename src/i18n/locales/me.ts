@@ -14,7 +14,7 @@ export const me = defineTranslations({
     mistakes: 'Mistakes',
     mastered: 'Mastered',
     other: 'Other',
-    storageUsed: 'Storage used',
+    storageUsed: 'Storage used on this phone',
     sync: {
       action: 'Sync now',
       local: 'Not backed up',
@@ -68,6 +68,8 @@ export const me = defineTranslations({
       action: 'Sign out',
       title: 'Sign out?',
       message: 'Your papers and mistakes stay in your account and are removed from this phone.',
+      sourcePhotos:
+        'The uncropped photos behind your pages aren’t backed up, so they are deleted. After that, a page can’t be cropped any wider.',
       confirm: 'Sync and sign out',
       stay: 'Stay signed in',
       warningTitle: 'Not backed up yet',
@@ -120,7 +122,7 @@ export const me = defineTranslations({
     mistakes: '错题',
     mastered: '已掌握',
     other: '其他',
-    storageUsed: '已用空间',
+    storageUsed: '本机已用空间',
     sync: {
       action: '立即同步',
       local: '尚未备份',
@@ -158,7 +160,8 @@ export const me = defineTranslations({
     signOut: {
       action: '退出登录',
       title: '退出登录？',
-      message: '试卷和错题会保留在账号中，并从本机移除。',
+      message: '试卷和错题仍在账号中，只从本机移除。',
+      sourcePhotos: '裁剪前的照片不会备份，退出时将被删除。之后无法再扩大页面的裁剪范围。',
       confirm: '同步并退出',
       stay: '暂不退出',
       warningTitle: '还有内容没有备份',

@@ -4,13 +4,14 @@ export const result = defineTranslations({
   en: {
     notDownloaded: 'Not downloaded yet',
     retake: 'Retake',
+    eraseHere: 'Erase on this phone',
     badge: { pending: 'Pending', processing: 'Erasing', done: 'Ready', failed: 'Failed' },
     status: {
       pending: 'Waiting for its turn. There is nothing you need to do.',
       processing: 'Erasing the handwriting now.',
       done: 'Blank and ready to print.',
       offline: 'Waiting for a connection. There is nothing you need to do.',
-      otherDevice: 'Open Reblank on the device that scanned this page to finish it.',
+      otherDevice: 'The device that scanned this page hasn’t finished it yet.',
     },
     failure: {
       timeout: 'Erasing took too long. Retry puts it back in the queue.',
@@ -58,6 +59,8 @@ export const result = defineTranslations({
       titleLabel: 'Title',
       touchUp: 'Touch up',
       save: 'Save paper',
+      discardTitle: 'Discard the new title?',
+      discardMessage: 'If you leave, the paper stays “{{title}}”.',
       spots_one: '{{count}} spot to check',
       spots_other: '{{count}} spots to check',
     },
@@ -87,13 +90,14 @@ export const result = defineTranslations({
   zh: {
     notDownloaded: '尚未下载',
     retake: '重拍',
+    eraseHere: '在本机擦除笔迹',
     badge: { pending: '待处理', processing: '擦除中', done: '已完成', failed: '失败' },
     status: {
       pending: '正在排队，无需任何操作。',
       processing: '正在擦除笔迹。',
       done: '已还原为空白卷，可以打印。',
       offline: '等待网络连接，无需任何操作。',
-      otherDevice: '请在扫描这一页的设备上打开再练卷，即可完成处理。',
+      otherDevice: '扫描这一页的设备还没有处理完。',
     },
     failure: {
       timeout: '擦除超时。点“重试”会重新排队。',
@@ -134,6 +138,8 @@ export const result = defineTranslations({
       titleLabel: '标题',
       touchUp: '手动修补',
       save: '保存试卷',
+      discardTitle: '放弃新标题？',
+      discardMessage: '现在离开，试卷仍叫“{{title}}”。',
       spots_other: '{{count}} 处建议检查',
     },
     touchUp: {

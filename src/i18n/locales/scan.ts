@@ -117,11 +117,16 @@ export const scan = defineTranslations({
       title: 'Before your first page',
       purpose: 'Your pages are sent to Reblank’s server, only to be erased or converted.',
       deletion: 'The server deletes its working copies within an hour.',
-      location: 'Where you took a photo never leaves your phone.',
+      location: 'A photo’s location data never leaves your phone.',
       accept: 'Agree and continue',
     },
     notDownloaded: 'This page isn’t on this phone yet. It appears once you’re online.',
+    splitHint: {
+      message: 'Pages side by side? Split them to print at full size.',
+      action: 'Split',
+    },
     updatePage: 'Update page',
+    discardChanges: { title: 'Discard your changes?', message: 'The page stays as it was.' },
     replace: {
       title: 'Replace this page?',
       message: 'Your touch-ups on this page will be cleared.',
@@ -179,7 +184,7 @@ export const scan = defineTranslations({
     camera: {
       denied: {
         title: '允许使用相机来扫描',
-        message: '相机权限已关闭。再练卷只用相机拍摄你的试卷。',
+        message: '相机权限已关闭。再练卷只用它拍试卷。',
       },
       failed: { title: '相机没能启动', message: '可能有其他应用正在使用相机，请关闭后再试。' },
       openSettings: '打开设置',
@@ -230,7 +235,9 @@ export const scan = defineTranslations({
       accept: '同意并继续',
     },
     notDownloaded: '这一页还没有下载到手机，联网后会自动显示。',
+    splitHint: { message: '左右不止一页？拆分后打印更清楚。', action: '拆分' },
     updatePage: '更新页面',
+    discardChanges: { title: '放弃本次修改？', message: '这一页将保持原样。' },
     replace: {
       title: '替换这一页？',
       message: '这一页的手动修补将被清除。',

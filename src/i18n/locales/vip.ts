@@ -39,8 +39,6 @@ export const vip = defineTranslations({
     paidTerms: '{{price}} until you cancel.',
     renewalTerms:
       'Renews automatically unless you cancel in your app store at least 24 hours before the period ends.',
-    terms: 'Terms',
-    privacy: 'Privacy',
     welcome: 'VIP is on. Everything is unlocked.',
     storeUnreachable: {
       title: 'Can’t reach the app store',
@@ -123,8 +121,6 @@ export const vip = defineTranslations({
     paidTerms: '{{price}}，可随时取消。',
     renewalTerms:
       '到期后通过应用商店账户自动续费。如需取消，请在试用期或订阅期结束前至少 24 小时到应用商店操作。',
-    terms: '服务条款',
-    privacy: '隐私政策',
     welcome: 'VIP 已开通，全部功能已解锁。',
     storeUnreachable: {
       title: '无法连接应用商店',

@@ -5,7 +5,6 @@ export const word = defineTranslations({
     title: 'Image to Word',
     position: 'Page {{number}} of {{total}}',
     saveStatus: { saved: 'saved', saving: 'saving…', failed: 'not saved' },
-    missing: { title: 'This paper is gone', message: 'It was deleted on another device.' },
     choice: {
       title: 'What about handwriting?',
       message: 'The printed text, tables and figures become a Word file you can edit.',
@@ -72,7 +71,6 @@ export const word = defineTranslations({
     title: '图片转 Word',
     position: '第 {{number}} 页，共 {{total}} 页',
     saveStatus: { saved: '已保存', saving: '保存中…', failed: '未保存' },
-    missing: { title: '这份试卷已不存在', message: '它已在其他设备上被删除。' },
     choice: {
       title: '手写内容怎么处理？',
       message: '文字、表格和插图将转为可编辑的文档。',

@@ -11,7 +11,7 @@ import {
   Screen,
   type IconName,
 } from '@/components/ui';
-import { spacing } from '@/theme';
+import { spacing, useScreenMargin } from '@/theme';
 
 const MIN_ILLUSTRATION_WIDTH = 150;
 const MAX_ILLUSTRATION_WIDTH = 390;
@@ -26,6 +26,7 @@ interface AuthLayoutProps {
 
 /** A gradient with a form on a bottom panel. It scrolls when the keyboard leaves too little room. */
 export function AuthLayout({ header, illustrationIcon, children }: AuthLayoutProps) {
+  const screenMargin = useScreenMargin();
   const insets = useSafeAreaInsets();
   return (
     <Screen background="surface">
@@ -37,7 +38,7 @@ export function AuthLayout({ header, illustrationIcon, children }: AuthLayoutPro
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ flexGrow: 1 }}
         >
-          <Column gap={16} paddingX={spacing.screen} paddingTop={10} paddingBottom={12}>
+          <Column gap={16} paddingX={screenMargin} paddingTop={10} paddingBottom={12}>
             {header}
           </Column>
           {illustrationIcon && <Illustration icon={illustrationIcon} />}

@@ -1,9 +1,11 @@
-import { getTestCode, signInWithTestCode } from '@dev/controls/accountControls';
+import { getTestCode, signInWithTestCode, syncNow } from '@dev/controls/accountControls';
 import { seedPaper } from '@dev/controls/pageControls';
 import { seedDraft } from '@dev/controls/scanControls';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressControl, waitForTask } from '@testing/controls';
 import { createTestImage } from '@testing/images';
 import { renderApp } from '@testing/renderApp';
+import { failRequests } from '@testing/requests';
 import { startTestServer } from '@testing/server';
 import { createTestPlatform, openTestSession, type TestSession } from '@testing/session';
 import { makeVip } from '@testing/vip';
@@ -22,20 +24,16 @@ function openOnlineSession(): Promise<TestSession> {
   return openTestSession(createTestPlatform(server.apiUrl));
 }
 
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function requestCode(phoneNumber: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText('Phone number'), phoneNumber);
-  await pressButton('Send code');
+  await pressControl('Send code');
 }
 
 describe('Welcome', () => {
   test('is shown until the user chooses to go without an account', async () => {
     expect(getInitialState().routes).toEqual([{ name: 'Welcome' }]);
     renderApp((await openTestSession()).session, 'Welcome');
-    await pressButton('Use without account');
+    await pressControl('Use without account');
     expect(getInitialState().routes).toEqual([{ name: 'Tabs' }]);
   });
 
@@ -97,15 +95,15 @@ describe('Me', () => {
 
   test('saves the chosen appearance', async () => {
     renderApp((await openTestSession()).session, 'Tabs', { screen: 'Me' });
-    await pressButton(/Appearance/);
+    await pressControl(/Appearance/);
     fireEvent.press(await screen.findByRole('radio', { name: /Dark/ }));
     expect(preferencesStore.getState().appearance).toBe('dark');
   });
 
   test('opens the server’s privacy page', async () => {
     renderApp((await openTestSession()).session, 'Tabs', { screen: 'Me' });
-    await pressButton(/Help and privacy/);
-    await pressButton(/Privacy Policy/);
+    await pressControl(/Help and privacy/);
+    await pressControl(/Privacy Policy/);
     expect(openBrowserAsync).toHaveBeenCalledWith('http://127.0.0.1:1/privacy?lang=en');
   });
 
@@ -114,10 +112,20 @@ describe('Me', () => {
     await seedPaper(context, {}, [{ original: createTestImage(), processed: createTestImage() }]);
     renderApp(context.session, 'Tabs', { screen: 'Me' });
     await screen.findByLabelText('Papers: 1');
-    await pressButton(/Delete data on this phone/);
-    await pressButton('Delete everything');
+    await pressControl(/Delete data on this phone/);
+    await pressControl('Delete everything');
     await screen.findByText('Your data was deleted.');
     expect(await screen.findByLabelText('Papers: 0')).toBeOnTheScreen();
+  });
+
+  test('says that signing out deletes the uncropped photos', async () => {
+    const context = await openOnlineSession();
+    await signInWithTestCode(context);
+    renderApp(context.session, 'Tabs', { screen: 'Me' });
+
+    await pressControl(/Sign out/);
+
+    expect(screen.getByText(/^The uncropped photos .* are deleted/)).toBeOnTheScreen();
   });
 
   test('names an unfinished scan instead of signing out', async () => {
@@ -125,10 +133,47 @@ describe('Me', () => {
     await signInWithTestCode(context);
     await seedDraft(context, [createTestImage()]);
     renderApp(context.session, 'Tabs', { screen: 'Me' });
-    await pressButton(/Sign out/);
-    await pressButton('Sync and sign out');
+    await pressControl(/Sign out/);
+    await pressControl('Sync and sign out');
     expect(await screen.findByText('1 photo in an unfinished scan')).toBeOnTheScreen();
     expect(context.session.store.getState().account).not.toBeNull();
+  });
+});
+
+describe('a second device', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  async function addPaperAndSync(device: TestSession): Promise<void> {
+    const image = createTestImage();
+    await seedPaper(device, { title: 'Algebra' }, [{ original: image, processed: image }]);
+    await syncNow(device);
+  }
+
+  test('offers Retry, not the empty state, when its first sync fails', async () => {
+    const [firstDevice, secondDevice] = [await openOnlineSession(), await openOnlineSession()];
+    const emailAddress = await signInWithTestCode(firstDevice);
+    await addPaperAndSync(firstDevice);
+    const reconnect = failRequests(/sync/);
+    await signInWithTestCode(secondDevice, emailAddress);
+    renderApp(secondDevice.session, 'Tabs');
+    await screen.findByText('Can’t sync yet');
+
+    reconnect();
+    await pressControl('Retry');
+
+    expect(await screen.findByText('Algebra')).toBeOnTheScreen();
+  });
+
+  test('fetches the other’s changes when the Papers tab is opened', async () => {
+    const [firstDevice, secondDevice] = [await openOnlineSession(), await openOnlineSession()];
+    await signInWithTestCode(secondDevice, await signInWithTestCode(firstDevice));
+    await syncNow(secondDevice);
+    await addPaperAndSync(firstDevice);
+    renderApp(secondDevice.session, 'Tabs', { screen: 'Me' });
+
+    await pressControl('Papers', 'tab');
+
+    expect(await screen.findByText('Algebra')).toBeOnTheScreen();
   });
 });
 
@@ -136,7 +181,7 @@ test('the deletion of the account closes the open screens and says why', async (
   const context = await openOnlineSession();
   await signInWithTestCode(context);
   renderApp(context.session, 'Paywall');
-  await act(context.session.deleteAccount);
+  await waitForTask(context.session.deleteAccount());
   expect(await screen.findByText('Your account and its data were deleted.')).toBeOnTheScreen();
   expect(await screen.findByRole('tab', { name: 'Me' })).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,11 +11,12 @@ import {
   IconButton,
   PlainHeader,
   ToolButton,
+  useAndroidBackButton,
 } from '@/components/ui';
 import { countPages, countRemainingPages } from '@/domain/scan';
 import { useDraftSheets } from '@/hooks/useDraft';
-import type { ScreenProps } from '@/navigation/routes';
 import { createDividers } from '@/imaging/splitSheet';
+import type { ScreenProps } from '@/navigation/routes';
 import {
   deleteDraftSheet,
   editDraftSheet,
@@ -30,6 +32,7 @@ import { SheetTools } from './editor/SheetTools';
 import { MODE_ICONS } from './ModePicker';
 import { QueryFallback } from './QueryFallback';
 import { formatPageNumbers, SheetStrip } from './SheetStrip';
+import { SplitHint } from './SplitHint';
 import { UploadNoticeSheet } from './UploadNoticeSheet';
 import { useDraftAction } from './useDraftAction';
 import { useScanConfirmation, type ScanConfirmation } from './useScanConfirmation';
@@ -55,6 +58,14 @@ function Adjust({ navigation, sheets, confirmation }: AdjustProps) {
   const remainingPageCount = countRemainingPages(sheets);
   const { finishedPageCount } = confirmation;
   const isSaving = finishedPageCount !== null;
+
+  /** Leaving during the save would drop the user on the camera, with the paper unopened. */
+  function goBack(): void {
+    if (isSaving) return;
+    if (panel === 'tools') navigation.goBack();
+    else setPanel('tools');
+  }
+  useAndroidBackButton(goBack, useIsFocused());
 
   function editSheet(edit: EditSheet): void {
     runDraftAction((storage) => editDraftSheet(storage, sheet.id, edit));
@@ -87,10 +98,11 @@ function Adjust({ navigation, sheets, confirmation }: AdjustProps) {
 
   function renderPanel() {
     if (isSaving) return <ProgressPanel finishedCount={finishedPageCount} pageCount={pageCount} />;
-    if (panel === 'split')
+    if (panel === 'split') {
       return (
         <SplitPanel sheet={sheet} remainingPageCount={remainingPageCount} onEdit={editSheet} />
       );
+    }
     if (panel === 'reorder') {
       return (
         <ReorderPanel
@@ -118,7 +130,7 @@ function Adjust({ navigation, sheets, confirmation }: AdjustProps) {
           count: countPages([sheet]),
           pageCount,
         })}
-        onBack={navigation.goBack}
+        onBack={goBack}
         actions={
           <>
             {sheets.length > 1 && (
@@ -139,7 +151,11 @@ function Adjust({ navigation, sheets, confirmation }: AdjustProps) {
         }
       />
       <Column flex={1} style={{ pointerEvents: isSaving ? 'none' : 'auto' }}>
-        <SheetEditor sheet={sheet} onEdit={editSheet} onRetake={retakeSheet} />
+        <SheetEditor sheet={sheet} onEdit={editSheet} onRetake={retakeSheet}>
+          {panel === 'tools' && remainingPageCount > 0 && (
+            <SplitHint sheet={sheet} onSplit={openSplitPanel} />
+          )}
+        </SheetEditor>
         <SheetStrip
           sheets={sheets}
           selectedIndex={index}

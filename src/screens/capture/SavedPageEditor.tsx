@@ -1,8 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomPanel, Button, ConfirmDialog, FieldError, PlainHeader } from '@/components/ui';
+import {
+  BottomPanel,
+  Button,
+  ConfirmDialog,
+  FieldError,
+  PlainHeader,
+  useAndroidBackButton,
+} from '@/components/ui';
+import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
 import type { Sheet } from '@/domain/scan';
 import { useLocalMutation, useLocalQuery } from '@/hooks/useLocalQuery';
 import { areQuadsEqual } from '@/imaging/quad';
@@ -37,13 +45,23 @@ function LoadedPageEditor({
   const replace = useLocalMutation((workspace) => replaceSavedPage(workspace, page, sheet));
   const isUnchanged = isSamePage(sheet, page.sheet);
 
+  useEffect(() => {
+    if (replace.isSuccess) navigation.goBack();
+  }, [navigation, replace.isSuccess]);
+
+  function closeCamera(): void {
+    if (startsWithCamera && isUnchanged) navigation.goBack();
+    else setIsRetaking(false);
+  }
+  useAndroidBackButton(closeCamera, isRetaking);
+
   function editSheet(edit: EditSheet): void {
     setSheet((current) => ({ ...current, ...edit(current) }));
   }
 
   function replacePage(): void {
     setIsWarning(false);
-    replace.mutate(undefined, { onSuccess: () => navigation.goBack() });
+    replace.mutate();
   }
 
   function applyChanges(): void {
@@ -59,9 +77,7 @@ function LoadedPageEditor({
           setSheet(retaken);
           setIsRetaking(false);
         }}
-        onClose={() =>
-          startsWithCamera && isUnchanged ? navigation.goBack() : setIsRetaking(false)
-        }
+        onClose={closeCamera}
       />
     );
   }
@@ -92,6 +108,11 @@ function LoadedPageEditor({
         confirmLabel={t('replace.confirm')}
         onConfirm={replacePage}
         onCancel={() => setIsWarning(false)}
+      />
+      <UnsavedChangesGuard
+        hasChanges={!isUnchanged && !replace.isSuccess}
+        title={t('discardChanges.title')}
+        message={t('discardChanges.message')}
       />
     </>
   );

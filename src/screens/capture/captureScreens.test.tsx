@@ -1,6 +1,7 @@
 import { seedPaper } from '@dev/controls/pageControls';
 import { seedDraft } from '@dev/controls/scanControls';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressControl } from '@testing/controls';
 import { createTestImage } from '@testing/images';
 import { createPhotoFile, createTestPhoto, listCoordinates, TILTED_PAGE } from '@testing/photos';
 import { layOutMeasuredAreas, renderApp } from '@testing/renderApp';
@@ -30,10 +31,6 @@ function setCameraGranted(granted: boolean): void {
 
 function createPhotos(...widths: number[]): Uint8Array[] {
   return widths.map((width) => createTestImage([], 'white', { width, height: 60 }));
-}
-
-async function pressButton(name: string): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function openAdjust(photos: Uint8Array[], overrides: Partial<Sheet> = {}) {
@@ -68,8 +65,8 @@ describe('Capture', () => {
     renderApp((await openTestSession()).session, 'Capture');
     await screen.findByText('Allow the camera to scan');
 
-    await userEvent.press(screen.getByRole('radio', { name: 'Notes' }));
-    await pressButton('Import from photos');
+    await pressControl('Notes', 'radio');
+    await pressControl('Import from photos');
 
     expect(await screen.findByText('Clean up 1 page')).toBeOnTheScreen();
   });
@@ -78,7 +75,7 @@ describe('Capture', () => {
     renderApp((await openTestSession()).session, 'Capture');
     const camera = await waitFor(() => screen.UNSAFE_getByType('CameraView' as never));
 
-    await act(() => camera.props.onMountError({ message: 'Camera is in use' }));
+    act(() => camera.props.onMountError({ message: 'Camera is in use' }));
 
     expect(screen.getByText('The camera didn’t start')).toBeOnTheScreen();
   });
@@ -96,7 +93,7 @@ describe('Capture', () => {
     platform.documents.isFull = true;
     renderApp(session, 'Capture');
 
-    await pressButton('Import from photos');
+    await pressControl('Import from photos');
 
     expect(await screen.findByText(/^A photo wasn’t saved/)).toBeOnTheScreen();
   });
@@ -104,7 +101,7 @@ describe('Capture', () => {
   test('Word mode opens the Paywall for a free user', async () => {
     renderApp((await openTestSession()).session, 'Capture');
 
-    await userEvent.press(await screen.findByRole('radio', { name: 'Word, VIP' }));
+    await pressControl('Word, VIP', 'radio');
 
     expect(await screen.findByText(/Restore purchases/)).toBeOnTheScreen();
   });
@@ -114,8 +111,8 @@ describe('Capture', () => {
     await seedDraft({ workspace }, createPhotos(40));
     renderApp(session, 'Capture');
 
-    await pressButton('Start a new scan');
-    await pressButton('Discard');
+    await pressControl('Start a new scan');
+    await pressControl('Discard');
 
     await screen.findByRole('button', { name: 'Take photo' });
     expect(await listDraftSheets(workspace)).toEqual([]);
@@ -143,8 +140,8 @@ describe('Adjust', () => {
       detectedCorners: TILTED_PAGE,
     });
 
-    await pressButton('Full photo');
-    await pressButton('Find edges');
+    await pressControl('Full photo');
+    await pressControl('Find edges');
 
     await screen.findByText('Full photo');
     expect((await listSheets())[0]!.corners).toEqual(TILTED_PAGE);
@@ -153,18 +150,35 @@ describe('Adjust', () => {
   test('a sheet that is split in three counts as three pages', async () => {
     await openAdjust(createPhotos(40));
 
-    await pressButton('Split A3');
-    await userEvent.press(screen.getByRole('radio', { name: '3 pages' }));
-    await pressButton('Done');
+    await pressControl('Split A3');
+    await pressControl('3 pages', 'radio');
+    await pressControl('Done');
 
     expect(await screen.findByText('Erase 3 pages')).toBeOnTheScreen();
+  });
+
+  test('a landscape photo offers to split it', async () => {
+    await openAdjust(createPhotos(85));
+
+    await pressControl('Split');
+
+    expect(await screen.findByText('Pages 1–2 of 2')).toBeOnTheScreen();
+  });
+
+  test('Back closes the open panel and stays in Adjust', async () => {
+    await openAdjust(createPhotos(40, 41));
+    await pressControl('Reorder pages');
+
+    await pressControl('Back');
+
+    expect(screen.getByText('Erase 2 pages')).toBeOnTheScreen();
   });
 
   test('the selection follows a page that is moved', async () => {
     await openAdjust(createPhotos(40, 41));
 
-    await pressButton('Reorder pages');
-    await pressButton('Move later');
+    await pressControl('Reorder pages');
+    await pressControl('Move later');
 
     expect(await screen.findByText('Page 2 of 2')).toBeOnTheScreen();
   });
@@ -172,8 +186,8 @@ describe('Adjust', () => {
   test('deleting the only page returns to the camera', async () => {
     await openAdjust(createPhotos(40));
 
-    await pressButton('Delete page');
-    await pressButton('Delete');
+    await pressControl('Delete page');
+    await pressControl('Delete');
 
     expect(await screen.findByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
   });
@@ -181,8 +195,8 @@ describe('Adjust', () => {
   test('retaking a blurred photo keeps its position', async () => {
     const { listSheets } = await openAdjust(createPhotos(40, 41), { defect: 'blurred' });
 
-    await pressButton('Retake it');
-    await pressButton('Import from photos');
+    await pressControl('Retake it');
+    await pressControl('Import from photos');
 
     await waitFor(async () =>
       expect((await listSheets()).map(({ width }) => width)).toEqual([240, 41]),
@@ -193,7 +207,7 @@ describe('Adjust', () => {
     preferencesStore.setState({ hasSeenUploadNotice: false });
     const { listSheets } = await openAdjust(createPhotos(40));
 
-    await pressButton('Erase 1 page');
+    await pressControl('Erase 1 page');
 
     expect(await screen.findByText('Before your first page')).toBeOnTheScreen();
     expect(await listSheets()).toHaveLength(1);
@@ -203,7 +217,7 @@ describe('Adjust', () => {
     const { platform } = await openAdjust(createPhotos(40));
     platform.documents.isFull = true;
 
-    await pressButton('Erase 1 page');
+    await pressControl('Erase 1 page');
 
     expect(await screen.findByText(/Your photos are safe/)).toBeOnTheScreen();
   });
@@ -223,10 +237,21 @@ describe('a saved page', () => {
     const { session, workspace, page } = await createSavedPage();
     renderApp(session, 'RetakePage', { pageId: page.id });
 
-    await pressButton('Import from photos');
-    await pressButton('Update page');
+    await pressControl('Import from photos');
+    await pressControl('Update page');
 
     await waitFor(async () => expect((await findPage(workspace, page.id))?.status).toBe('pending'));
+  });
+
+  test('asks before a retaken photo is dropped', async () => {
+    const { session, page } = await createSavedPage();
+    renderApp(session, 'RetakePage', { pageId: page.id });
+    await pressControl('Import from photos');
+    await screen.findByText('Update page');
+
+    await pressControl('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   test('warns before a change clears its touch-ups', async () => {
@@ -237,8 +262,8 @@ describe('a saved page', () => {
     );
     renderApp(session, 'AdjustPage', { pageId: page.id });
 
-    await pressButton('Rotate');
-    await pressButton('Update page');
+    await pressControl('Rotate');
+    await pressControl('Update page');
 
     expect(screen.getByText('Your touch-ups on this page will be cleared.')).toBeOnTheScreen();
   });

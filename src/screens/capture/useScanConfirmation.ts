@@ -31,7 +31,7 @@ export function useScanConfirmation(
   const [finishedPageCount, setFinishedPageCount] = useState(0);
   const save = useLocalMutation(saveDraftAsPaper);
 
-  function proceed(): void {
+  function submitDraft(): void {
     if (mode === 'mistake') return navigation.navigate('QuestionCrop', {});
     const now = new Date();
     const title = t(`modes.${mode}.defaultTitle`, { date: formatDate(now), time: formatTime(now) });
@@ -51,14 +51,14 @@ export function useScanConfirmation(
     );
   }
 
-  function proceedAfterNotice(): void {
-    if (mode === 'notes' || hasSeenUploadNotice) proceed();
+  function submitAfterNotice(): void {
+    if (mode === 'notes' || hasSeenUploadNotice) submitDraft();
     else setIsNoticeVisible(true);
   }
-  const proceedAsVip = useVipGate(proceedAfterNotice);
+  const submitAsVip = useVipGate(submitAfterNotice);
 
   return {
-    confirm: mode === 'word' ? proceedAsVip : proceedAfterNotice,
+    confirm: mode === 'word' ? submitAsVip : submitAfterNotice,
     finishedPageCount: save.isPending || save.isSuccess ? finishedPageCount : null,
     hasFailed: save.isError,
     uploadNotice: {
@@ -67,7 +67,7 @@ export function useScanConfirmation(
       onAccept() {
         preferencesStore.setState({ hasSeenUploadNotice: true });
         setIsNoticeVisible(false);
-        proceed();
+        submitDraft();
       },
     },
   };

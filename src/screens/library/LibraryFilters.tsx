@@ -1,32 +1,27 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   Chip,
   ChipRow,
-  OptionCard,
+  OptionGridSheet,
   Row,
   SelectField,
-  Sheet,
-  SubjectIcon,
-  Text,
+  useSubjectOptions,
+  type GridOption,
 } from '@/components/ui';
 import { GRADES, TERMS, type LibraryFilter } from '@/domain/library';
-import { SUBJECTS } from '@/domain/subject';
 import { useEditions } from '@/hooks/useLibrary';
 
-interface FilterOption<Value> {
-  value: Value;
-  label: string;
+interface FilterOption<Value> extends GridOption<Value> {
   /** Replaces `label` in the closed field. */
   shortLabel?: string;
-  leading?: ReactNode;
 }
 
 interface FilterFieldProps<Value> {
   label: string;
   options: FilterOption<Value>[];
-  columnCount: number;
+  columnCount: 2 | 3;
   /** The field's share of the header's width. */
   flex?: number;
   value: Value | null;
@@ -46,41 +41,26 @@ function FilterField<Value extends string | number>({
   const [isOpen, setIsOpen] = useState(false);
   const choices: FilterOption<Value | null>[] = [{ value: null, label: t('all') }, ...options];
   const current = choices.find((choice) => choice.value === value);
-  // Leaves room for the gaps, and too little for another column.
-  const columnWidth = `${100 / (columnCount + 0.5)}%` as const;
+
   return (
     <>
       <SelectField
         variant="header"
         flex={flex}
-        gap={2}
         paddingX={11}
         label={label}
         value={current?.shortLabel ?? current?.label ?? String(value)}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet visible={isOpen} onClose={() => setIsOpen(false)} title={label}>
-        <Row wrap role="radiogroup" gap={10} align="stretch">
-          {choices.map((choice) => (
-            <OptionCard
-              key={`option-${choice.value}`}
-              label={choice.label}
-              selected={choice === current}
-              justify={choice.leading ? 'flex-start' : 'center'}
-              gap={10}
-              paddingX={10}
-              style={{ flexBasis: choice.value === null ? '100%' : columnWidth, flexGrow: 1 }}
-              onPress={() => {
-                setIsOpen(false);
-                onChange(choice.value);
-              }}
-            >
-              {choice.leading}
-              <Text variant="strong">{choice.label}</Text>
-            </OptionCard>
-          ))}
-        </Row>
-      </Sheet>
+      <OptionGridSheet
+        visible={isOpen}
+        title={label}
+        options={choices}
+        columnCount={columnCount}
+        value={value}
+        onSelect={onChange}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }
@@ -93,17 +73,14 @@ interface FilterProps {
 export function FilterFields({ filter, onChange }: FilterProps) {
   const { t } = useTranslation(['library', 'common']);
   const { data: editions = [] } = useEditions();
+  const subjectOptions = useSubjectOptions();
   return (
     <Row gap={8} align="stretch">
       <FilterField
         label={t('common:subject')}
         flex={1.3}
         columnCount={2}
-        options={SUBJECTS.map((subject) => ({
-          value: subject,
-          label: t(`common:subjects.${subject}`),
-          leading: <SubjectIcon subject={subject} size={32} />,
-        }))}
+        options={subjectOptions}
         value={filter.subject}
         onChange={(subject) => onChange({ ...filter, subject })}
       />

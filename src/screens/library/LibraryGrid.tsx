@@ -18,7 +18,7 @@ import {
 } from '@/components/ui';
 import { useLibraryDownloads } from '@/hooks/useLibraryDownloads';
 import { useIsVip } from '@/hooks/useVip';
-import { spacing } from '@/theme';
+import { spacing, useIsCompactWidth, useScreenMargin } from '@/theme';
 
 import { LIBRARY_CARD_HEIGHT, LibraryCard } from './LibraryCard';
 
@@ -26,7 +26,10 @@ const MIN_COLUMN_WIDTH = 190;
 const CELL_PADDING = spacing.betweenCards / 2;
 
 function useColumnCount(): number {
-  return Math.max(2, Math.floor(useWindowDimensions().width / MIN_COLUMN_WIDTH));
+  const { width, fontScale } = useWindowDimensions();
+  const contentWidth = width - 2 * useScreenMargin();
+  const minColumnCount = useIsCompactWidth() ? 1 : 2;
+  return Math.max(minColumnCount, Math.floor(contentWidth / (MIN_COLUMN_WIDTH * fontScale)));
 }
 
 export function LibraryGridSkeleton() {
@@ -75,12 +78,13 @@ export function LibraryGrid({
   onRefresh,
 }: LibraryGridProps) {
   const { t } = useTranslation(['library', 'common']);
+  const screenMargin = useScreenMargin();
   const navigation = useNavigation();
   const downloads = useLibraryDownloads();
   const columnCount = useColumnCount();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  async function refresh() {
+  async function refreshListings() {
     setIsRefreshing(true);
     await onRefresh();
     setIsRefreshing(false);
@@ -116,12 +120,12 @@ export function LibraryGrid({
       onEndReached={nextPageStatus === 'available' ? onLoadNextPage : undefined}
       onEndReachedThreshold={1}
       refreshing={isRefreshing}
-      onRefresh={refresh}
+      onRefresh={refreshListings}
       // A refresh must show the newest papers, not keep the previous first row.
       maintainVisibleContentPosition={{ disabled: true }}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={{
-        paddingHorizontal: spacing.screen - CELL_PADDING,
+        paddingHorizontal: screenMargin - CELL_PADDING,
         paddingBottom: spacing.listEnd,
       }}
     />

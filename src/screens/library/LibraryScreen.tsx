@@ -14,7 +14,7 @@ import {
 } from '@/components/ui';
 import { EMPTY_LIBRARY_FILTER, isFilterEmpty, type LibraryFilter } from '@/domain/library';
 import { useLibraryListing, useLibraryReload } from '@/hooks/useLibrary';
-import { spacing } from '@/theme';
+import { useScreenMargin } from '@/theme';
 
 import { FilterFields, TermChips } from './LibraryFilters';
 import { LibraryGrid, LibraryGridSkeleton } from './LibraryGrid';
@@ -62,6 +62,7 @@ function getNextPageStatus(query: ReturnType<typeof useLibraryListing>) {
 
 function LibraryResults({ filter, onClear }: { filter: LibraryFilter; onClear: () => void }) {
   const { t } = useTranslation(['library', 'common']);
+  const screenMargin = useScreenMargin();
   const query = useLibraryListing(filter);
   const reload = useLibraryReload();
   const listings = query.data?.pages;
@@ -78,7 +79,7 @@ function LibraryResults({ filter, onClear }: { filter: LibraryFilter; onClear: (
   return (
     <>
       {query.isRefetchError && (
-        <Column paddingX={spacing.screen} paddingBottom={8}>
+        <Column paddingX={screenMargin} paddingBottom={8}>
           <StatusBanner
             icon="wifi-off"
             message={t('reloadFailed')}

@@ -2,7 +2,16 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, ConfirmDialog, Icon, Row, Text, useToast, type IconName } from '@/components/ui';
+import {
+  Column,
+  ConfirmDialog,
+  Icon,
+  Row,
+  StatusBanner,
+  Text,
+  useToast,
+  type IconName,
+} from '@/components/ui';
 import { useIsBefore } from '@/hooks/useCountdown';
 import { useSession } from '@/hooks/useSession';
 import { signOutIfSynced, type UnsyncedWork } from '@/services/session/safeSignOut';
@@ -71,7 +80,11 @@ export function SignOutDialog({ onClose }: { onClose: () => void }) {
       onConfirm={signOut.mutate}
       onCancel={onClose}
     >
-      {isWarning && <UnsyncedWorkList work={unsyncedWork} />}
+      {isWarning ? (
+        <UnsyncedWorkList work={unsyncedWork} />
+      ) : (
+        <StatusBanner tone="info" icon="image" message={t('signOut.sourcePhotos')} />
+      )}
     </ConfirmDialog>
   );
 }

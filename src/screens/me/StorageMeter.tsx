@@ -34,9 +34,11 @@ export function StorageMeter() {
   const legend = segments.filter(({ name, bytes }) => name !== 'other' || bytes > 0);
   return (
     <Column accessible gap={8}>
-      <Row justify="space-between">
+      <Row gap={8} justify="space-between">
         <Text variant="label">{t('storageUsed')}</Text>
-        <Text variant="label">{usage && formatByteCount(totalBytes)}</Text>
+        <Text variant="label" style={{ flexShrink: 0 }}>
+          {usage && formatByteCount(totalBytes)}
+        </Text>
       </Row>
       <Row
         clip

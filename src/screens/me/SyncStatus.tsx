@@ -13,6 +13,7 @@ import {
 } from '@/hooks/useAccount';
 import { formatSyncTime } from '@/i18n/formatSyncTime';
 import type { Tone } from '@/theme';
+import { useIsCompactWidth } from '@/theme';
 
 interface SyncSummary {
   icon: IconName;
@@ -95,6 +96,7 @@ function SyncButton() {
 
 export function SyncStatus() {
   const { icon, tone, title, detail, advice } = useSyncSummary();
+  const isCompact = useIsCompactWidth();
   return (
     <Column gap={10}>
       <Row gap={12}>
@@ -105,13 +107,14 @@ export function SyncStatus() {
             {detail}
           </Text>
         </Column>
-        <SyncButton />
+        {!isCompact && <SyncButton />}
       </Row>
       {advice && (
         <Text variant="caption" color={tone === 'danger' ? 'danger' : 'warning'}>
           {advice}
         </Text>
       )}
+      {isCompact && <SyncButton />}
     </Column>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCaretScroll } from '@/components/keyboard/useCaretScroll';
 import {
   BottomPanel,
   Button,
@@ -20,6 +21,7 @@ import type { MistakeDetails } from '@/domain/mistake';
 import { useLocalMutation } from '@/hooks/useLocalQuery';
 import type { ScreenProps } from '@/navigation/routes';
 import { updateMistakeDetails, type Mistake } from '@/services/mistakes/mistakes';
+import { spacing } from '@/theme';
 
 import { CropImage } from './shared/CropImage';
 import { TagChips, TextFields } from './shared/DetailFields';
@@ -28,6 +30,7 @@ import { MistakeLoader } from './shared/MistakeLoader';
 function MistakeForm({ mistake }: { mistake: Mistake }) {
   const { t } = useTranslation(['mistakes', 'common']);
   const navigation = useNavigation();
+  const { scrollRef, contentRef, scrollHandlers, followCaret } = useCaretScroll();
   const [changes, setChanges] = useState<Partial<MistakeDetails>>({});
   const savedDetails: MistakeDetails = {
     subject: mistake.subject,
@@ -48,26 +51,32 @@ function MistakeForm({ mistake }: { mistake: Mistake }) {
   return (
     <Screen>
       <GradientHeader title={t('edit.title')} onClose={navigation.goBack} />
-      <ScrollBody>
-        <Card padding={10}>
-          <CropImage mistake={mistake} version="answered" minAspectRatio={2.6} />
-        </Card>
-        <Card gap={12}>
-          <Column gap={6}>
-            <FieldLabel>{t('common:subject')}</FieldLabel>
-            <SubjectPicker
-              value={details.subject}
-              onChange={(subject) => editDetails({ subject })}
+      <ScrollBody ref={scrollRef} scrollEventThrottle={16} {...scrollHandlers}>
+        <Column ref={contentRef} collapsable={false} gap={spacing.betweenCards}>
+          <Card padding={10}>
+            <CropImage mistake={mistake} version="answered" minAspectRatio={2.6} />
+          </Card>
+          <Card gap={12}>
+            <Column gap={6}>
+              <FieldLabel>{t('common:subject')}</FieldLabel>
+              <SubjectPicker
+                value={details.subject}
+                onChange={(subject) => editDetails({ subject })}
+              />
+            </Column>
+            <Column gap={2}>
+              <FieldLabel>{t('tags.title')}</FieldLabel>
+              <Row wrap style={{ columnGap: 8 }}>
+                <TagChips details={details} onChange={editDetails} />
+              </Row>
+            </Column>
+            <TextFields
+              details={details}
+              onChange={editDetails}
+              onFieldFocus={(viewRef) => followCaret(viewRef, 1)}
             />
-          </Column>
-          <Column gap={2}>
-            <FieldLabel>{t('tags.title')}</FieldLabel>
-            <Row wrap style={{ columnGap: 8 }}>
-              <TagChips details={details} onChange={editDetails} />
-            </Row>
-          </Column>
-          <TextFields details={details} onChange={editDetails} />
-        </Card>
+          </Card>
+        </Column>
       </ScrollBody>
       <BottomPanel>
         {save.isError && <FieldError message={t('common:saveFailed')} />}

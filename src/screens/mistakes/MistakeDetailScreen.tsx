@@ -71,7 +71,7 @@ function MistakeDetail({ mistake }: { mistake: Mistake }) {
   const showFailure = () => showToast({ tone: 'error', message: t('common:saveFailed') });
 
   // The toast's Undo may be pressed after this screen is gone, when only the promise reports back.
-  function undo(attemptId: string): void {
+  function revertAttempt(attemptId: string): void {
     undoing
       .mutateAsync(attemptId)
       .then(() => showToast({ message: t('attempt.undone') }), showFailure);
@@ -82,7 +82,7 @@ function MistakeDetail({ mistake }: { mistake: Mistake }) {
       const message = t(correct ? 'attempt.loggedRight' : 'attempt.loggedWrong');
       showToast({
         message: isNewlyMastered ? t('attempt.loggedMastered') : message,
-        action: { label: t('common:undo'), onPress: () => undo(attemptId) },
+        action: { label: t('common:undo'), onPress: () => revertAttempt(attemptId) },
       });
     }, showFailure);
   }
@@ -119,7 +119,7 @@ function MistakeDetail({ mistake }: { mistake: Mistake }) {
           )}
         </AnimatedEntrance>
         <AnimatedEntrance index={2}>
-          <HistoryCard state={mistake} attempts={attempts ?? []} onUndo={undo} />
+          <HistoryCard state={mistake} attempts={attempts ?? []} onUndo={revertAttempt} />
         </AnimatedEntrance>
       </ScrollBody>
       <BottomPanel>

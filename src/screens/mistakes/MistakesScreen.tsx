@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FirstSyncFallback } from '@/components/FirstSyncFallback';
 import { Column, GradientHeader, IconButton, Screen } from '@/components/ui';
 import { EMPTY_FILTER, resolveTags } from '@/domain/mistake';
 import { useMistakeCounts } from '@/hooks/useMistakes';
@@ -34,7 +35,9 @@ export function MistakesScreen() {
     return (
       <Screen>
         <GradientHeader title={t('title')} subtitle={t('empty.subtitle')} />
-        <EmptyNotebook />
+        <FirstSyncFallback>
+          <EmptyNotebook />
+        </FirstSyncFallback>
       </Screen>
     );
   }

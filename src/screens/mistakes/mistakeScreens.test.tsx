@@ -1,4 +1,5 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { waitForTask } from '@testing/controls';
 import { PDFDocument } from 'pdf-lib/cjs';
 
 import { deleteMistakes } from '@/services/mistakes/mistakes';
@@ -28,7 +29,7 @@ beforeEach(async () => {
   ({ session, workspace, platform } = await openTestSession());
 });
 
-async function press(label: string | RegExp): Promise<void> {
+async function pressLabel(label: string | RegExp): Promise<void> {
   fireEvent.press(await screen.findByLabelText(label));
 }
 
@@ -39,9 +40,9 @@ function renderTab(): void {
 async function selectAll(expectedCount: number): Promise<void> {
   renderTab();
   await screen.findAllByLabelText(CARD_LABEL);
-  await press('Select mistakes');
+  await pressLabel('Select mistakes');
   await screen.findByRole('button', { name: 'Select all', disabled: false });
-  await press('Select all');
+  await pressLabel('Select all');
   await screen.findByRole('heading', { name: `${expectedCount} selected` });
 }
 
@@ -50,7 +51,7 @@ describe('Question Crop', () => {
     const { paperId } = await seedPaper({ workspace }, {}, [createMarkedPage()]);
     renderApp(session, 'QuestionCrop', { paperId });
     await layOutMeasuredAreas();
-    await press('Add a box');
+    await pressLabel('Add a box');
   }
 
   test('a screen reader user adds, moves and saves a box without dragging', async () => {
@@ -58,18 +59,18 @@ describe('Question Crop', () => {
     fireEvent(await screen.findByLabelText('Box 1'), 'accessibilityAction', {
       nativeEvent: { actionName: 'moveDown' },
     });
-    await press('Save 1 mistake');
+    await pressLabel('Save 1 mistake');
     await screen.findByLabelText(CARD_LABEL);
     expect((await listMistakes({ workspace }))[0]?.cropRect.y).toBeCloseTo(0.14);
   });
 
   test('a suggested tag is created and assigned in one press', async () => {
     await renderWithBox();
-    await press('Add tag');
-    await press('Careless');
+    await pressLabel('Add tag');
+    await pressLabel('Careless');
     await screen.findAllByRole('checkbox', { name: 'Careless', checked: true });
-    await press('Done');
-    await press('Save 1 mistake');
+    await pressLabel('Done');
+    await pressLabel('Save 1 mistake');
     expect(await screen.findByLabelText(/^Math mistake, Careless, /)).toBeOnTheScreen();
   });
 
@@ -77,14 +78,14 @@ describe('Question Crop', () => {
     await renderWithBox();
     fireEvent.changeText(await screen.findByLabelText('Answer'), '75°');
     platform.documents.isFull = true;
-    await press('Save 1 mistake');
+    await pressLabel('Save 1 mistake');
     await screen.findByText(/^Nothing was saved/);
     expect(screen.getByLabelText('Answer')).toHaveDisplayValue('75°');
   });
 
   test('leaving with a box asks first', async () => {
     await renderWithBox();
-    await press('Back');
+    await pressLabel('Back');
     expect(await screen.findByText('Discard this box?')).toBeOnTheScreen();
   });
 });
@@ -98,31 +99,32 @@ describe('the Mistakes tab', () => {
   test('clears a filter that matches nothing', async () => {
     await seedMistake(workspace);
     renderTab();
-    await press('Mastered');
-    await press('Clear filters');
+    await pressLabel('Mastered');
+    await pressLabel('Clear filters');
     expect(await screen.findByLabelText(CARD_LABEL)).toBeOnTheScreen();
   });
 
   test('stops filtering by a tag that is deleted', async () => {
     await seedNotebook(workspace, [{ tagNames: ['Geometry'] }, {}]);
     renderTab();
-    await press('Tags');
-    await press('Geometry');
-    await screen.findByLabelText('Math, 1 mistake');
-    await press('Edit Geometry');
-    await press('Delete tag');
-    await press('Delete');
+    await pressLabel('Tags');
+    await pressLabel('Geometry');
+    await screen.findByLabelText('Math, 1 mistake', { includeHiddenElements: true });
+    await pressLabel('Edit Geometry');
+    await pressLabel('Delete tag');
+    await pressLabel('Delete');
+    await pressLabel('Done');
     expect(await screen.findByLabelText('Math, 2 mistakes')).toBeOnTheScreen();
   });
 
   test('renames and recolours a tag', async () => {
     await seedMistake(workspace, { tagNames: ['Geometry'] });
     renderTab();
-    await press('Tags');
-    await press('Edit Geometry');
+    await pressLabel('Tags');
+    await pressLabel('Edit Geometry');
     fireEvent.changeText(await screen.findByLabelText('Tag name'), 'Triangles');
-    await press('Purple');
-    await press('Save');
+    await pressLabel('Purple');
+    await pressLabel('Save');
     await screen.findByLabelText('Edit Triangles');
     expect(await listTags(workspace)).toMatchObject([{ name: 'Triangles', color: '#9061e8' }]);
   });
@@ -130,15 +132,15 @@ describe('the Mistakes tab', () => {
   test('selects the mistakes of one subject', async () => {
     await seedNotebook(workspace, [{}, {}, { subject: 'physics' }]);
     await selectAll(3);
-    await press('Select all in Math');
+    await pressLabel('Select all in Math');
     expect(screen.getByRole('heading', { name: '1 selected' })).toBeOnTheScreen();
   });
 
   test('deletes the selected mistakes after a confirmation', async () => {
     await seedNotebook(workspace, [{}, {}]);
     await selectAll(2);
-    await press('Delete selected');
-    await press('Delete');
+    await pressLabel('Delete selected');
+    await pressLabel('Delete');
     expect(await screen.findByText('No mistakes yet')).toBeOnTheScreen();
   });
 });
@@ -147,7 +149,7 @@ describe('Build PDF', () => {
   test('opens the Paywall for a free user', async () => {
     await seedMistake(workspace);
     await selectAll(1);
-    await press('Build PDF');
+    await pressLabel('Build PDF');
     expect(await screen.findByText(/^Restore purchase/)).toBeOnTheScreen();
   });
 
@@ -156,8 +158,8 @@ describe('Build PDF', () => {
     makeVip(session);
     await seedMistake(workspace);
     await selectAll(1);
-    await press('Build PDF');
-    await press('Share PDF');
+    await pressLabel('Build PDF');
+    await pressLabel('Share PDF');
     await waitFor(() =>
       expect(platform.output.deliveries).toMatchObject([{ mimeType: 'application/pdf' }]),
     );
@@ -194,14 +196,14 @@ describe('Mistake Detail', () => {
     });
     await screen.findByLabelText('Show answer');
     expect(screen.queryByText('75°')).toBeNull();
-    await press('Show answer');
+    await pressLabel('Show answer');
     expect(screen.getByText('75°')).toBeOnTheScreen();
   });
 
   test('enlarges the restored blank', async () => {
     renderApp(session, 'MistakeDetail', { mistakeId: await seedMistake(workspace) });
-    await press('Restore blank');
-    await press('Enlarge');
+    await pressLabel('Restore blank');
+    await pressLabel('Enlarge');
     await layOutMeasuredAreas();
     expect(await screen.findByRole('radio', { name: 'Blank', checked: true })).toBeOnTheScreen();
   });
@@ -210,7 +212,7 @@ describe('Mistake Detail', () => {
     renderApp(session, 'MistakeDetail', {
       mistakeId: await seedMistake(workspace, { attempts: [RIGHT, RIGHT] }),
     });
-    await press('Got it wrong');
+    await pressLabel('Got it wrong');
     await screen.findByText('0 of 3 in a row');
     fireEvent.press(await screen.findByText('Undo'));
     expect(await screen.findByText('2 of 3 in a row')).toBeOnTheScreen();
@@ -219,9 +221,9 @@ describe('Mistake Detail', () => {
   test('saves an edited answer', async () => {
     const mistakeId = await seedMistake(workspace);
     renderApp(session, 'MistakeDetail', { mistakeId });
-    await press('Add an answer or a note');
+    await pressLabel('Add an answer or a note');
     fireEvent.changeText(await screen.findByLabelText('Answer'), 'x = 9');
-    await press('Save');
+    await pressLabel('Save');
     await screen.findByLabelText('Show answer');
     expect((await getMistake(workspace, mistakeId)).answerText).toBe('x = 9');
   });
@@ -230,7 +232,7 @@ describe('Mistake Detail', () => {
     const mistakeId = await seedMistake(workspace);
     renderApp(session, 'MistakeDetail', { mistakeId });
     await screen.findByLabelText('Got it right');
-    await act(() => deleteMistakes(workspace, [mistakeId]));
+    await waitForTask(deleteMistakes(workspace, [mistakeId]));
     expect(await screen.findByText('This mistake was deleted')).toBeOnTheScreen();
   });
 });
@@ -239,7 +241,7 @@ describe('Practise', () => {
   async function answerQuestion(position: string, choice: string): Promise<void> {
     await screen.findByText(position);
     await screen.findByLabelText('Blank question');
-    await press(choice);
+    await pressLabel(choice);
   }
 
   test('ends with a summary that offers the wrong ones again', async () => {
@@ -248,7 +250,7 @@ describe('Practise', () => {
     await answerQuestion('Question 1 of 2', 'Got it wrong');
     await answerQuestion('Question 2 of 2', 'Got it right');
     await screen.findByLabelText('1 of 2 right');
-    await press('Try the wrong one again');
+    await pressLabel('Try the wrong one again');
     expect(await screen.findByText('Question 1 of 1')).toBeOnTheScreen();
   });
 
@@ -257,7 +259,7 @@ describe('Practise', () => {
     renderApp(session, 'Practice');
     await answerQuestion('Question 1 of 1', 'Got it right');
     await screen.findByText('Every one right');
-    await press('Undo');
+    await pressLabel('Undo');
     await screen.findByText('Question 1 of 1');
     expect((await getMistake(workspace, mistakeId)).lastAttemptAt).toBeNull();
   });
@@ -275,7 +277,7 @@ test('Progress sums up the attempts of the period', async () => {
   await seedNotebook(workspace, [{ attempts: [wrongLongAgo, RIGHT, RIGHT, RIGHT] }]);
   renderApp(session, 'Progress');
   await screen.findByLabelText('Right: 100%');
-  await press('Last 7 days');
+  await pressLabel('Last 7 days');
   fireEvent.press(await screen.findByText('Last 30 days'));
   expect(await screen.findByLabelText('Right: 75%')).toBeOnTheScreen();
 });

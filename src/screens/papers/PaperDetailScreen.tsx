@@ -1,19 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeletionDialog } from '@/components/DeletionDialog';
 import { PaperExportSheet, type ExportIntent } from '@/components/export/PaperExportSheet';
+import { RecordFallback } from '@/components/RecordFallback';
 import {
   BottomPanel,
   Button,
-  Column,
-  EmptyState,
-  ErrorState,
   GradientHeader,
   IconButton,
   Row,
   Screen,
-  ScrollBody,
-  Skeleton,
   ToolButton,
 } from '@/components/ui';
 import type { PageVersion } from '@/domain/exportPlan';
@@ -22,9 +19,8 @@ import { usePaper } from '@/hooks/usePapers';
 import { formatDate } from '@/i18n/formatDate';
 import type { ScreenProps } from '@/navigation/routes';
 import type { Paper } from '@/services/papers/papers';
-import { spacing } from '@/theme';
 
-import { DeletePapersDialog, MovePapersSheet } from './components/PaperActions';
+import { MovePapersSheet } from './components/MovePapersSheet';
 import { PaperViewer } from './components/PaperViewer';
 import { RenamePaperSheet } from './components/RenamePaperSheet';
 
@@ -51,28 +47,13 @@ export function PaperDetailScreen({ navigation, route }: ScreenProps<'PaperDetai
   }
 
   function renderBody() {
-    if (paperQuery.isError || pagesQuery.isError) {
-      return (
-        <ErrorState onRetry={() => Promise.all([paperQuery.refetch(), pagesQuery.refetch()])} />
-      );
-    }
-    if (paper === null && overlay !== 'delete') {
-      return (
-        <ScrollBody>
-          <EmptyState
-            icon="trash-2"
-            title={t('detail.missingTitle')}
-            message={t('detail.missingMessage')}
-            action={{ label: t('common:back'), onPress: () => navigation.goBack() }}
-          />
-        </ScrollBody>
-      );
-    }
     if (!paper || !pagesQuery.data) {
       return (
-        <Column flex={1} padding={spacing.screen}>
-          <Skeleton flex={0.7} radius="page" />
-        </Column>
+        <RecordFallback
+          kind="paper"
+          queries={[paperQuery, pagesQuery]}
+          onBack={navigation.goBack}
+        />
       );
     }
     return (
@@ -134,7 +115,14 @@ export function PaperDetailScreen({ navigation, route }: ScreenProps<'PaperDetai
       {overlay === 'rename' && paper && (
         <RenamePaperSheet paper={paper} onClose={overlayProps.onClose} />
       )}
-      {overlay === 'delete' && <DeletePapersDialog {...overlayProps} onDone={navigation.goBack} />}
+      {overlay === 'delete' && (
+        <DeletionDialog
+          kind="papers"
+          ids={[paperId]}
+          onDeleted={navigation.goBack}
+          onClose={overlayProps.onClose}
+        />
+      )}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FirstSyncFallback } from '@/components/FirstSyncFallback';
 import { FolderFormSheet } from '@/components/papers/FolderFormSheet';
 import { ContinueScanBanner } from '@/components/scan/ContinueScanBanner';
 import {
@@ -18,7 +19,7 @@ import {
 } from '@/components/ui';
 import { useSyncSubtitle } from '@/hooks/useAccount';
 import { useFolders, usePaperTotals } from '@/hooks/usePapers';
-import { spacing } from '@/theme';
+import { useScreenMargin } from '@/theme';
 
 import { FolderGrid } from './components/FolderGrid';
 import { ListHeading } from './components/ListHeading';
@@ -52,6 +53,7 @@ function NoPapers({ compact }: { compact?: boolean }) {
 
 export function PapersScreen() {
   const { t } = useTranslation(['papers', 'common']);
+  const screenMargin = useScreenMargin();
   const navigation = useNavigation();
   const syncStatus = useSyncSubtitle();
   const totals = usePaperTotals();
@@ -83,7 +85,7 @@ export function PapersScreen() {
       <SubjectFilter value={subject} onChange={browser.setSubject} />
       {!isSearching && (
         <Column paddingBottom={4}>
-          <Column paddingX={spacing.screen}>
+          <Column paddingX={screenMargin}>
             <ContinueScanBanner />
           </Column>
           <FolderGrid
@@ -106,10 +108,12 @@ export function PapersScreen() {
     if (totals.isError) return <ErrorState onRetry={totals.refetch} />;
     if (!hasContent) {
       return (
-        <ScrollBody>
-          <ContinueScanBanner />
-          {totals.isPending || folders.isPending ? <SkeletonList /> : <NoPapers />}
-        </ScrollBody>
+        <FirstSyncFallback>
+          <ScrollBody>
+            <ContinueScanBanner />
+            {totals.isPending || folders.isPending ? <SkeletonList /> : <NoPapers />}
+          </ScrollBody>
+        </FirstSyncFallback>
       );
     }
     return (

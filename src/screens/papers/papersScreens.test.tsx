@@ -2,6 +2,7 @@ import { seedPaper } from '@dev/controls/pageControls';
 import { seedFolder } from '@dev/controls/paperControls';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressControl } from '@testing/controls';
 import { createTestImage } from '@testing/images';
 import { layOutMeasuredAreas, renderApp } from '@testing/renderApp';
 import { openTestSession, type TestSession } from '@testing/session';
@@ -26,10 +27,6 @@ async function addPaper(paper: Partial<NewPaper> = {}): Promise<string> {
   return (await seedPaper(device, { title: 'Algebra', ...paper }, pages)).paperId;
 }
 
-async function press(name: string | RegExp, role: 'button' | 'radio' | 'checkbox' = 'button') {
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1)!);
-}
-
 describe('Papers tab', () => {
   test('without papers it offers to scan one', async () => {
     renderApp(device.session, 'Tabs');
@@ -40,16 +37,16 @@ describe('Papers tab', () => {
     await addPaper();
     renderApp(device.session, 'Tabs');
     fireEvent.changeText(await screen.findByLabelText('Search by title'), 'optics');
-    await press('Clear filters');
+    await pressControl('Clear filters');
     expect(await screen.findByText('Algebra')).toBeOnTheScreen();
   });
 
   test('a duplicate folder name is refused beside the field, which keeps its text', async () => {
     await seedFolder(device, 'Tests');
     renderApp(device.session, 'Tabs');
-    await press('New folder');
+    await pressControl('New folder');
     fireEvent.changeText(screen.getByLabelText('Folder name'), 'ＴＥＳＴＳ');
-    await press('Create');
+    await pressControl('Create');
     expect(await screen.findByText('That name is already in use.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Folder name')).toHaveDisplayValue('ＴＥＳＴＳ');
   });
@@ -58,18 +55,18 @@ describe('Papers tab', () => {
 test('selected papers are deleted after one confirmation', async () => {
   const selectedPaperIds = [await addPaper(), await addPaper()];
   renderApp(device.session, 'PaperList', { selectedPaperIds });
-  await press('Delete');
+  await pressControl('Delete');
   expect(await screen.findByText('Delete 2 papers?')).toBeOnTheScreen();
-  await press('Delete');
+  await pressControl('Delete');
   expect(await screen.findByText('No papers yet')).toBeOnTheScreen();
 });
 
 test('an empty folder can be filled from the list of all papers', async () => {
   const paperId = await addPaper();
   renderApp(device.session, 'PaperList', { folderId: await seedFolder(device, 'Finals') });
-  await press('Add papers');
-  await press(/Algebra/, 'checkbox');
-  await press('Move to Finals');
+  await pressControl('Add papers');
+  await pressControl(/Algebra/, 'checkbox');
+  await pressControl('Move to Finals');
   await screen.findByText('Moved to Finals');
   expect(await findPaper(device.workspace, paperId)).toMatchObject({ folderName: 'Finals' });
 });
@@ -78,17 +75,17 @@ describe('Paper Detail', () => {
   test('the version control shows the original', async () => {
     renderApp(device.session, 'PaperDetail', { paperId: await addPaper() });
     await layOutMeasuredAreas();
-    await press('Original', 'radio');
+    await pressControl('Original', 'radio');
     expect(await screen.findByLabelText('Original, page 1')).toBeOnTheScreen();
   });
 
   test('Move can create the destination folder', async () => {
     const paperId = await addPaper();
     renderApp(device.session, 'PaperDetail', { paperId });
-    await press('Move');
-    await press('New folder');
+    await pressControl('Move');
+    await pressControl('New folder');
     fireEvent.changeText(screen.getByLabelText('Folder name'), 'Finals');
-    await press('Create');
+    await pressControl('Create');
     await screen.findByText('Moved to Finals');
     expect(await findPaper(device.workspace, paperId)).toMatchObject({ folderName: 'Finals' });
   });
@@ -97,14 +94,24 @@ describe('Paper Detail', () => {
 describe('Export sheet', () => {
   async function openExportSheet(paperId: string) {
     renderApp(device.session, 'PaperDetail', { paperId });
-    await press('Export');
+    await pressControl('Export');
   }
+
+  test('screen readers cannot reach the screen under it until it closes', async () => {
+    await openExportSheet(await addPaper());
+    await screen.findByText('Quality');
+    expect(screen.queryByRole('button', { name: 'Rename' })).toBeNull();
+
+    await pressControl('Close');
+
+    expect(screen.getByRole('button', { name: 'Rename' })).toBeOnTheScreen();
+  });
 
   test('the allowance falls after an export', async () => {
     await openExportSheet(await addPaper());
-    await press('E-mail');
+    await pressControl('E-mail');
     await waitFor(() => expect(screen.queryByText('Quality')).not.toBeOnTheScreen());
-    await press('Export');
+    await pressControl('Export');
     expect(await screen.findByText('2 of 3 free exports left today')).toBeOnTheScreen();
   });
 
@@ -112,8 +119,8 @@ describe('Export sheet', () => {
     device.platform.output.behaviors.print = 'unavailable';
     await openExportSheet(await addPaper());
     await screen.findByText('Quality');
-    await press('Print');
-    await press('Save PDF');
+    await pressControl('Print');
+    await pressControl('Save PDF');
     await screen.findByText('PDF saved');
     expect(device.platform.output.deliveries).toMatchObject([
       { channel: 'save', name: 'Algebra.pdf' },
@@ -122,21 +129,21 @@ describe('Export sheet', () => {
 
   test('Word opens the Paywall for a free user', async () => {
     await openExportSheet(await addPaper());
-    await press('Word, VIP', 'radio');
+    await pressControl('Word, VIP', 'radio');
     expect(await screen.findByText('Restore purchases')).toBeOnTheScreen();
   });
 
   test('a full disk is named as the cause', async () => {
     device.platform.cache.isFull = true;
     await openExportSheet(await addPaper());
-    await press('Share PDF');
+    await pressControl('Share PDF');
     expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
   });
 
   test('a page that is not erased yet disables sharing until the user chooses', async () => {
     await openExportSheet((await seedPaper(device, {}, [{ original: createTestImage() }])).paperId);
     expect(await screen.findByRole('button', { name: 'Share PDF' })).toBeDisabled();
-    await press('Include with answers', 'radio');
+    await pressControl('Include with answers', 'radio');
     expect(screen.getByRole('button', { name: 'Share PDF' })).toBeEnabled();
   });
 });

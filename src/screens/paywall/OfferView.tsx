@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LegalLink } from '@/components/LegalLink';
 import {
   BottomPanel,
   Button,
@@ -12,7 +13,6 @@ import {
   SkeletonList,
   StatusBanner,
   Text,
-  Touchable,
 } from '@/components/ui';
 import {
   getSavingPercent,
@@ -22,10 +22,9 @@ import {
   type VipPlan,
 } from '@/domain/vip';
 import { useAccount } from '@/hooks/useAccount';
-import { useOpenHelpPage } from '@/hooks/useHelpPages';
 import { useProducts, usePurchaseFlow, type PurchaseFlow } from '@/hooks/usePurchases';
 import { formatDate } from '@/i18n/formatDate';
-import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+import { spacing, useIsCompactWidth } from '@/theme';
 
 import { BenefitGrid } from './BenefitGrid';
 import { PaywallHeader } from './PaywallHeader';
@@ -60,33 +59,11 @@ function PurchaseControls({ product, flow }: { product: Product; flow: PurchaseF
   );
 }
 
-function LegalLinks() {
-  const { t } = useTranslation('vip');
-  const openHelpPage = useOpenHelpPage();
-  return (
-    <Row center style={{ marginVertical: -8 }}>
-      {(['terms', 'privacy'] as const).map((page) => (
-        <Touchable
-          key={page}
-          center
-          role="link"
-          minHeight={MIN_TOUCH_SIZE}
-          paddingX={15}
-          onPress={() => openHelpPage(page)}
-        >
-          <Text underline variant="caption" color="textSecondary">
-            {t(page)}
-          </Text>
-        </Touchable>
-      ))}
-    </Row>
-  );
-}
-
 /** The Paywall of a user who is not VIP. */
 export function OfferView({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation(['vip', 'common']);
   const account = useAccount();
+  const isCompact = useIsCompactWidth();
   const expiredAt = getVipStatus(account) === 'expired' && account?.vipUntil;
   const { data: products = [], isError, isPending, refetch } = useProducts();
   const flow = usePurchaseFlow();
@@ -110,7 +87,8 @@ export function OfferView({ onClose }: { onClose: () => void }) {
         }
       />
       <ScrollBody gap={spacing.card} contentContainerStyle={{ paddingBottom: spacing.card }}>
-        <BenefitGrid />
+        {/* In one column, the benefits would push the plans out of view. */}
+        {!isCompact && <BenefitGrid />}
         {isPending && <SkeletonList rowCount={VIP_PLANS.length} rowHeight={PLAN_CARD_HEIGHT} />}
         {isError && (
           <StatusBanner
@@ -139,6 +117,7 @@ export function OfferView({ onClose }: { onClose: () => void }) {
             </Text>
           </>
         )}
+        {isCompact && <BenefitGrid />}
       </ScrollBody>
       <BottomPanel>
         <PurchaseNotice flow={flow} />
@@ -147,7 +126,10 @@ export function OfferView({ onClose }: { onClose: () => void }) {
           <Button icon="refresh-cw" label={t('common:retry')} onPress={() => refetch()} />
         )}
         {isPending && <Skeleton height={82} radius="button" />}
-        <LegalLinks />
+        <Row center gap={24} style={{ marginVertical: -8 }}>
+          <LegalLink page="terms" />
+          <LegalLink page="privacy" />
+        </Row>
       </BottomPanel>
     </>
   );

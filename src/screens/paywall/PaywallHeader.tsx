@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Column, GradientHeader, Icon, Row, SamplePaper, Text, VipBadge } from '@/components/ui';
+import { MAX_BAR_FONT_SCALE, useIsCompactHeight } from '@/theme';
 
 const ILLUSTRATION_WIDTH = 128;
-/** On a shorter screen, or with larger text, the full header would hide the plans. */
-const MIN_FULL_HEADER_WINDOW_HEIGHT = 740;
 
 /** Two blank papers and a medal, which extend past the header's edges. */
 function Illustration() {
@@ -42,13 +40,17 @@ interface PaywallHeaderProps {
 }
 
 export function PaywallHeader({ badge, headline, actions, onClose }: PaywallHeaderProps) {
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = height / fontScale < MIN_FULL_HEADER_WINDOW_HEIGHT;
+  const isCompact = useIsCompactHeight();
   return (
     <GradientHeader gradient="auth" onClose={onClose} actions={actions}>
       {isCompact ? (
         <Row wrap gap={8} justify="space-between">
-          <Text role="heading" variant="heading" color="onHeader">
+          <Text
+            role="heading"
+            variant="heading"
+            color="onHeader"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {headline}
           </Text>
           <VipBadge locked={false} label={badge} />

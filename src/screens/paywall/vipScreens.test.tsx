@@ -1,6 +1,7 @@
 import { signInWithTestCode } from '@dev/controls/accountControls';
 import { seedSubscription } from '@dev/controls/vipControls';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { pressControl, waitForTask } from '@testing/controls';
 import { addLibraryPaper } from '@testing/library';
 import { layOutMeasuredAreas, renderApp } from '@testing/renderApp';
 import { failRequests } from '@testing/requests';
@@ -22,14 +23,10 @@ beforeEach(async () => {
 
 afterEach(() => jest.restoreAllMocks());
 
-async function press(name: string | RegExp, role: 'button' | 'radio' | 'checkbox' = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 describe('Paywall', () => {
   test('states the trial and the price of the chosen plan', async () => {
     renderApp(device.session, 'Paywall');
-    await press('3 months, ¥45 every 3 months', 'radio');
+    await pressControl('3 months, ¥45 every 3 months', 'radio');
     expect(
       screen.getByText('7 days free, then ¥45 every 3 months until you cancel.'),
     ).toBeOnTheScreen();
@@ -46,7 +43,7 @@ describe('Paywall', () => {
     renderApp(device.session, 'Paywall');
     await screen.findByText('Can’t reach the app store');
     device.platform.billing.behavior = 'succeed';
-    await press('Retry');
+    await pressControl('Retry');
     expect(await screen.findByRole('button', { name: TRIAL_BUTTON })).toBeOnTheScreen();
   });
 
@@ -56,22 +53,22 @@ describe('Paywall', () => {
   ] as const)('the store behaviour %s shows "%s"', async (behavior, expectedTitle) => {
     device.platform.billing.behavior = behavior;
     renderApp(device.session, 'Paywall');
-    await press(TRIAL_BUTTON);
+    await pressControl(TRIAL_BUTTON);
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   });
 
   test('a pending purchase turns VIP on when it is approved', async () => {
     device.platform.billing.behavior = 'pend';
     renderApp(device.session, 'Paywall');
-    await press(TRIAL_BUTTON);
+    await pressControl(TRIAL_BUTTON);
     await screen.findByText('Waiting for approval');
-    await act(device.platform.billing.approvePendingPurchase);
+    await waitForTask(device.platform.billing.approvePendingPurchase());
     expect(await screen.findByText(WELCOME_MESSAGE)).toBeOnTheScreen();
   });
 
   test('says when there is nothing to restore', async () => {
     renderApp(device.session, 'Paywall');
-    await press('Restore purchases');
+    await pressControl('Restore purchases');
     expect(await screen.findByText('Nothing to restore')).toBeOnTheScreen();
   });
 
@@ -91,7 +88,7 @@ describe('Paywall', () => {
   test('a member can open the store’s subscription page', async () => {
     await seedSubscription(device);
     renderApp(device.session, 'Paywall');
-    await press('Manage subscription');
+    await pressControl('Manage subscription');
     expect(device.platform.billing.managementPageOpenCount).toBe(1);
   });
 });
@@ -106,23 +103,23 @@ describe('Library', () => {
 
   async function openTestEdition(): Promise<void> {
     renderApp(device.session, 'Tabs', { screen: 'Library' });
-    await press('Edition: All');
-    await press('Test', 'radio');
+    await pressControl('Edition: All');
+    await pressControl('Test', 'radio');
     await screen.findByText('2 papers');
   }
 
   test('filters combine', async () => {
     await openTestEdition();
-    await press('Grade: All');
-    await press('Grade 12', 'radio');
+    await pressControl('Grade: All');
+    await pressControl('Grade 12', 'radio');
     expect(await screen.findByText('1 paper')).toBeOnTheScreen();
     expect(screen.queryByText('Waves')).not.toBeOnTheScreen();
   });
 
   test('a filter without matches offers to clear the filters', async () => {
     await openTestEdition();
-    await press('Unit', 'checkbox');
-    await press('Clear filters');
+    await pressControl('Unit', 'checkbox');
+    await pressControl('Clear filters');
     expect(await screen.findByRole('button', { name: 'Edition: All' })).toBeOnTheScreen();
   });
 
@@ -131,7 +128,7 @@ describe('Library', () => {
     renderApp(device.session, 'Tabs', { screen: 'Library' });
     await screen.findByText('You’re offline');
     reconnect();
-    await press('Retry');
+    await pressControl('Retry');
     expect(await screen.findByText('Optics')).toBeOnTheScreen();
   });
 
@@ -143,15 +140,15 @@ describe('Library', () => {
 
   test('a download continues after a purchase', async () => {
     await openTestEdition();
-    await press('Download Optics');
-    await press(TRIAL_BUTTON);
+    await pressControl('Download Optics');
+    await pressControl(TRIAL_BUTTON);
     expect(await screen.findByRole('button', { name: 'Open Optics' })).toBeOnTheScreen();
   });
 
   test('closing the Paywall drops the download', async () => {
     await openTestEdition();
-    await press('Download Optics');
-    await press('Close');
+    await pressControl('Download Optics');
+    await pressControl('Close');
     expect(await screen.findByRole('button', { name: 'Download Optics' })).toBeOnTheScreen();
   });
 
@@ -159,10 +156,10 @@ describe('Library', () => {
     await seedSubscription(device);
     device.platform.documents.isFull = true;
     renderApp(device.session, 'LibraryPaper', { libraryPaperId: paper.id });
-    await press('Download');
+    await pressControl('Download');
     await screen.findByText('Storage is full');
     device.platform.documents.isFull = false;
-    await press('Retry');
+    await pressControl('Retry');
     expect(await screen.findByRole('button', { name: 'Open paper' })).toBeOnTheScreen();
   });
 });

@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FolderPicker } from '@/components/papers/FolderPicker';
@@ -12,6 +11,7 @@ import {
   SubjectPicker,
   TextField,
 } from '@/components/ui';
+import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
 import { cleanName } from '@/domain/names';
 import { useNameError } from '@/hooks/useNameError';
 import { useUpdatePaper } from '@/hooks/usePapers';
@@ -28,17 +28,24 @@ interface PaperFormProps {
 /** The paper is already stored, so leaving without Save keeps every valid edit too. */
 export function PaperForm({ paper, canTouchUp, onTouchUp, onSaved }: PaperFormProps) {
   const { t } = useTranslation(['result', 'common']);
-  const navigation = useNavigation();
-  const [title, setTitle] = useState(paper.title);
-  const { mutate: updatePaper, error, reset } = useUpdatePaper();
+
+  const [editedTitle, setEditedTitle] = useState<string | null>(null);
+  const title = editedTitle ?? paper.title;
+  const { mutate: updatePaper, mutateAsync, error, reset } = useUpdatePaper();
   const titleError = useNameError()(error);
   const paperId = paper.id;
-  const isTitleEdited = cleanName(title) !== paper.title;
 
-  useEffect(() => {
-    if (!isTitleEdited) return;
-    return navigation.addListener('beforeRemove', () => updatePaper({ paperId, title }));
-  }, [isTitleEdited, navigation, paperId, title, updatePaper]);
+  /** Resolves to false on a failure, which `error` then holds. */
+  function saveTitle(): Promise<boolean> {
+    return mutateAsync({ paperId, title }).then(
+      () => true,
+      () => false,
+    );
+  }
+
+  async function savePaper(): Promise<void> {
+    if (await saveTitle()) onSaved();
+  }
 
   return (
     <BottomPanel>
@@ -52,7 +59,7 @@ export function PaperForm({ paper, canTouchUp, onTouchUp, onSaved }: PaperFormPr
         selectTextOnFocus
         trailing={<Icon name="edit-2" size={16} color="textMuted" />}
         onChangeText={(text) => {
-          setTitle(text);
+          setEditedTitle(text);
           reset();
         }}
       />
@@ -79,13 +86,15 @@ export function PaperForm({ paper, canTouchUp, onTouchUp, onSaved }: PaperFormPr
           disabled={!canTouchUp}
           onPress={onTouchUp}
         />
-        <Button
-          flex={5}
-          icon="check"
-          label={t('result.save')}
-          onPress={() => updatePaper({ paperId, title }, { onSuccess: onSaved })}
-        />
+        <Button flex={5} icon="check" label={t('result.save')} onPress={savePaper} />
       </Row>
+      <UnsavedChangesGuard
+        hasChanges={cleanName(title) !== paper.title}
+        trySave={saveTitle}
+        title={t('result.discardTitle')}
+        message={t('result.discardMessage', { title: paper.title })}
+        error={titleError ?? t('common:saveFailed')}
+      />
     </BottomPanel>
   );
 }

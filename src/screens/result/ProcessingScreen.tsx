@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { JobPauseBanner, PageStatusCard } from '@/components/page/JobStatus';
+import { SweepingPage } from '@/components/page/SweepingPage';
 import {
   BottomPanel,
   Button,
@@ -17,7 +18,6 @@ import { usePaper } from '@/hooks/usePapers';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { PageProgressList } from './PageProgressList';
-import { SweepingPage } from './SweepingPage';
 
 export function ProcessingScreen({ navigation, route }: ScreenProps<'Processing'>) {
   const { t } = useTranslation('result');

@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ComparisonSlider } from '@/components/page/ComparisonSlider';
-import { JobPauseBanner, PageStatusCard } from '@/components/page/JobStatus';
+import { UnfinishedPage } from '@/components/page/JobStatus';
 import { PagePager, type PagerSlot } from '@/components/page/PagePager';
 import { SpotsBanner } from '@/components/page/SpotsBanner';
-import { ErrorState, GradientHeader, HeaderPill, Screen, ScrollBody } from '@/components/ui';
+import { RecordFallback } from '@/components/RecordFallback';
+import { GradientHeader, HeaderPill, Screen } from '@/components/ui';
 import { getImageLayers } from '@/domain/touchUp';
 import { usePages } from '@/hooks/usePages';
 import { usePaper } from '@/hooks/usePapers';
@@ -16,16 +17,9 @@ import { PaperForm } from './PaperForm';
 
 function renderPage(page: Page, slot: PagerSlot) {
   const layers = getImageLayers(page);
-  if (layers) {
-    return (
-      <ComparisonSlider {...slot} imageSize={page} layers={layers} pageNumber={page.index + 1} />
-    );
-  }
+  if (!layers) return <UnfinishedPage page={page} />;
   return (
-    <ScrollBody contentContainerStyle={{ justifyContent: 'center' }}>
-      <JobPauseBanner />
-      <PageStatusCard page={page} />
-    </ScrollBody>
+    <ComparisonSlider {...slot} imageSize={page} layers={layers} pageNumber={page.index + 1} />
   );
 }
 
@@ -38,7 +32,6 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
   const paper = paperQuery.data;
   const pages = pagesQuery.data ?? [];
   const page = pages[pageIndex];
-  const failedQuery = [paperQuery, pagesQuery].find((query) => query.isError);
 
   return (
     <Screen>
@@ -57,8 +50,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
           )
         }
       />
-      {failedQuery && <ErrorState onRetry={failedQuery.refetch} />}
-      {paper && page && (
+      {paper && page ? (
         <>
           <PagePager
             pages={pages}
@@ -74,6 +66,12 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
             onSaved={() => navigation.replace('PaperDetail', { paperId })}
           />
         </>
+      ) : (
+        <RecordFallback
+          kind="paper"
+          queries={[paperQuery, pagesQuery]}
+          onBack={navigation.goBack}
+        />
       )}
     </Screen>
   );

@@ -124,7 +124,7 @@ export function BrushCanvas({
         </Group>
         <Rect rect={bounds} style="stroke" strokeWidth={0} color={colors.border} />
       </Group>
-      {spot && <SpotOutline zoom={zoom} spot={spot} color={colors.vipStrong} />}
+      {spot && <SpotOutline zoom={zoom} spot={spot} color={colors.spotOutline} />}
       <Circle c={cursorCenter} r={cursorRadius} color={colors.brand} opacity={0.2} />
       <Circle
         c={cursorCenter}

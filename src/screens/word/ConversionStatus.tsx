@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MeasuredArea } from '@/components/page/MeasuredArea';
 import { StoredThumbnail } from '@/components/page/PageImage';
+import { SweepingPage } from '@/components/page/SweepingPage';
 import { ZoomablePage } from '@/components/page/ZoomablePage';
 import {
   BottomPanel,
@@ -22,8 +23,6 @@ import { useJobPauseReason } from '@/hooks/usePages';
 import { useVipGate } from '@/hooks/useVip';
 import type { Page } from '@/services/pages/pages';
 import { cancelConversion, retryConversion, type WordPage } from '@/services/word/wordPages';
-
-import { SweepingPage } from '../result/SweepingPage';
 
 function PagePhoto({ page }: { page: Page }) {
   const { t } = useTranslation('word');

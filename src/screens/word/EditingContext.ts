@@ -1,7 +1,7 @@
-import { createContext, useContext, type RefObject } from 'react';
-import type { View } from 'react-native';
+import { createContext, useContext } from 'react';
 
 import type { Paragraph } from '@/api/word';
+import type { FollowCaret } from '@/components/keyboard/useCaretScroll';
 
 export interface Selection {
   pageId: string;
@@ -12,10 +12,9 @@ export interface Selection {
 
 /** What a paragraph calls. The functions are stable, so that typing renders one paragraph. */
 export interface EditingActions {
-  select(paragraph: Paragraph, segmentIndex: number): void;
+  selectSegment(paragraph: Paragraph, segmentIndex: number): void;
   changeText(paragraph: Paragraph, segmentIndex: number, text: string): void;
-  /** Keeps the caret in the view above the keyboard. */
-  followCaret(viewRef: RefObject<View | null>, caretFraction: number): void;
+  followCaret: FollowCaret;
 }
 
 export const EditingContext = createContext<EditingActions | null>(null);

@@ -34,7 +34,8 @@ export function FormatToolbar({ editor, selection, onHistoryStep, onDone }: Form
   }
 
   return (
-    <Row role="toolbar" justify="space-between">
+    // With Done, the seven buttons need the margins of a 320 pt screen.
+    <Row role="toolbar" justify="space-between" style={onDone && { marginHorizontal: -15 }}>
       {TEXT_STYLES.map((style) => (
         <IconButton
           key={style}

@@ -20,6 +20,7 @@ import { useLocalMutation } from '@/hooks/useLocalQuery';
 import { useIsVip, useVipGate } from '@/hooks/useVip';
 import type { Page } from '@/services/pages/pages';
 import { convertPages, getDefaultChoice } from '@/services/word/wordPages';
+import { useIsCompactHeight } from '@/theme';
 
 const CHOICES = [
   { value: 'erase', icon: 'eraser' },
@@ -39,6 +40,7 @@ export function HandwritingChoiceView(props: HandwritingChoiceViewProps) {
   const { pages, mode, replacesEdits, onStarted, onCancel } = props;
   const { t } = useTranslation(['word', 'common']);
   const isVip = useIsVip();
+  const isCompact = useIsCompactHeight();
   const [choice, setChoice] = useState(getDefaultChoice(mode));
   const conversion = useLocalMutation(async (workspace) => {
     await convertPages(workspace, { pages, mode, choice });
@@ -49,9 +51,11 @@ export function HandwritingChoiceView(props: HandwritingChoiceViewProps) {
   return (
     <>
       <ScrollBody gap={18} contentContainerStyle={{ justifyContent: 'center', paddingBottom: 16 }}>
-        <Column alignSelf="center" radius="page" shadow="page">
-          <StoredThumbnail hash={pages[0]?.originalHash} width={onCancel ? 110 : 190} />
-        </Column>
+        {!isCompact && (
+          <Column alignSelf="center" radius="page" shadow="page">
+            <StoredThumbnail hash={pages[0]?.originalHash} width={onCancel ? 110 : 190} />
+          </Column>
+        )}
         <Column gap={6}>
           <Text role="heading" variant="title" align="center">
             {t('choice.title')}

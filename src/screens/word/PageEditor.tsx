@@ -4,15 +4,18 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { LayoutDocument } from '@/api/word';
+import { useCaretScroll } from '@/components/keyboard/useCaretScroll';
 import { Button, Column, Text } from '@/components/ui';
 import type { LayoutEditor } from '@/services/word/layoutEditor';
 import { setSegmentText } from '@/services/word/paragraphEditing';
+import { useScreenMargin } from '@/theme';
 
+import { DocumentView } from './DocumentView';
 import { EditingContext, type EditingActions, type Selection } from './EditingContext';
-import { PageSheet } from './PageSheet';
-import { useCaretScroll } from './useCaretScroll';
 
 const PAGE_MARGIN = 14;
+/** How far the page extends into the screen's margins. */
+const PAGE_OVERHANG = 6;
 
 interface PageEditorProps {
   pageId: string;
@@ -29,12 +32,13 @@ export function PageEditor(props: PageEditorProps) {
   const { pageId, layout, editor, selection, isOverview, onSelect, onConvertAgain } = props;
   const { t } = useTranslation('word');
   const { width } = useWindowDimensions();
+  const sideMargin = useScreenMargin() - PAGE_OVERHANG;
   const editedParagraphs = useStore(editor.store, (state) => state.paragraphsByPage[pageId]);
   const { scrollRef, contentRef, scrollHandlers, followCaret } = useCaretScroll();
   const actions = useMemo<EditingActions>(
     () => ({
       followCaret,
-      select: (paragraph, segmentIndex) => onSelect({ pageId, paragraph, segmentIndex }),
+      selectSegment: (paragraph, segmentIndex) => onSelect({ pageId, paragraph, segmentIndex }),
       changeText(before, segmentIndex, text) {
         const after = setSegmentText(before, segmentIndex, text);
         editor.applyEdit({ pageId, before, after }, 'typing');
@@ -51,11 +55,17 @@ export function PageEditor(props: PageEditorProps) {
       style={{ flexGrow: 3, flexBasis: 0 }}
       {...scrollHandlers}
     >
-      <Column ref={contentRef} collapsable={false} padding={PAGE_MARGIN} gap={14}>
+      <Column
+        ref={contentRef}
+        collapsable={false}
+        paddingX={sideMargin}
+        paddingY={PAGE_MARGIN}
+        gap={14}
+      >
         <EditingContext value={actions}>
-          <PageSheet
+          <DocumentView
             layout={layout}
-            width={width - 2 * PAGE_MARGIN}
+            width={width - 2 * sideMargin}
             isOverview={isOverview}
             editedParagraphs={editedParagraphs ?? {}}
             selection={selection}

@@ -1,14 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
+import { PageChips, type PageMark } from '@/components/page/PageChips';
 import {
   ErrorState,
   GradientHeader,
   IconButton,
   Spacer,
+  useAndroidBackButton,
   useIsKeyboardVisible,
 } from '@/components/ui';
 import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
@@ -22,10 +24,17 @@ import { ConversionFailure, ConversionProgress } from './ConversionStatus';
 import type { Selection } from './EditingContext';
 import { EditorPanel } from './EditorPanel';
 import { HandwritingChoiceView } from './HandwritingChoiceView';
-import { PageChips } from './PageChips';
+
 import { PageEditor } from './PageEditor';
 import { PhotoPane } from './PhotoPane';
 import { useLayoutEditor } from './useLayoutEditor';
+
+const STATUS_MARKS: Partial<Record<WordPage['status'], PageMark>> = {
+  pending: { icon: 'clock', iconColor: 'warning' },
+  processing: { icon: 'loader', iconColor: 'info' },
+  failed: { icon: 'alert-circle', iconColor: 'danger' },
+  noText: { icon: 'slash', iconColor: 'warning' },
+};
 
 interface PaperEditorProps {
   paper: Paper;
@@ -37,6 +46,7 @@ interface PaperEditorProps {
 export function PaperEditor({ paper, wordPages, wordPage, onPageChange }: PaperEditorProps) {
   const { t } = useTranslation('word');
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const { page, status } = wordPage;
   const editor = useLayoutEditor();
   const layoutQuery = useLayout(page.id);
@@ -50,18 +60,18 @@ export function PaperEditor({ paper, wordPages, wordPage, onPageChange }: PaperE
   const layout = isEditable ? layoutQuery.data : null;
   const canShowColumns = Boolean(layout && hasColumns(layout));
 
-  const select = useCallback((nextSelection: Selection) => {
+  const selectSegment = useCallback((nextSelection: Selection) => {
     setSelection(nextSelection);
     setIsOverview(false);
   }, []);
 
-  function deselect(): void {
+  function clearSelection(): void {
     setSelection(null);
     Keyboard.dismiss();
   }
 
   function showPage(pageId: string): void {
-    deselect();
+    clearSelection();
     setIsConvertingAgain(false);
     onPageChange(pageId);
   }
@@ -70,8 +80,10 @@ export function PaperEditor({ paper, wordPages, wordPage, onPageChange }: PaperE
     if (edit && edit.pageId !== page.id) showPage(edit.pageId);
   }
 
+  useAndroidBackButton(() => setIsConvertingAgain(false), isConvertingAgain && isFocused);
+
   function askToConvertAgain(): void {
-    deselect();
+    clearSelection();
     setIsConvertingAgain(true);
   }
 
@@ -110,7 +122,7 @@ export function PaperEditor({ paper, wordPages, wordPage, onPageChange }: PaperE
             editor={editor}
             selection={selection}
             isOverview={isOverview && canShowColumns}
-            onSelect={select}
+            onSelect={selectSegment}
             onConvertAgain={askToConvertAgain}
           />
         ) : (
@@ -122,25 +134,25 @@ export function PaperEditor({ paper, wordPages, wordPage, onPageChange }: PaperE
           editor={editor}
           selection={selection}
           onHistoryStep={showEditedPage}
-          onDeselect={deselect}
+          onDeselect={clearSelection}
         />
       </>
     );
   }
 
-  const position = t('position', { number: page.index + 1, total: wordPages.length });
   const hasStarted = wordPages.some((item) => item.status !== 'unconverted');
+
+  function getSubtitle(): string {
+    if (!hasStarted) return t('title');
+    const position = t('position', { number: page.index + 1, total: wordPages.length });
+    return isEditable ? `${position} · ${t(`saveStatus.${saveStatus}`)}` : position;
+  }
+
   return (
     <>
       <GradientHeader
         title={`${paper.title}.docx`}
-        subtitle={
-          isEditable
-            ? `${position} · ${t(`saveStatus.${saveStatus}`)}`
-            : hasStarted
-              ? position
-              : t('title')
-        }
+        subtitle={getSubtitle()}
         onBack={navigation.goBack}
         actions={
           isEditable && (
@@ -152,7 +164,7 @@ export function PaperEditor({ paper, wordPages, wordPage, onPageChange }: PaperE
                   label={t('editor.showColumns')}
                   selected={isOverview}
                   onPress={() => {
-                    deselect();
+                    clearSelection();
                     setIsOverview(!isOverview);
                   }}
                 />
@@ -169,7 +181,11 @@ export function PaperEditor({ paper, wordPages, wordPage, onPageChange }: PaperE
         }
       />
       {hasStarted && !isKeyboardVisible && (
-        <PageChips wordPages={wordPages} selectedId={page.id} onSelect={showPage} />
+        <PageChips
+          marks={wordPages.map((item) => STATUS_MARKS[item.status])}
+          selectedIndex={wordPages.indexOf(wordPage)}
+          onSelect={(index) => showPage(wordPages[index]!.page.id)}
+        />
       )}
       {renderBody()}
       <UnsavedChangesGuard

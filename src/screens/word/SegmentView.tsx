@@ -25,6 +25,8 @@ import {
 } from './pageScale';
 
 const MAX_SEGMENT_LENGTH = 5000;
+/** Table columns and figures keep the page's proportions, so the text cannot grow much. */
+const MAX_FONT_SCALE = 1.4;
 const SCRIPT_SIZE_RATIO = 0.7;
 const PLAIN_CHARACTERS = '0123456789+-()abijkmntxyz';
 const RAISED_CHARACTERS = '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁽⁾ᵃᵇⁱʲᵏᵐⁿᵗˣʸᶻ';
@@ -108,7 +110,12 @@ function SegmentInput({
   return (
     <View ref={viewRef} style={style} onLayout={() => followCaret(viewRef, caretFraction.current)}>
       {/* An input has no intrinsic width, so an invisible copy of its text gives it its size. */}
-      <Text aria-hidden textBreakStrategy="simple" style={[inputStyle, styles.sizer]}>
+      <Text
+        aria-hidden
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        textBreakStrategy="simple"
+        style={[inputStyle, styles.sizer]}
+      >
         {text + ZERO_WIDTH_SPACE}
       </Text>
       <TextInput
@@ -117,6 +124,7 @@ function SegmentInput({
         aria-label={cellLabel ?? t('editor.input')}
         value={text}
         maxLength={MAX_SEGMENT_LENGTH}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         scrollEnabled={false}
         autoCorrect={false}
         autoCapitalize="none"
@@ -137,7 +145,7 @@ export function SegmentView(props: SegmentViewProps) {
   const { paragraph, index, runs, scale, isEditing, cellLabel, style } = props;
   const { t } = useTranslation('word');
   const { colors } = useTheme();
-  const { select } = useEditingActions();
+  const { selectSegment } = useEditingActions();
   const { fontSize, lineHeight } = getFontMetrics(paragraph, scale);
   const textStyle: TextStyle = {
     fontFamily: DOCUMENT_FONT,
@@ -156,7 +164,7 @@ export function SegmentView(props: SegmentViewProps) {
       role="button"
       aria-label={name || t('editor.emptyText')}
       accessibilityHint={t('editor.editHint')}
-      onPress={() => select(paragraph, index)}
+      onPress={() => selectSegment(paragraph, index)}
       style={({ pressed }) => [
         cellLabel !== undefined && styles.cell,
         style,
@@ -164,7 +172,10 @@ export function SegmentView(props: SegmentViewProps) {
       ]}
     >
       {/* A fixed line height would clip a picture. */}
-      <Text style={[textStyle, hasPicture && { lineHeight: undefined }]}>
+      <Text
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[textStyle, hasPicture && { lineHeight: undefined }]}
+      >
         {runs.map((run, runIndex) => (
           <RunView key={runIndex} run={run} paragraph={paragraph} scale={scale} />
         ))}

@@ -1,4 +1,5 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressControl } from '@testing/controls';
 import { renderApp } from '@testing/renderApp';
 import { openTestSession } from '@testing/session';
 import { makeVip } from '@testing/vip';
@@ -49,13 +50,9 @@ async function openEditor(...layouts: (LayoutDocument | null)[]) {
   return { workspace, readSavedLayout };
 }
 
-async function pressControl(name: string, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function replaceText(name: string, text: string) {
   await pressControl(name);
-  await userEvent.paste(screen.getByDisplayValue(/./), text);
+  fireEvent.changeText(screen.getByDisplayValue(/./), text);
 }
 
 async function startConversion() {
@@ -89,7 +86,7 @@ test('the toolbar formats the selected paragraph', async () => {
 test('undo returns to the page of the undone edit', async () => {
   await openEditor(LAYOUT, createLayout([createParagraph('Next page', 'next')]));
   await replaceText('Find the speed.', 'Find the time.');
-  await pressControl('Page 2', 'checkbox');
+  await pressControl('Page 2', 'radio');
   await pressControl('Undo');
   expect(await screen.findByRole('button', { name: 'Find the speed.' })).toBeOnTheScreen();
 });

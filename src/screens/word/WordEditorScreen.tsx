@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, ErrorState, GradientHeader, Screen, ScrollBody } from '@/components/ui';
+import { RecordFallback } from '@/components/RecordFallback';
+import { GradientHeader, Screen } from '@/components/ui';
 import { usePaper } from '@/hooks/usePapers';
 import { useWordPages } from '@/hooks/useWord';
 import type { ScreenProps } from '@/navigation/routes';
@@ -9,7 +10,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { PaperEditor } from './PaperEditor';
 
 export function WordEditorScreen({ navigation, route }: ScreenProps<'WordEditor'>) {
-  const { t } = useTranslation(['word', 'common']);
+  const { t } = useTranslation('word');
   const paperQuery = usePaper(route.params.paperId);
   const pagesQuery = useWordPages(route.params.paperId);
   const [pageId, setPageId] = useState<string>();
@@ -30,21 +31,10 @@ export function WordEditorScreen({ navigation, route }: ScreenProps<'WordEditor'
     );
   }
 
-  const failedQuery = [paperQuery, pagesQuery].find((query) => query.isError);
   return (
     <Screen>
       <GradientHeader title={t('title')} onBack={navigation.goBack} />
-      {failedQuery && <ErrorState onRetry={failedQuery.refetch} />}
-      {paper === null && (
-        <ScrollBody>
-          <EmptyState
-            icon="file-text"
-            title={t('missing.title')}
-            message={t('missing.message')}
-            action={{ label: t('common:back'), onPress: navigation.goBack }}
-          />
-        </ScrollBody>
-      )}
+      <RecordFallback kind="paper" queries={[paperQuery, pagesQuery]} onBack={navigation.goBack} />
     </Screen>
   );
 }

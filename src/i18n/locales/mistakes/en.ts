@@ -21,7 +21,6 @@ export const en = {
     message: 'No mistake fits these filters.',
     action: 'Clear filters',
   },
-  missing: { title: 'This mistake was deleted', message: 'It is no longer in your notebook.' },
   due: {
     title: 'Due today',
     tomorrow: 'Due tomorrow',
@@ -143,7 +142,6 @@ export const en = {
     notReady: 'No blank yet',
     otherDevice:
       'It arrives when the device that saved this mistake is online, or you can make it here.',
-    eraseHere: 'Erase on this phone',
   },
   answer: {
     show: 'Show answer',

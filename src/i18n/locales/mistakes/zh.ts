@@ -7,7 +7,7 @@ export const zh = {
   empty: {
     subtitle: '收集、重练、掌握',
     title: '还没有错题',
-    message: '用“错题”模式收集错题，擦除答案再练。',
+    message: '用“录错题”模式收集错题，擦除答案再练。',
     action: '拍照收集错题',
     steps: { scan: '拍下试卷', mark: '框出错题', practise: '连对三次即掌握' },
   },
@@ -16,7 +16,6 @@ export const zh = {
     message: '换个标签或掌握程度试试。',
     action: '清除筛选',
   },
-  missing: { title: '这道错题已删除', message: '它已不在你的错题本里。' },
   due: {
     title: '今日待练',
     tomorrow: '明天再练',
@@ -127,7 +126,6 @@ export const zh = {
     turnOff: '关闭可查看原作答',
     notReady: '还没有空白版',
     otherDevice: '收录这道题的设备联网后会自动同步，也可以在这里生成。',
-    eraseHere: '在本机擦除笔迹',
   },
   answer: { show: '显示答案', hide: '隐藏答案', tapToShow: '点按查看', add: '添加答案或笔记' },
   attempt: {
@@ -166,7 +164,7 @@ export const zh = {
   menu: {
     title: '这道错题',
     editHint: '科目、标签、答案和笔记',
-    touchUp: '修整空白版',
+    touchUp: '修补空白版',
     touchUpHint: '擦掉残留笔迹，或恢复误擦内容',
     openSource: '打开原试卷',
   },

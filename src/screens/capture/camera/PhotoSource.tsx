@@ -73,7 +73,7 @@ export function PhotoSource({
     <Viewfinder
       {...props}
       isCameraOn={camera === 'granted' && isFocused && isForeground}
-      canShoot={canAdd}
+      canCapture={canAdd}
       notice={failureBanner ?? notice}
       onImport={canImport ? onImport : undefined}
       onCameraError={() => setHasCameraFailed(true)}

@@ -73,7 +73,7 @@ interface ViewfinderProps {
   intake: PhotoIntake;
   /** False before the permission is granted, and while another screen or app is in front. */
   isCameraOn: boolean;
-  canShoot: boolean;
+  canCapture: boolean;
   hint: string;
   /** Replaces the hint. */
   notice?: ReactNode;
@@ -86,7 +86,7 @@ interface ViewfinderProps {
 }
 
 export function Viewfinder(props: ViewfinderProps) {
-  const { intake, isCameraOn, canShoot, hint, notice, modePicker, pageStack } = props;
+  const { intake, isCameraOn, canCapture, hint, notice, modePicker, pageStack } = props;
   const { t } = useTranslation(['scan', 'common']);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -96,15 +96,15 @@ export function Viewfinder(props: ViewfinderProps) {
   if (isReady && !isCameraOn) setIsReady(false);
   const { sample, takePhoto } = useCamera(
     cameraRef,
-    isReady && canShoot && intake.pendingCount === 0,
+    isReady && canCapture && intake.pendingCount === 0,
   );
   const blinkOpacity = useSharedValue(0);
   const blinkStyle = useAnimatedStyle(() => ({ opacity: blinkOpacity.get() }));
 
-  function shoot(): void {
+  function capturePhoto(): void {
     void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
     blinkOpacity.set(withSequence(withTiming(0.7, { duration: 50 }), withTiming(0)));
-    void intake.addShot(takePhoto);
+    void intake.addCameraPhoto(takePhoto);
   }
 
   // A phone that is held sideways turns its pictures but not its preview, so they do not align.
@@ -175,7 +175,7 @@ export function Viewfinder(props: ViewfinderProps) {
                 gap={6}
                 minWidth={64}
                 aria-label={t('importFromPhotos')}
-                disabled={!canShoot}
+                disabled={!canCapture}
                 onPress={props.onImport}
               >
                 <IconTile round icon="image" tone="neutral" size={50} />
@@ -186,7 +186,7 @@ export function Viewfinder(props: ViewfinderProps) {
             )}
           </Column>
           <Column paddingX={24}>
-            <Shutter disabled={!isReady || !canShoot} onPress={shoot} />
+            <Shutter disabled={!isReady || !canCapture} onPress={capturePhoto} />
           </Column>
           <Column center flex={1}>
             {pageStack}

@@ -13,9 +13,9 @@ type ImportOutcome = 'added' | 'cancelled' | 'failed';
 export interface PhotoIntake {
   /** The photos that are taken or picked but not stored yet. */
   pendingCount: number;
-  /** Why the latest shot, or a photo of the latest import, was not added. */
+  /** Why the latest capture, or a photo of the latest import, was not added. */
   failure: IntakeFailure | null;
-  addShot(takePhoto: () => Promise<PhotoFile>): Promise<void>;
+  addCameraPhoto(takePhoto: () => Promise<PhotoFile>): Promise<void>;
   /** Resolves to `failed` if any picked photo was not added. */
   importPhotos(maxCount: number): Promise<ImportOutcome>;
 }
@@ -42,7 +42,7 @@ export function usePhotoIntake(onSheet: (sheet: Sheet) => Promise<void> | void):
     return work().finally(() => setPendingCount((count) => count - 1));
   }
 
-  async function addShot(takePhoto: () => Promise<PhotoFile>): Promise<void> {
+  async function addCameraPhoto(takePhoto: () => Promise<PhotoFile>): Promise<void> {
     setFailure(null);
     await runAsPending(() => takePhoto().then(addPhoto)).catch(() => setFailure('notTaken'));
   }
@@ -61,5 +61,5 @@ export function usePhotoIntake(onSheet: (sheet: Sheet) => Promise<void> | void):
     return !isOverLimit && results.every(Boolean) ? 'added' : 'failed';
   }
 
-  return { pendingCount, failure, addShot, importPhotos };
+  return { pendingCount, failure, addCameraPhoto, importPhotos };
 }

@@ -8,7 +8,6 @@ import {
   Icon,
   IconButton,
   Row,
-  Spacer,
   SubjectPicker,
   Text,
   Touchable,
@@ -16,7 +15,7 @@ import {
 import type { MistakeDetails } from '@/domain/mistake';
 import type { QuestionBoxAction, QuestionBoxState } from '@/domain/questionBoxes';
 import { suggestRegion } from '@/domain/questionRegion';
-import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, useScreenMargin } from '@/theme';
 
 import { TagChips, TextFields } from '../shared/DetailFields';
 
@@ -47,6 +46,7 @@ function DrawingHint({ state: { boxes, pageIndex }, dispatch }: BoxPanelProps) {
 /** The form of the selected box, or a hint while none is selected. */
 export function BoxPanel({ state, dispatch }: BoxPanelProps) {
   const { t } = useTranslation('mistakes');
+  const screenMargin = useScreenMargin();
   const index = state.boxes.findIndex(({ id }) => id === state.selectedId);
   const box = state.boxes[index];
   if (!box) return <DrawingHint state={state} dispatch={dispatch} />;
@@ -56,12 +56,11 @@ export function BoxPanel({ state, dispatch }: BoxPanelProps) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      style={{ flexGrow: 0, marginHorizontal: -spacing.screen }}
-      contentContainerStyle={{ gap: 4, paddingHorizontal: spacing.screen }}
+      style={{ flexGrow: 0, marginHorizontal: -screenMargin }}
+      contentContainerStyle={{ gap: 4, paddingHorizontal: screenMargin }}
     >
       <Row gap={8}>
         <Touchable
-          shrink
           direction="row"
           align="center"
           gap={4}
@@ -69,13 +68,14 @@ export function BoxPanel({ state, dispatch }: BoxPanelProps) {
           accessibilityHint={t('crop.closeForm')}
           onPress={() => dispatch({ type: 'select', id: null })}
         >
-          <Text variant="heading">
+          <Text variant="heading" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {t('crop.boxOfTotal', { number: index + 1, total: state.boxes.length })}
           </Text>
           <Icon name="chevron-down" size={18} color="textMuted" />
         </Touchable>
-        <Spacer />
-        <SubjectPicker value={details.subject} onChange={(subject) => editBox({ subject })} />
+        <Row flex={1} justify="flex-end">
+          <SubjectPicker value={details.subject} onChange={(subject) => editBox({ subject })} />
+        </Row>
         <IconButton
           icon="trash-2"
           label={t('crop.deleteBox')}

@@ -2,12 +2,10 @@ import { useEffect, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MeasuredArea } from '@/components/page/MeasuredArea';
+import { PageChips, type PageMark } from '@/components/page/PageChips';
 import {
   BottomPanel,
   Button,
-  Chip,
-  ChipRow,
-  Column,
   FieldError,
   GradientHeader,
   IconButton,
@@ -17,11 +15,7 @@ import {
   useToast,
 } from '@/components/ui';
 import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
-import {
-  createQuestionBoxState,
-  reduceQuestionBoxes,
-  type QuestionBoxState,
-} from '@/domain/questionBoxes';
+import { createQuestionBoxState, reduceQuestionBoxes } from '@/domain/questionBoxes';
 import { useLocalMutation } from '@/hooks/useLocalQuery';
 import { usePreference } from '@/hooks/usePreferences';
 import { createMistakes, type CropSource } from '@/services/mistakes/capture';
@@ -29,32 +23,7 @@ import { createMistakes, type CropSource } from '@/services/mistakes/capture';
 import { BoxPanel } from './BoxPanel';
 import { CropCanvas } from './CropCanvas';
 
-interface PageChipsProps {
-  pageCount: number;
-  state: QuestionBoxState;
-  onSelect: (pageIndex: number) => void;
-}
-
-function PageChips({ pageCount, state, onSelect }: PageChipsProps) {
-  const { t } = useTranslation('common');
-  return (
-    <Column paddingTop={6}>
-      <ChipRow>
-        {Array.from({ length: pageCount }, (_, index) => (
-          <Chip
-            key={index}
-            role="radio"
-            label={t('pageNumber', { number: index + 1 })}
-            selected={index === state.pageIndex}
-            icon={state.boxes.some(({ pageIndex }) => pageIndex === index) ? 'crop' : undefined}
-            iconColor="primaryText"
-            onPress={() => onSelect(index)}
-          />
-        ))}
-      </ChipRow>
-    </Column>
-  );
-}
+const HAS_BOXES_MARK: PageMark = { icon: 'crop', iconColor: 'primaryText' };
 
 interface CropEditorProps {
   source: CropSource;
@@ -101,10 +70,12 @@ export function CropEditor({ source, initialPageIndex, onBack, onSaved }: CropEd
           />
         }
       />
-      {source.pages.length > 1 && !isKeyboardVisible && (
+      {!isKeyboardVisible && (
         <PageChips
-          pageCount={source.pages.length}
-          state={state}
+          marks={source.pages.map((_, index) =>
+            state.boxes.some((box) => box.pageIndex === index) ? HAS_BOXES_MARK : undefined,
+          )}
+          selectedIndex={state.pageIndex}
           onSelect={(pageIndex) => dispatch({ type: 'showPage', pageIndex })}
         />
       )}

@@ -50,9 +50,9 @@ export function useBoxGesture(
     .minDistance(MIN_DRAG_DISTANCE)
     .onBegin((event) => {
       const radius = MIN_TOUCH_SIZE / 2 / viewport.get().scale;
-      const reach = { width: radius / page.width, height: radius / page.height };
+      const hitTolerance = { width: radius / page.width, height: radius / page.height };
       const point = convertToPagePoint(event, viewport.get(), page);
-      drag.set(beginRegionDrag(boxes, selectedId, point, reach));
+      drag.set(beginRegionDrag(boxes, selectedId, point, hitTolerance));
     })
     .onUpdate((event) => {
       const activeDrag = drag.get();

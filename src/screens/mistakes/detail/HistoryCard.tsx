@@ -75,7 +75,7 @@ function DueLine({ state, today }: { state: PracticeState; today: Date }) {
   const text =
     [t('due.title'), t('due.tomorrow')][dayCount] ?? t('due.on', { date: formatDate(dueDate) });
   return (
-    <Row gap={6}>
+    <Row wrap gap={6}>
       <MasteryLabel state={state} />
       <Icon name="calendar" size={14} color="textMuted" />
       <Text variant="caption" color="textMuted">

@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeletionDialog } from '@/components/DeletionDialog';
 import { IconButton, OptionSheet, type SheetOption } from '@/components/ui';
 import type { Mistake, SourcePaper } from '@/services/mistakes/mistakes';
-
-import { DeleteMistakesDialog } from '../shared/DeleteMistakesDialog';
 
 type Action = 'edit' | 'touchUp' | 'openSource' | 'delete';
 
@@ -65,10 +64,11 @@ export function MistakeMenu({
         onClose={() => setOverlay(null)}
       />
       {overlay === 'delete' && (
-        <DeleteMistakesDialog
-          mistakeIds={[mistake.id]}
+        <DeletionDialog
+          kind="mistakes"
+          ids={[mistake.id]}
           onDeleted={navigation.goBack}
-          onCancel={() => setOverlay(null)}
+          onClose={() => setOverlay(null)}
         />
       )}
     </>

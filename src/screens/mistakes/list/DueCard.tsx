@@ -3,17 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Column, Icon, ProgressRing, Skeleton, Text } from '@/components/ui';
 import { useDueSummary } from '@/hooks/usePractice';
-
-const RING_SIZE = 56;
+import { MAX_BAR_FONT_SCALE, useIsCompactWidth } from '@/theme';
 
 export function DueCard() {
   const { t } = useTranslation('mistakes');
   const navigation = useNavigation();
+  const isCompact = useIsCompactWidth();
+  const ringSize = isCompact ? 46 : 56;
   const summary = useDueSummary().data;
   if (!summary) {
     return (
       <Card padding={14}>
-        <Skeleton height={RING_SIZE} />
+        <Skeleton height={ringSize} />
       </Card>
     );
   }
@@ -23,23 +24,25 @@ export function DueCard() {
   const isCaughtUp = dueCount === 0;
   const caption = total === 0 ? t('due.nothing') : t('due.done', { doneCount, total });
   return (
-    <Card direction="row" align="center" gap={12} padding={14}>
+    <Card direction="row" align="center" gap={isCompact ? 8 : 12} padding={14}>
       <ProgressRing
         label={t('due.count', { count: dueCount })}
         value={isCaughtUp ? 1 : doneCount / total}
-        size={RING_SIZE}
+        size={ringSize}
       >
         {isCaughtUp ? (
           <Icon name="check" size={24} color="primaryText" />
         ) : (
-          <Text variant={dueCount > 99 ? 'control' : 'title'} allowFontScaling={false}>
+          <Text variant={dueCount > 99 || isCompact ? 'control' : 'title'} allowFontScaling={false}>
             {dueCount}
           </Text>
         )}
       </ProgressRing>
       <Column flex={1}>
-        <Text variant="heading">{t(isCaughtUp ? 'due.caughtUp' : 'due.title')}</Text>
-        <Text variant="caption" color="textMuted">
+        <Text variant="heading" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {t(isCaughtUp ? 'due.caughtUp' : 'due.title')}
+        </Text>
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {caption}
         </Text>
       </Column>

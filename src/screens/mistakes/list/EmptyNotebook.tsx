@@ -11,6 +11,7 @@ import {
   ScrollBody,
   Text,
 } from '@/components/ui';
+import { useIsCompactHeight } from '@/theme';
 
 const STEPS = [
   { key: 'scan', icon: 'camera' },
@@ -21,11 +22,12 @@ const STEPS = [
 export function EmptyNotebook() {
   const { t } = useTranslation('mistakes');
   const navigation = useNavigation();
+  const isCompact = useIsCompactHeight();
   return (
     <ScrollBody>
       <EmptyState
         compact
-        illustration={<PaperIllustration icon="target" width={220} />}
+        illustration={<PaperIllustration icon="target" width={isCompact ? 120 : 220} />}
         title={t('empty.title')}
         message={t('empty.message')}
         action={{

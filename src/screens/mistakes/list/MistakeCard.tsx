@@ -8,6 +8,7 @@ import { getMastery } from '@/domain/mastery';
 import { resolveTags, type Tag } from '@/domain/mistake';
 import { formatMonthDay } from '@/i18n/formatDate';
 import type { Mistake } from '@/services/mistakes/mistakes';
+import { useIsCompactWidth } from '@/theme';
 
 import { CropImage } from '../shared/CropImage';
 import { MasteryBadge } from '../shared/MasteryBadge';
@@ -31,6 +32,7 @@ export const MistakeCard = memo(function MistakeCard({
   const { t } = useTranslation(['mistakes', 'common']);
   const tags = resolveTags(mistake.tagIds, allTags);
   const date = formatMonthDay(mistake.createdAt);
+  const isCompact = useIsCompactWidth();
   const label = [
     t('detail.title', { subject: t(`common:subjects.${mistake.subject}`) }),
     ...tags.map(({ name }) => name),
@@ -68,9 +70,11 @@ export const MistakeCard = memo(function MistakeCard({
         <Row flex={1} gap={6}>
           {tags[0] && <TagBadge tag={tags[0]} />}
           {tags.length > 1 && <Badge label={`+${tags.length - 1}`} paddingX={6} />}
-          <Text variant="caption" color="textMuted" style={{ flexShrink: 0 }}>
-            {date}
-          </Text>
+          {!(isCompact && tags.length > 0) && (
+            <Text variant="caption" color="textMuted" style={{ flexShrink: 0 }}>
+              {date}
+            </Text>
+          )}
         </Row>
         <MasteryBadge state={mistake} />
       </Row>

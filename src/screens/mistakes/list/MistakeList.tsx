@@ -14,7 +14,7 @@ import {
   type Notebook,
   type NotebookSection,
 } from '@/services/mistakes/mistakes';
-import { spacing } from '@/theme';
+import { spacing, useScreenMargin } from '@/theme';
 
 import { MistakeCard } from './MistakeCard';
 import { SubjectHeader } from './SubjectHeader';
@@ -42,6 +42,7 @@ interface MistakeListProps {
 
 export function MistakeList({ filter, selection, onOpen, onClearFilter }: MistakeListProps) {
   const { t } = useTranslation('mistakes');
+  const screenMargin = useScreenMargin();
   const tags = useTags();
   const [collapsedSubjects, setCollapsedSubjects] = useState<Subject[]>([]);
   const [limit, setLimit] = useState(PAGE_SIZE);
@@ -78,7 +79,7 @@ export function MistakeList({ filter, selection, onOpen, onClearFilter }: Mistak
   function renderItem({ item }: { item: ListItem }) {
     if (item.type === 'mistake') {
       return (
-        <Column paddingX={spacing.screen} paddingBottom={10}>
+        <Column paddingX={screenMargin} paddingBottom={10}>
           <MistakeCard
             mistake={item.mistake}
             allTags={tags}
@@ -91,7 +92,7 @@ export function MistakeList({ filter, selection, onOpen, onClearFilter }: Mistak
     }
     const { subject } = item.section;
     return (
-      <Column paddingX={spacing.screen} paddingBottom={2}>
+      <Column paddingX={screenMargin} paddingBottom={2}>
         <SubjectHeader
           section={item.section}
           group={selection.isActive ? selection.getGroup(subject) : null}

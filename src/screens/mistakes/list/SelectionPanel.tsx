@@ -2,6 +2,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeletionDialog } from '@/components/DeletionDialog';
 import { DocumentExportSheet } from '@/components/export/DocumentExportSheet';
 import {
   BottomPanel,
@@ -21,8 +22,6 @@ import { useIsVip, useVipGate } from '@/hooks/useVip';
 import { formatDate } from '@/i18n/formatDate';
 import { buildMistakePdf, countPendingBlanks } from '@/services/mistakes/mistakePdf';
 import { spacing } from '@/theme';
-
-import { DeleteMistakesDialog } from '../shared/DeleteMistakesDialog';
 
 interface SelectionPanelProps {
   mistakeIds: string[];
@@ -100,10 +99,11 @@ export function SelectionPanel({ mistakeIds, onTrim, onDeleted }: SelectionPanel
         onClose={() => setOverlay(null)}
       />
       {overlay === 'delete' && (
-        <DeleteMistakesDialog
-          mistakeIds={mistakeIds}
+        <DeletionDialog
+          kind="mistakes"
+          ids={mistakeIds}
           onDeleted={onDeleted}
-          onCancel={() => setOverlay(null)}
+          onClose={() => setOverlay(null)}
         />
       )}
     </BottomPanel>

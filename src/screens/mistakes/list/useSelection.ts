@@ -1,8 +1,8 @@
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, useLayoutEffect, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
 
+import { useAndroidBackButton } from '@/components/ui';
 import type { MistakeFilter } from '@/domain/mistake';
 import type { Subject } from '@/domain/subject';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
@@ -32,20 +32,12 @@ export interface Selection {
 /** While `isActive`, hides the tab bar and calls `exit` on Android's back button. */
 function useSelectionNavigation(isActive: boolean, exit: () => void): void {
   const navigation = useNavigation<BottomTabNavigationProp<TabParamList>>();
+  const isFocused = useIsFocused();
   useLayoutEffect(() => {
     navigation.setOptions({ tabBarStyle: { display: isActive ? 'none' : 'flex' } });
   }, [isActive, navigation]);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isActive || Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        exit();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [exit, isActive]),
-  );
+  useAndroidBackButton(exit, isActive && isFocused);
 }
 
 export function useSelection(filter: MistakeFilter): Selection {

@@ -1,16 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  AnimatedEntrance,
-  Divider,
-  EmptyState,
-  ErrorState,
-  Row,
-  ScrollBody,
-  SkeletonList,
-  Text,
-} from '@/components/ui';
+import { RecordFallback } from '@/components/RecordFallback';
+import { AnimatedEntrance, Divider, Row, ScrollBody, Text } from '@/components/ui';
 import { useMistake } from '@/hooks/useMistakes';
 
 import { AnswerCard } from '../shared/AnswerCard';
@@ -26,23 +18,7 @@ export function PracticeQuestion({ mistakeId }: { mistakeId: string }) {
   const [isWorkShown, setIsWorkShown] = useState(false);
   const mistake = query.data;
 
-  if (query.isError) return <ErrorState onRetry={query.refetch} />;
-  if (!mistake) {
-    return (
-      <ScrollBody>
-        {query.isPending ? (
-          <SkeletonList rowCount={1} rowHeight={260} />
-        ) : (
-          <EmptyState
-            compact
-            icon="trash-2"
-            title={t('missing.title')}
-            message={t('missing.message')}
-          />
-        )}
-      </ScrollBody>
-    );
-  }
+  if (!mistake) return <RecordFallback kind="mistake" queries={[query]} />;
 
   const { answerText, note, blankHash } = mistake;
   const blankVersion = blankHash ? 'blank' : null;

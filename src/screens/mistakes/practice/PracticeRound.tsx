@@ -13,7 +13,7 @@ import {
 } from '@/components/ui';
 import { useLocalMutation } from '@/hooks/useLocalQuery';
 import { recordAttempt, undoAttempt, type AttemptResult } from '@/services/mistakes/practice';
-import { spacing } from '@/theme';
+import { spacing, useScreenMargin } from '@/theme';
 
 import { AttemptButtons } from '../shared/AttemptButtons';
 import { PracticeQuestion } from './PracticeQuestion';
@@ -30,6 +30,7 @@ interface PracticeRoundProps {
 /** Steps through `mistakeIds` and ends with a summary. Each attempt is saved as it is made. */
 export function PracticeRound({ mistakeIds, onRepeat, onDone }: PracticeRoundProps) {
   const { t } = useTranslation(['mistakes', 'common']);
+  const screenMargin = useScreenMargin();
   /** The result of each finished step, or null if it was skipped. */
   const [steps, setSteps] = useState<(AttemptResult | null)[]>([]);
   const [hasEndedEarly, setHasEndedEarly] = useState(false);
@@ -50,7 +51,7 @@ export function PracticeRound({ mistakeIds, onRepeat, onDone }: PracticeRoundPro
     }
   });
 
-  function choose(choice: Parameters<typeof action.mutate>[0]): void {
+  function applyChoice(choice: Parameters<typeof action.mutate>[0]): void {
     if (!action.isPending) action.mutate(choice);
   }
 
@@ -71,21 +72,23 @@ export function PracticeRound({ mistakeIds, onRepeat, onDone }: PracticeRoundPro
                 icon="corner-up-left"
                 variant="header"
                 label={t('common:undo')}
-                onPress={() => choose('undo')}
+                onPress={() => applyChoice('undo')}
               />
             )}
-            {mistakeId && <HeaderPill label={t('practice.skip')} onPress={() => choose('skip')} />}
+            {mistakeId && (
+              <HeaderPill label={t('practice.skip')} onPress={() => applyChoice('skip')} />
+            )}
           </>
         }
       />
       {action.isError && (
-        <Column paddingX={spacing.screen} paddingTop={12}>
+        <Column paddingX={screenMargin} paddingTop={12}>
           <FieldError message={t('common:saveFailed')} />
         </Column>
       )}
       {mistakeId ? (
         <>
-          <Column paddingX={spacing.screen} paddingTop={spacing.card}>
+          <Column paddingX={screenMargin} paddingTop={spacing.card}>
             <ProgressBar
               label={t('practice.title')}
               value={steps.length / total}
@@ -94,7 +97,7 @@ export function PracticeRound({ mistakeIds, onRepeat, onDone }: PracticeRoundPro
           </Column>
           <PracticeQuestion key={mistakeId} mistakeId={mistakeId} />
           <BottomPanel>
-            <AttemptButtons onAttempt={(correct) => choose(correct ? 'right' : 'wrong')} />
+            <AttemptButtons onAttempt={(correct) => applyChoice(correct ? 'right' : 'wrong')} />
           </BottomPanel>
         </>
       ) : (

@@ -7,7 +7,7 @@ import { requestBlank, type Mistake } from '@/services/mistakes/mistakes';
 
 /** Explains why a mistake has no blank yet, and offers to request it where the user can help. */
 export function BlankStatus({ mistake }: { mistake: Mistake }) {
-  const { t } = useTranslation(['mistakes', 'common']);
+  const { t } = useTranslation(['mistakes', 'common', 'result']);
   const jobMessage = useJobStatusMessage(mistake);
   const request = useLocalMutation(requestBlank);
   const { hasLocalJob, status } = mistake;
@@ -25,7 +25,7 @@ export function BlankStatus({ mistake }: { mistake: Mistake }) {
           size="small"
           variant="tonal"
           icon={hasLocalJob ? 'refresh-cw' : 'eraser'}
-          label={t(hasLocalJob ? 'common:retry' : 'blank.eraseHere')}
+          label={t(hasLocalJob ? 'common:retry' : 'result:eraseHere')}
           busy={request.isPending}
           onPress={() => request.mutate(mistake)}
           style={{ marginTop: 4 }}

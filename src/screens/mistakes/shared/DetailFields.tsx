@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput, View } from 'react-native';
 
 import { Chip, TextField } from '@/components/ui';
 import {
@@ -46,13 +47,17 @@ export function TagChips({ details: { tagIds }, onChange }: DetailFieldsProps) {
   );
 }
 
+interface TextFieldsProps extends DetailFieldsProps {
+  compact?: boolean;
+  /** Receives the view of the field that gained the focus. */
+  onFieldFocus?: (viewRef: RefObject<View | null>) => void;
+}
+
 /** The answer and the note: one line each if `compact`, otherwise several. */
-export function TextFields({
-  details,
-  onChange,
-  compact = false,
-}: DetailFieldsProps & { compact?: boolean }) {
+export function TextFields({ details, onChange, compact = false, onFieldFocus }: TextFieldsProps) {
   const { t } = useTranslation('mistakes');
+  const answerRef = useRef<TextInput>(null);
+  const noteRef = useRef<TextInput>(null);
 
   function getFieldProps(value: string) {
     const maxLength = MAX_MISTAKE_TEXT_LENGTH;
@@ -70,6 +75,8 @@ export function TextFields({
     <>
       <TextField
         {...getFieldProps(details.answerText)}
+        ref={answerRef}
+        onFocus={() => onFieldFocus?.(answerRef)}
         label={t('fields.answer')}
         placeholder={t('fields.answerPlaceholder')}
         autoCapitalize="none"
@@ -78,6 +85,8 @@ export function TextFields({
       />
       <TextField
         {...getFieldProps(details.note)}
+        ref={noteRef}
+        onFocus={() => onFieldFocus?.(noteRef)}
         label={t('fields.note')}
         placeholder={t('fields.notePlaceholder')}
         onChangeText={(note) => onChange({ note })}

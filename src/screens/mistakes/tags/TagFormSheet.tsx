@@ -77,20 +77,20 @@ export function TagFormSheet({ tag, onCreated, onClose }: TagFormSheetProps) {
   }
 
   return (
-    <>
-      <NameSheet
-        visible
-        title={t(id ? 'tags.edit' : 'tags.create')}
-        label={t('tags.name')}
-        placeholder={t('tags.namePlaceholder')}
-        initialValue={tag.name}
-        submitLabel={t(id ? 'common:save' : 'common:create')}
-        onSubmit={submitTag}
-        getErrorMessage={getNameError}
-        onClose={onClose}
-      >
-        <ColorPicker value={color} onChange={setColor} />
-        {id && (
+    <NameSheet
+      visible
+      title={t(id ? 'tags.edit' : 'tags.create')}
+      label={t('tags.name')}
+      placeholder={t('tags.namePlaceholder')}
+      initialValue={tag.name}
+      submitLabel={t(id ? 'common:save' : 'common:create')}
+      onSubmit={submitTag}
+      getErrorMessage={getNameError}
+      onClose={onClose}
+    >
+      <ColorPicker value={color} onChange={setColor} />
+      {id && (
+        <>
           <Button
             size="small"
             variant="destructive"
@@ -98,20 +98,18 @@ export function TagFormSheet({ tag, onCreated, onClose }: TagFormSheetProps) {
             label={t('tags.delete')}
             onPress={() => setIsConfirmingDeletion(true)}
           />
-        )}
-      </NameSheet>
-      {id && (
-        <ConfirmDialog
-          visible={isConfirmingDeletion}
-          title={t('tags.deleteTitle', { name: tag.name })}
-          message={t('tags.deleteMessage')}
-          confirmLabel={t('common:delete')}
-          busy={deletion.isPending}
-          error={deletion.isError ? t('common:saveFailed') : null}
-          onConfirm={() => deletion.mutate(id, { onSuccess: onClose })}
-          onCancel={() => setIsConfirmingDeletion(false)}
-        />
+          <ConfirmDialog
+            visible={isConfirmingDeletion}
+            title={t('tags.deleteTitle', { name: tag.name })}
+            message={t('tags.deleteMessage')}
+            confirmLabel={t('common:delete')}
+            busy={deletion.isPending}
+            error={deletion.isError ? t('common:saveFailed') : null}
+            onConfirm={() => deletion.mutate(id, { onSuccess: onClose })}
+            onCancel={() => setIsConfirmingDeletion(false)}
+          />
+        </>
       )}
-    </>
+    </NameSheet>
   );
 }

@@ -17,7 +17,7 @@ import {
 import type { Subject } from '@/domain/subject';
 import { useFolderSummaries } from '@/hooks/usePapers';
 import type { FolderSummary } from '@/services/papers/folders';
-import { getToneColors, spacing } from '@/theme';
+import { getToneColors, spacing, useScreenMargin } from '@/theme';
 
 import { ListHeading } from './ListHeading';
 
@@ -101,6 +101,7 @@ interface FolderGridProps {
 
 export function FolderGrid({ subject, onOpenFolder, onCreateFolder }: FolderGridProps) {
   const { t } = useTranslation('papers');
+  const screenMargin = useScreenMargin();
   const [isExpanded, setIsExpanded] = useState(false);
   const query = useFolderSummaries(subject);
   if (query.isError) return <ErrorState onRetry={query.refetch} />;
@@ -128,7 +129,7 @@ export function FolderGrid({ subject, onOpenFolder, onCreateFolder }: FolderGrid
   return (
     <AnimatedEntrance>
       <ListHeading title={t('folder.heading')} action={canCollapse ? toggle : undefined} />
-      <Row wrap align="stretch" paddingX={spacing.screen - halfGap} style={{ rowGap: 10 }}>
+      <Row wrap align="stretch" paddingX={screenMargin - halfGap} style={{ rowGap: 10 }}>
         {tiles.map(({ key, tile }) => (
           <Column key={key} width="50%" paddingX={halfGap}>
             {tile}

@@ -1,5 +1,5 @@
 import { Column, SectionHeader, Text, Touchable } from '@/components/ui';
-import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+import { MIN_TOUCH_SIZE, useScreenMargin } from '@/theme';
 
 interface ListHeadingProps {
   title: string;
@@ -7,8 +7,9 @@ interface ListHeadingProps {
 }
 
 export function ListHeading({ title, action }: ListHeadingProps) {
+  const screenMargin = useScreenMargin();
   return (
-    <Column paddingX={spacing.screen} minHeight={action ? MIN_TOUCH_SIZE : 38} justify="center">
+    <Column paddingX={screenMargin} minHeight={action ? MIN_TOUCH_SIZE : 38} justify="center">
       <SectionHeader title={title}>
         {action && (
           <Touchable

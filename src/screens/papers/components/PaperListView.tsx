@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Column, EmptyState, ErrorState, SkeletonList } from '@/components/ui';
 import type { Paper, PaperList } from '@/services/papers/papers';
-import { spacing } from '@/theme';
+import { spacing, useScreenMargin } from '@/theme';
 
 import { PaperRow } from './PaperRow';
 
@@ -45,6 +45,7 @@ export function PaperListView({
   onPaperLongPress,
   onLoadMore,
 }: PaperListViewProps) {
+  const screenMargin = useScreenMargin();
   if (query.isError) return <ErrorState onRetry={query.refetch} />;
   const { papers = [], matchCount = 0 } = query.data ?? {};
   const canLoadMore = papers.length < matchCount && !query.isPlaceholderData;
@@ -64,7 +65,7 @@ export function PaperListView({
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <Column paddingX={spacing.screen} paddingTop={query.isPending ? 0 : spacing.screen}>
+        <Column paddingX={screenMargin} paddingTop={query.isPending ? 0 : spacing.screen}>
           {query.isPending ? <SkeletonList /> : emptyState}
         </Column>
       }
@@ -73,6 +74,7 @@ export function PaperListView({
       // A new paper or filter must show the top of the list, not keep the previous first row.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       showsVerticalScrollIndicator={false}
       contentContainerStyle={{ paddingBottom: spacing.listEnd + bottomInset }}
     />

@@ -14,7 +14,7 @@ import {
 } from '@/components/ui';
 import { formatDate } from '@/i18n/formatDate';
 import type { Paper } from '@/services/papers/papers';
-import { radii, spacing } from '@/theme';
+import { radii, useScreenMargin } from '@/theme';
 
 const PADDING = 14;
 
@@ -31,6 +31,7 @@ interface PaperRowProps {
 /** One row of a virtualised list. Together the rows form a card. */
 export function PaperRow({ paper, isFirst, isLast, selected, ...pressProps }: PaperRowProps) {
   const { t } = useTranslation('common');
+  const screenMargin = useScreenMargin();
   const isUnfinished = paper.unfinishedPageCount > 0;
   const date = formatDate(paper.createdAt);
   const topRadius = isFirst ? radii.card : 0;
@@ -41,7 +42,7 @@ export function PaperRow({ paper, isFirst, isLast, selected, ...pressProps }: Pa
       borderColor="border"
       paddingX={PADDING}
       style={{
-        marginHorizontal: spacing.screen,
+        marginHorizontal: screenMargin,
         borderTopWidth: isFirst ? 1 : 0,
         borderBottomWidth: isLast ? 1 : 0,
         borderTopLeftRadius: topRadius,

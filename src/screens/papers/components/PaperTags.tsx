@@ -5,18 +5,19 @@ import { TagBadge } from '@/components/mistakes/TagBadge';
 import { Badge, SubjectBadge } from '@/components/ui';
 import { usePaperMistakeSummary } from '@/hooks/useMistakes';
 import type { Paper } from '@/services/papers/papers';
-import { spacing } from '@/theme';
+import { useScreenMargin } from '@/theme';
 
 /** A paper's subject, its folder, and the count and tags of the mistakes saved from it. */
 export function PaperTags({ paper }: { paper: Paper }) {
   const { t } = useTranslation('papers');
+  const screenMargin = useScreenMargin();
   const { count = 0, tags = [] } = usePaperMistakeSummary(paper.id).data ?? {};
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       style={{ flex: 1 }}
-      contentContainerStyle={{ gap: 6, alignItems: 'center', paddingLeft: spacing.screen }}
+      contentContainerStyle={{ gap: 6, alignItems: 'center', paddingLeft: screenMargin }}
     >
       <SubjectBadge subject={paper.subject} />
       <Badge

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { JobPauseBanner, PageStatusCard } from '@/components/page/JobStatus';
+import { UnfinishedPage } from '@/components/page/JobStatus';
 import { PagePager, type PagerSlot } from '@/components/page/PagePager';
 import { SpotsBanner } from '@/components/page/SpotsBanner';
 import { ZoomablePage } from '@/components/page/ZoomablePage';
@@ -13,7 +13,6 @@ import {
   IconButton,
   OptionSheet,
   Row,
-  ScrollBody,
   Text,
   Touchable,
   VipBadge,
@@ -23,7 +22,7 @@ import { getImageLayers } from '@/domain/touchUp';
 import { useIsVip, useVipGate } from '@/hooks/useVip';
 import type { Page } from '@/services/pages/pages';
 import type { Paper } from '@/services/papers/papers';
-import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+import { MIN_TOUCH_SIZE, spacing, useScreenMargin } from '@/theme';
 
 import { PaperTags } from './PaperTags';
 
@@ -36,6 +35,7 @@ interface PageToolsProps {
 
 function PageTools({ paper, page, version, onVersionChange }: PageToolsProps) {
   const { t } = useTranslation('papers');
+  const screenMargin = useScreenMargin();
   const navigation = useNavigation();
   const isVip = useIsVip();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -52,7 +52,7 @@ function PageTools({ paper, page, version, onVersionChange }: PageToolsProps) {
   }
 
   return (
-    <Row gap={8} paddingX={spacing.screen} paddingBottom={14}>
+    <Row gap={8} paddingX={screenMargin} paddingBottom={14}>
       {hasTwoVersions(paper.mode) ? (
         <>
           <IconButton
@@ -108,19 +108,13 @@ export function PaperViewer({
   ...toolProps
 }: PaperViewerProps) {
   const { t } = useTranslation('papers');
+  const screenMargin = useScreenMargin();
   const { paper, version } = toolProps;
   const currentPage = pages[pageIndex];
 
   function renderPage(page: Page, slot: PagerSlot) {
     const source = version === 'original' ? page.originalHash : getImageLayers(page);
-    if (!source) {
-      return (
-        <ScrollBody contentContainerStyle={{ justifyContent: 'center' }}>
-          <JobPauseBanner />
-          <PageStatusCard page={page} />
-        </ScrollBody>
-      );
-    }
+    if (!source) return <UnfinishedPage page={page} />;
     const versionName = t(getVersionKey(version, paper.mode));
     const label = t('detail.pageLabel', { version: versionName, number: page.index + 1 });
     return <ZoomablePage {...slot} imageSize={page} source={source} label={label} />;
@@ -138,6 +132,7 @@ export function PaperViewer({
             gap={2}
             minHeight={MIN_TOUCH_SIZE}
             paddingX={14}
+            style={{ marginRight: screenMargin - spacing.screen }}
             onPress={() => onPageIndexChange((pageIndex + 1) % pages.length)}
           >
             <Text variant="label" color="textSecondary">

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeletionDialog } from '@/components/DeletionDialog';
 import { PaperExportSheet } from '@/components/export/PaperExportSheet';
 import { BottomPanel, Button, Row, ToolButton } from '@/components/ui';
 import type { Folder } from '@/services/papers/folders';
 
-import { DeletePapersDialog, MovePapersSheet } from './PaperActions';
+import { MovePapersSheet } from './MovePapersSheet';
 import { useMovePapers } from './useMovePapers';
 
 type Action = 'move' | 'delete' | 'export' | 'print';
@@ -41,8 +42,15 @@ export function SelectionPanel({ paperIds, onDone }: SelectionPanelProps) {
         </Row>
         <Button icon="upload" label={t('export')} {...getButtonProps('export')} />
       </BottomPanel>
-      {action === 'move' && <MovePapersSheet {...actionProps} onDone={onDone} />}
-      {action === 'delete' && <DeletePapersDialog {...actionProps} onDone={onDone} />}
+      {action === 'move' && <MovePapersSheet {...actionProps} onMoved={onDone} />}
+      {action === 'delete' && (
+        <DeletionDialog
+          kind="papers"
+          ids={paperIds}
+          onDeleted={onDone}
+          onClose={actionProps.onClose}
+        />
+      )}
       {(action === 'export' || action === 'print') && (
         <PaperExportSheet {...actionProps} intent={action} onExported={onDone} />
       )}

@@ -11,7 +11,7 @@ import { getReadingScale } from './pageScale';
 
 const SHEET_PADDING = 16;
 
-interface PageSheetProps extends EditingState {
+interface DocumentViewProps extends EditingState {
   layout: LayoutDocument;
   width: number;
   /** Shows the columns side by side at the page's proportions, not one under the other. */
@@ -50,7 +50,7 @@ function Region({ width, pageWidth, bodyFontSize, label, ...columnProps }: Regio
   );
 }
 
-export function PageSheet({ layout, width, isOverview, ...editingState }: PageSheetProps) {
+export function DocumentView({ layout, width, isOverview, ...editingState }: DocumentViewProps) {
   const { t } = useTranslation('word');
   const contentWidth = width - 2 * SHEET_PADDING;
   const pageWidth = layout.width - layout.margins.left - layout.margins.right;

@@ -10,12 +10,13 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { createViewportFrame, MeasuredArea } from '@/components/page/MeasuredArea';
-import { PageImage } from '@/components/page/PageImage';
 import { Column } from '@/components/ui';
 import type { Size } from '@/domain/geometry';
 import type { Page } from '@/services/pages/pages';
 import { motion, useTheme } from '@/theme';
+
+import { createViewportFrame, MeasuredArea } from './MeasuredArea';
+import { PageImage } from './PageImage';
 
 const GLOW_HEIGHT = 64;
 const LINE_OVERHANG = 14;
@@ -62,7 +63,7 @@ function SweepLine({ pageSize }: { pageSize: Size }) {
   );
 }
 
-/** The page that is being erased, under a moving line. */
+/** The page that is being erased or read, under a moving line. */
 export function SweepingPage({ page }: { page: Page }) {
   const { t } = useTranslation('result');
   return (
