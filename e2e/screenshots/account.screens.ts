@@ -4,17 +4,12 @@ import type { Route } from '@playwright/test';
 
 import { createPhoneNumber, enterCode, openMeTab, requestPhoneCode } from '../support/account';
 import { API_URL } from '../support/addresses';
-import { expect, SAMPLE_PAGE, test, type App } from '../support/app';
+import { expect, SAMPLE_PAGE, test } from '../support/app';
 import { advanceServerTime } from '../support/processor';
-import { saveScreenshots } from '../support/screenshots';
+import { saveScreenshots, saveWhenVisible } from '../support/screenshots';
 import { grantVip } from '../support/vip';
 
 const SESSION_LIFETIME_SECONDS = 181 * 86_400;
-
-async function saveWhenVisible(app: App, text: string | RegExp, name: string): Promise<void> {
-  await expect(app.getText(text).first()).toBeVisible();
-  await saveScreenshots(app, name);
-}
 
 function refuseRequest(route: Route, status: number, code: string): Promise<void> {
   const headers = { 'Access-Control-Allow-Origin': '*' };
@@ -107,6 +102,9 @@ test('Me with sync problems', async ({ app, context }) => {
   );
   await app.control('seedPapersForSync', SAMPLE_PAGE, 2, 1);
   await saveWhenVisible(app, 'Cloud is full', 'me-cloud-full');
+  await page.route(`${API_URL}/objects/*`, (route) => refuseRequest(route, 422, 'invalid_request'));
+  await app.control('syncNow');
+  await saveWhenVisible(app, 'Partly synced', 'me-partly-synced');
   await page.route(`${API_URL}/sync*`, (route) => refuseRequest(route, 503, 'service_unavailable'));
   await app.control('syncNow');
   await saveWhenVisible(app, 'Sync failed', 'me-sync-failed');
@@ -132,4 +130,33 @@ test('Me with sync problems', async ({ app, context }) => {
   await saveWhenVisible(app, 'Sign-in expired', 'me-expired');
   await app.getButton('Sign in').click();
   await saveWhenVisible(app, 'Sign in again', 'sign-in-expired');
+});
+
+test('Me while pictures download', async ({ app }) => {
+  const { page } = app;
+  await app.launch();
+  await app.control('seedPaper', {}, [SAMPLE_PAGE]);
+  const emailAddress = `lin.yue${randomInt(100_000)}@example.com`;
+  await app.control('signInWithTestCode', emailAddress);
+  await openMeTab(app);
+  await app.getButton('Sign out').click();
+  await app.getButton('Sync and sign out').click();
+  await expect(app.getText('You’re signed out.')).toBeVisible();
+  await expect(app.getText('You’re signed out.')).toBeHidden();
+
+  const heldDownloads: Route[] = [];
+  await page.route(`${API_URL}/sync*`, (route) => refuseRequest(route, 503, 'service_unavailable'));
+  await page.route(`${API_URL}/objects/*`, (route) => void heldDownloads.push(route));
+  await app.control('signInWithTestCode', emailAddress);
+  await page.getByRole('tab', { name: 'Papers' }).click();
+  await saveWhenVisible(app, 'Can’t sync yet', 'papers-first-sync-failed');
+  await page.unroute(`${API_URL}/sync*`);
+  await app.getButton('Retry').click();
+  await openMeTab(app);
+  await saveWhenVisible(app, 'Downloading…', 'me-downloading');
+
+  await app.control('setDiskFull', true);
+  for (const route of heldDownloads) await route.continue();
+  await page.unrouteAll();
+  await saveWhenVisible(app, /^This phone couldn’t save/, 'me-device-full');
 });

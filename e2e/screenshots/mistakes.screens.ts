@@ -1,4 +1,4 @@
-import { expect, SAMPLE_PAGE, test, type App } from '../support/app';
+import { expect, SAMPLE_PAGE, test } from '../support/app';
 import {
   drawBox,
   getMistakeCards,
@@ -9,13 +9,6 @@ import {
 import { setFakeProcessor } from '../support/processor';
 import { saveScreenshots } from '../support/screenshots';
 import { grantVip } from '../support/vip';
-
-function closeSheet(app: App, title: string): Promise<void> {
-  return app.page
-    .getByRole('dialog', { name: title })
-    .getByRole('button', { name: 'Close' })
-    .click();
-}
 
 test('empty notebook, Question Crop and tags', async ({ app }) => {
   await app.launch();
@@ -32,6 +25,7 @@ test('empty notebook, Question Crop and tags', async ({ app }) => {
   await app.page.getByRole('checkbox', { name: 'Careless' }).click();
   await saveScreenshots(app, 'tags-assign');
   await app.getButton('New tag').click();
+  await expect(app.page.getByLabel('Tag name')).toBeFocused();
   await app.page.getByLabel('Tag name').fill('careless');
   await app.getButton('Create').click();
   await saveScreenshots(app, 'tags-duplicate');
@@ -67,7 +61,7 @@ test('notebook, Mistake Detail, Practise and Progress', async ({ app }) => {
   await app.page.getByRole('checkbox', { name: 'Brackets' }).click();
   await app.getButton('Edit Geometry').click();
   await saveScreenshots(app, 'tags-edit');
-  await closeSheet(app, 'Edit tag');
+  await app.closeSheet('Edit tag');
   await app.getButton('Done').click();
   await app.page.getByRole('checkbox', { name: 'Mastered' }).click();
   await saveScreenshots(app, 'mistakes-no-results');
@@ -143,7 +137,7 @@ test('pending blanks, selection and Build PDF', async ({ app }) => {
   await grantVip(app);
   await app.getButton('Build PDF').click();
   await saveScreenshots(app, 'mistakes-export');
-  await app.page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await app.closeSheet('Export');
   await app.control('copyMistakes', 104);
   await app.getButton('Select all').click();
   await saveScreenshots(app, 'mistakes-selection-too-many');

@@ -17,11 +17,6 @@ async function seedPapers(app: App): Promise<void> {
   await app.control('seedPaper', { folderId: midTerms }, [SAMPLE_PAGE, SAMPLE_PAGE, SAMPLE_PAGE]);
 }
 
-async function closeSheet(app: App): Promise<void> {
-  await app.page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
-  await expect(app.page.getByRole('dialog')).toHaveCount(0);
-}
-
 test('papers and folders', async ({ app }) => {
   await app.launch();
   await expect(app.getText('No papers yet')).toBeVisible();
@@ -38,6 +33,7 @@ test('papers and folders', async ({ app }) => {
   await app.getButton('Clear filters').click();
 
   await app.getButton('New folder').click();
+  await expect(app.page.getByLabel('Folder name')).toBeFocused();
   await app.page.getByLabel('Folder name').fill('mid-terms');
   await app.getButton('Create').click();
   await saveScreenshots(app, 'folder-name-error');
@@ -73,10 +69,10 @@ test('paper detail and export', async ({ app }) => {
 
   await app.getButton('Move').click();
   await saveScreenshots(app, 'paper-move');
-  await closeSheet(app);
+  await app.closeSheet('Move to');
   await app.getButton('Rename').click();
   await saveScreenshots(app, 'paper-rename');
-  await closeSheet(app);
+  await app.closeSheet('Rename paper');
 
   await app.control('seedExportRecords', 1);
   await app.getButton('Export').click();
@@ -90,7 +86,7 @@ test('paper detail and export', async ({ app }) => {
   await expect(app.getText('Nothing was exported')).toBeVisible();
   await saveScreenshots(app, 'export-disk-full');
   await app.control('setDiskFull', false);
-  await closeSheet(app);
+  await app.closeSheet('Export');
 
   await app.page.context().setOffline(true);
   const pages = [{ original: SAMPLE_PAGE.original }, SAMPLE_PAGE];
@@ -110,7 +106,7 @@ test('export for a VIP', async ({ app }) => {
   await app.getText('Math Mid-term Exam').click();
   await app.getButton('Page options').click();
   await saveScreenshots(app, 'paper-page-options');
-  await closeSheet(app);
+  await app.closeSheet('Page options');
 
   await app.getButton('Export').click();
   await app.page.getByRole('radio', { name: 'HD' }).click();

@@ -1,7 +1,7 @@
 import { expect, getFixturePath, SAMPLE_PAGE, test } from '../support/app';
 import { setFakeProcessor } from '../support/processor';
 import { confirmAdjust, importPhotos } from '../support/scan';
-import { saveScreenshots } from '../support/screenshots';
+import { saveScreenshots, saveWhenVisible } from '../support/screenshots';
 import { moveFingers } from '../support/touch';
 
 const PHOTO_PATHS = ['sample-original.jpg', 'sample-blank.jpg'].map(getFixturePath);
@@ -38,6 +38,12 @@ test('result and touch-up', async ({ app }) => {
   await app.control('openScreen', 'Result', { paperId });
   await expect(app.page.getByRole('slider', { name: 'Before and after' })).toBeVisible();
   await saveScreenshots(app, 'result');
+
+  await app.page.getByRole('textbox', { name: 'Title' }).fill('');
+  await app.getButton('Back').click();
+  await saveWhenVisible(app, 'Discard the new title?', 'result-discard-title');
+  await app.getButton('Keep editing').click();
+  await app.page.getByRole('textbox', { name: 'Title' }).fill('Math Mid-term Exam');
 
   await app.getButton(/Next page/).click();
   await expect(app.getButton('3 spots to check')).toBeVisible();

@@ -11,7 +11,7 @@ import {
   takePhoto,
   waitForCamera,
 } from '../support/scan';
-import { saveScreenshots } from '../support/screenshots';
+import { saveScreenshots, saveWhenVisible } from '../support/screenshots';
 
 test('Capture and Adjust', async ({ app }) => {
   await app.launch();
@@ -55,6 +55,7 @@ test('a split sheet and a blurred photo', async ({ app }) => {
   const blurredPhoto = await sharp(DESK_PHOTO).blur(2.5).toBuffer();
   await app.launch();
   await importPhotos(app, [createPhotoFile(sheet), createPhotoFile(blurredPhoto)]);
+  await saveScreenshots(app, 'adjust-split-hint');
   await app.getButton('Split A3').click();
   await saveScreenshots(app, 'adjust-split');
 
@@ -68,6 +69,44 @@ test('a split sheet and a blurred photo', async ({ app }) => {
   await app.getButton('Retake it').click();
   await waitForCamera(app);
   await saveScreenshots(app, 'capture-retake');
+});
+
+test('a dark photo, a full disk and saving', async ({ app }) => {
+  const darkPhoto = await sharp(DESK_PHOTO).linear(0.2, 0).toBuffer();
+  await app.launch();
+  await importPhotos(app, [createPhotoFile(darkPhoto), createPhotoFile(DESK_PHOTO)]);
+  await saveWhenVisible(app, 'Retake it', 'adjust-dark');
+
+  await app.control('setDiskFull', true);
+  await confirmAdjust(app);
+  await saveWhenVisible(app, /Your photos are safe/, 'adjust-device-full');
+  await app.getButton('Back').click();
+  await choosePhotos(app, [createPhotoFile(SAMPLE_PAGE.original)]);
+  await waitForCamera(app);
+  await saveWhenVisible(app, /^A photo wasn’t saved/, 'capture-device-full');
+
+  await app.control('setDiskFull', false);
+  await app.getButton('Continue with 2 pages').click();
+  // Storing a page waits for its hash, so the save stays at the first page.
+  await app.page.evaluate(() => {
+    crypto.subtle.digest = () => new Promise(() => {});
+  });
+  await confirmAdjust(app);
+  await saveWhenVisible(app, /^Straightening/, 'adjust-saving');
+});
+
+test('a camera that does not start', async ({ app }) => {
+  // The permission request passes `video: true`, and the preview passes constraints.
+  await app.page.addInitScript(() => {
+    const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    navigator.mediaDevices.getUserMedia = (constraints) =>
+      constraints?.video === true
+        ? getUserMedia(constraints)
+        : Promise.reject(new DOMException('The camera is in use', 'NotReadableError'));
+  });
+  await app.launch();
+  await app.getButton('Scan').click();
+  await saveWhenVisible(app, 'The camera didn’t start', 'camera-failed');
 });
 
 test('a saved page', async ({ app }) => {

@@ -2,16 +2,11 @@ import { signInNewAccount } from '../support/account';
 import { API_URL } from '../support/addresses';
 import { test, type App } from '../support/app';
 import { chooseFilter, chooseTerm, openLibraryTab } from '../support/library';
-import { saveScreenshots } from '../support/screenshots';
+import { saveScreenshots, saveWhenVisible } from '../support/screenshots';
 import { grantVip } from '../support/vip';
 
 const TRIAL_BUTTON = 'Start 7-day free trial';
 const LISTING_URL = new RegExp(`^${API_URL}/library(\\?|$)`);
-
-async function saveWhenShown(app: App, text: string | RegExp, name: string): Promise<void> {
-  await app.getText(text).first().waitFor();
-  await saveScreenshots(app, name);
-}
 
 async function reopenPaywall(app: App): Promise<void> {
   await app.getButton('Close').click();
@@ -22,10 +17,10 @@ test('Paywall', async ({ app }) => {
   await app.launch();
   await signInNewAccount(app);
   await app.control('openScreen', 'Paywall');
-  await saveWhenShown(app, TRIAL_BUTTON, 'paywall');
+  await saveWhenVisible(app, TRIAL_BUTTON, 'paywall');
 
   await app.getButton('Restore purchases').click();
-  await saveWhenShown(app, 'Nothing to restore', 'paywall-nothing-to-restore');
+  await saveWhenVisible(app, 'Nothing to restore', 'paywall-nothing-to-restore');
   for (const [behavior, title, name] of [
     ['cancel', 'Purchase cancelled', 'paywall-cancelled'],
     ['fail', 'The purchase didn’t go through', 'paywall-failed'],
@@ -33,12 +28,12 @@ test('Paywall', async ({ app }) => {
   ] as const) {
     await app.control('setBillingBehavior', behavior);
     await app.getButton(TRIAL_BUTTON).click();
-    await saveWhenShown(app, title, name);
+    await saveWhenVisible(app, title, name);
   }
 
   await app.control('setBillingBehavior', 'unreachable');
   await reopenPaywall(app);
-  await saveWhenShown(app, 'Can’t reach the app store', 'paywall-store-unreachable');
+  await saveWhenVisible(app, 'Can’t reach the app store', 'paywall-store-unreachable');
   await app.control('setBillingBehavior', 'hang');
   await app.getButton('Retry').click();
   await saveScreenshots(app, 'paywall-loading');
@@ -46,10 +41,10 @@ test('Paywall', async ({ app }) => {
   await app.restart();
   await app.control('seedSubscription', { remainingDayCount: -3 });
   await app.control('openScreen', 'Paywall');
-  await saveWhenShown(app, 'Subscribe for ¥128', 'paywall-expired');
+  await saveWhenVisible(app, 'Subscribe for ¥128', 'paywall-expired');
   await app.page.route('**/billing/purchases', (route) => route.abort());
   await app.getButton('Subscribe for ¥128').click();
-  await saveWhenShown(app, 'Still confirming your purchase', 'paywall-unconfirmed');
+  await saveWhenVisible(app, 'Still confirming your purchase', 'paywall-unconfirmed');
 });
 
 test('Paywall and Library on a small phone', async ({ app }) => {
@@ -57,29 +52,29 @@ test('Paywall and Library on a small phone', async ({ app }) => {
   await app.launch();
   await openLibraryTab(app);
   await chooseFilter(app, 'Subject', 'Geography');
-  await saveWhenShown(app, '1 paper', 'library-small');
+  await saveWhenVisible(app, '1 paper', 'library-small');
   await app.control('openScreen', 'Paywall');
-  await saveWhenShown(app, TRIAL_BUTTON, 'paywall-small');
+  await saveWhenVisible(app, TRIAL_BUTTON, 'paywall-small');
 });
 
 test('Trial subscription', async ({ app }) => {
   await app.launch();
   await app.control('seedSubscription', { plan: 'month', inTrial: true, remainingDayCount: 7 });
   await app.control('openScreen', 'Paywall');
-  await saveWhenShown(app, 'Free trial', 'subscription-trial');
+  await saveWhenVisible(app, 'Free trial', 'subscription-trial');
 });
 
 test('Paid subscription', async ({ app }) => {
   await app.launch();
   await grantVip(app);
   await app.control('openScreen', 'Paywall');
-  await saveWhenShown(app, 'Active', 'subscription-active');
+  await saveWhenVisible(app, 'Active', 'subscription-active');
 });
 
 test('Library', async ({ app }) => {
   await app.launch();
   await openLibraryTab(app);
-  await saveWhenShown(app, '13 papers', 'library');
+  await saveWhenVisible(app, '13 papers', 'library');
   for (const field of ['Subject', 'Edition', 'Grade']) {
     await app.getButton(`${field}: All`).click();
     await saveScreenshots(app, `library-filter-${field.toLowerCase()}`);
@@ -87,32 +82,32 @@ test('Library', async ({ app }) => {
     await app.page.getByRole('dialog').waitFor({ state: 'detached' });
   }
   await chooseTerm(app, 'Mid-term');
-  await saveWhenShown(app, 'Sets and Functions', 'library-mid-term');
+  await saveWhenVisible(app, 'Sets and Functions', 'library-mid-term');
   await chooseFilter(app, 'Subject', 'Math');
   await chooseFilter(app, 'Grade', 'Grade 7');
-  await saveWhenShown(app, 'No papers match', 'library-no-matches');
+  await saveWhenVisible(app, 'No papers match', 'library-no-matches');
   await chooseTerm(app, 'Final');
-  await saveWhenShown(app, '4 papers', 'library-filtered');
+  await saveWhenVisible(app, '4 papers', 'library-filtered');
 
   await app.getText('Final Exam A').click();
-  await saveWhenShown(app, 'Download', 'library-preview');
+  await saveWhenVisible(app, 'Download', 'library-preview');
   await grantVip(app);
   await app.control('setDiskFull', true);
   await app.getButton('Download').click();
-  await saveWhenShown(app, 'Storage is full', 'library-preview-failed');
+  await saveWhenVisible(app, 'Storage is full', 'library-preview-failed');
   await app.control('setDiskFull', false);
   await app.page.route('**/pages/1', () => undefined);
   await app.getButton('Retry').click();
-  await saveWhenShown(app, 'Downloading page 2 of 2', 'library-preview-downloading');
+  await saveWhenVisible(app, 'Downloading page 2 of 2', 'library-preview-downloading');
 
   await app.getButton('Back').click();
   await app.page.route('**/pages/0', (route) => route.abort(), { times: 1 });
   await app.getButton('Download Final Exam B').click();
   await app.getText('No connection').waitFor();
   await app.getButton('Download Geometry Review').click();
-  await saveWhenShown(app, 'Saved to Downloaded', 'library-downloads');
+  await saveWhenVisible(app, 'Saved to Downloaded', 'library-downloads');
   await app.getButton(/Geometry Review BNUP/).click();
-  await saveWhenShown(app, 'Open paper', 'library-preview-downloaded');
+  await saveWhenVisible(app, 'Open paper', 'library-preview-downloaded');
 });
 
 test('Library without a list', async ({ app }) => {
@@ -120,16 +115,16 @@ test('Library without a list', async ({ app }) => {
   await app.launch();
   await app.page.route(LISTING_URL, (route) => route.abort());
   await openLibraryTab(app);
-  await saveWhenShown(app, 'You’re offline', 'library-offline');
+  await saveWhenVisible(app, 'You’re offline', 'library-offline');
 
   await app.page.route(LISTING_URL, (route) => route.fulfill({ status: 500, headers }));
   await app.getButton('Retry').click();
-  await saveWhenShown(app, 'The library didn’t load', 'library-error');
+  await saveWhenVisible(app, 'The library didn’t load', 'library-error');
 
   const json = { papers: [], totalCount: 0, nextCursor: null };
   await app.page.route(LISTING_URL, (route) => route.fulfill({ json, headers }));
   await app.getButton('Retry').click();
-  await saveWhenShown(app, 'No practice papers yet', 'library-empty');
+  await saveWhenVisible(app, 'No practice papers yet', 'library-empty');
 
   await app.page.route(LISTING_URL, () => undefined);
   await chooseTerm(app, 'Unit');

@@ -74,6 +74,12 @@ export class App {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });
   }
 
+  async closeSheet(title: string): Promise<void> {
+    const sheet = this.page.getByRole('dialog', { name: title, exact: true });
+    await sheet.getByRole('button', { name: 'Close' }).click();
+    await expect(sheet).toHaveCount(0);
+  }
+
   private async waitForSession(): Promise<void> {
     await this.page.waitForFunction(() => globalThis.runControl, null, { timeout: 90_000 });
   }

@@ -47,7 +47,11 @@ export function getMistakeCards(app: App): Locator {
 
 /** Drags one finger between two points of Question Crop's page, given as fractions of it. */
 export async function dragOnPage(app: App, start: Point, end: Point): Promise<void> {
-  const image = app.page.getByTestId('crop-canvas').getByRole('img', { name: /^Page \d+$/ });
+  // In a browser, expo-image keeps the previous element while a new URI loads.
+  const image = app.page
+    .getByTestId('crop-canvas')
+    .getByRole('img', { name: /^Page \d+$/ })
+    .last();
   await expect(image).toBeVisible();
   // Waits until the page has stopped sliding.
   await image.hover({ trial: true, position: { x: 4, y: 200 } });

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import type { App } from './app';
+import { expect, type App } from './app';
 
 const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? 'test-results/screenshots';
 const VARIANTS = (process.env.SCREENSHOT_VARIANTS ?? 'light-en,light-zh,dark-zh,dark-en').split(
@@ -17,4 +17,13 @@ export async function saveScreenshots(app: App, name: string): Promise<void> {
     await app.page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.${variant}.png`) });
   }
   await app.control('setPreferences', { appearance: 'light', language: 'en' });
+}
+
+export async function saveWhenVisible(
+  app: App,
+  text: string | RegExp,
+  name: string,
+): Promise<void> {
+  await expect(app.getText(text).first()).toBeVisible();
+  await saveScreenshots(app, name);
 }
