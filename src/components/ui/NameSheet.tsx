@@ -48,7 +48,7 @@ function NameForm({
 }: NameFormProps) {
   const { t } = useTranslation('common');
   const [name, setName] = useState(initialValue);
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const [error, setError] = useState<unknown>(null);
   const [isSaving, setIsSaving] = useState(false);
   const inputRef = useRef<TextInput>(null);
 
@@ -64,8 +64,8 @@ function NameForm({
     try {
       await onSubmit(name);
       onClose();
-    } catch (error) {
-      setErrorMessage(getErrorMessage?.(error) ?? t('saveFailed'));
+    } catch (submitError) {
+      setError(submitError);
       setIsSaving(false);
     }
   }
@@ -78,11 +78,11 @@ function NameForm({
         label={label}
         placeholder={placeholder}
         value={name}
-        error={errorMessage}
+        error={error === null ? null : (getErrorMessage?.(error) ?? t('saveFailed'))}
         returnKeyType="done"
         onChangeText={(text) => {
           setName(text);
-          setErrorMessage(undefined);
+          setError(null);
         }}
         onSubmitEditing={submitName}
       />

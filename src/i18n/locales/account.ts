@@ -153,7 +153,7 @@ export const account = defineTranslations({
       resend: '重新获取验证码',
       resent: '新的验证码已发出。',
     },
-    firstSync: { title: '暂时无法同步', message: '首次同步完成后，其他设备上的内容会显示在这里。' },
+    firstSync: { title: '暂时无法同步', message: '同步后，其他设备的内容会显示在这里。' },
     subtitle: {
       local: '已保存在本机',
       syncing: '同步中…',

@@ -54,7 +54,7 @@ function GridHeader({ totalCount }: { totalCount: number }) {
     <Column padding={CELL_PADDING} paddingTop={2}>
       <SectionHeader title={t('paperCount', { count: totalCount })}>
         <Row shrink gap={6}>
-          <Text variant="caption" color="textMuted" align="right">
+          <Text variant="caption" color="textMuted">
             {t(isVip ? 'includedWithVip' : 'freePreview')}
           </Text>
           <VipBadge locked={!isVip} />
