@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ES_MODULE_PACKAGES = [
   'react-native',
   '@react-native',
@@ -32,6 +34,8 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 60_000,
+  // On two cores the default is one worker, which leaves a core idle.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   // Rules and services run once; screens and components run under both presets.
   projects: [
     createProject('ios', ['**/*.test.ts', '**/*.test.tsx']),
