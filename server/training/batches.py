@@ -1,5 +1,6 @@
 """Draws training crops from a pool of tiles that is renewed as training goes on."""
 
+from collections import deque
 from dataclasses import dataclass
 from random import Random
 
@@ -7,43 +8,68 @@ import numpy as np
 import torch
 from torch import Tensor
 
+from reblank.processing.erase.model import MODEL_PATH, Model
 from reblank.processing.erase.preprocessing import encode_page
+from reblank.processing.erase.styles import measure_styles
 from training.synthesis.geometry import Array
 from training.synthesis.tile import Tile, create_tile
 
-POOL_SIZE = 400
-INITIAL_POOL_SIZE = 60
-# Tiles are made in bursts, which evens out the time that the processes wait for each other.
-TILES_PER_BURST = 10
-CROPS_PER_TILE = 56
-HARD_CROP_SHARE = 0.2
-HARD_CROP_JITTER_PX = 40
-HARD_CROP_QUEUE_SIZE = 300
+POOL_SIZE = 200
+INITIAL_POOL_SIZE = 16
+PIXELS_PER_TILE = 1_250_000
+# The first pass, which knows no styles, runs on smaller text than the second.
+MAX_SMALL_TEXT_SIZE_PX = 20.5
+UNKNOWN_STYLE_SHARES = {"small": 0.7, "large": 0.14}
+SPARSE_PAGE_SHARE = 0.3
+# These crops hold an error of the served model, since most of a tile is easy.
+HARD_CROP_SHARE = 0.3
+HARD_POINT_COUNT = 64
+ERROR_CELL_SIZE_PX = 8
 
 
 @dataclass(frozen=True)
-class Crop:
+class Example:
+    """A tile with what the first pass of the served model tells about it."""
+
     tile: Tile
-    x: int
-    y: int
+    styles: Array
+    hard_points: list[tuple[int, int]]
+    difficulty: float
 
 
 @dataclass(frozen=True)
 class Batch:
-    crops: list[Crop]
     page: Tensor
     is_ink: Tensor
     print_share: Tensor
-    weight: Tensor
+    ink_weight: Tensor
+    share_weight: Tensor
     quarter_turn_count: Tensor
+
+
+def create_example(rng: Random, model: Model) -> Example:
+    tile = create_tile(rng.getrandbits(63))
+    ink_logits, _ = model.predict_coarsely(tile.page)
+    errors = ((ink_logits > 0) != (tile.is_ink > 0)) * tile.ink_weight.astype(np.float32)
+    cell_errors = torch.nn.functional.avg_pool2d(torch.from_numpy(errors)[None], ERROR_CELL_SIZE_PX)
+    # Squaring favours a wrong character over the wrong edge pixels of many right ones.
+    weights = cell_errors[0].numpy() ** 2 + 1e-3
+    indices = rng.choices(range(weights.size), weights.ravel().tolist(), k=HARD_POINT_COUNT)
+    cells = [divmod(index, weights.shape[1]) for index in indices]
+    points = [(column * ERROR_CELL_SIZE_PX, row * ERROR_CELL_SIZE_PX) for row, column in cells]
+    if rng.random() < SPARSE_PAGE_SHARE:
+        # Ignoring most of the ink gives the styles of a page that has few answers.
+        first_row = round(len(ink_logits) * rng.uniform(0.05, 0.5))
+        ink_logits[first_row:] = np.minimum(ink_logits[first_row:], 0)
+    return Example(tile, measure_styles(tile.page, ink_logits), points, float(weights.sum()) ** 0.3)
 
 
 def jitter_colors(rng: Random, encoded: Array) -> Array:
     """Vary the contrast, saturation and ink tint of a page from `encode_page`."""
-    contrast, saturation = rng.uniform(0.8, 1.15), rng.choice((0, 0.5, 0.8, 1, 1, 1, 1, 1.2))
-    tints = (rng.gauss(0, 0.03), rng.gauss(0, 0.04))
-    matrix = np.array([[1, *tints], [0, saturation, 0], [0, 0, saturation]], np.float32)
-    return encoded @ (matrix * np.float32(contrast))
+    contrast, saturation = rng.uniform(0.8, 1.15), rng.uniform(0.8, 1.2)
+    matrix = np.diag([contrast, contrast * saturation, contrast * saturation, 1, 1])
+    matrix[0, 1:3] = rng.gauss(0, 0.03), rng.gauss(0, 0.04)
+    return encoded @ matrix.astype(np.float32)
 
 
 def stack_images(images: list[Array]) -> Tensor:
@@ -57,55 +83,44 @@ class BatchSampler:
         self.rng = Random(seed)
         self.batch_size = batch_size
         self.crop_size = crop_size
-        self.tiles: list[Tile] = []
-        self.hard_crops: list[Crop] = []
-        self.crop_count = 0
-        self.add_tiles(INITIAL_POOL_SIZE)
-
-    def add_tiles(self, count: int) -> None:
-        self.tiles += [create_tile(self.rng.getrandbits(63)) for _ in range(count)]
-        del self.tiles[:-POOL_SIZE]
-
-    def clamp_crop(self, tile: Tile, x: int, y: int) -> Crop:
-        height, width = tile.is_ink.shape
-        return Crop(
-            tile, min(max(x, 0), width - self.crop_size), min(max(y, 0), height - self.crop_size)
+        self.model = Model(MODEL_PATH, thread_count=1)
+        self.examples = deque(
+            (create_example(self.rng, self.model) for _ in range(INITIAL_POOL_SIZE)), POOL_SIZE
         )
+        self.pixel_count = 0
 
-    def slice_crop(self, crop: Crop) -> tuple[slice, slice]:
-        return np.s_[crop.y : crop.y + self.crop_size, crop.x : crop.x + self.crop_size]
+    def choose_window(self, example: Example) -> tuple[slice, slice]:
+        rng, size = self.rng, self.crop_size
+        limit = len(example.tile.page) - size
+        if rng.random() < HARD_CROP_SHARE:
+            x, y = (
+                min(max(value - rng.randint(size // 5, size * 4 // 5), 0), limit)
+                for value in rng.choice(example.hard_points)
+            )
+        else:
+            x, y = rng.randint(0, limit), rng.randint(0, limit)
+        return np.s_[y : y + size, x : x + size]
 
-    def choose_crop(self) -> Crop:
-        rng = self.rng
-        if len(self.hard_crops) > HARD_CROP_QUEUE_SIZE and rng.random() < HARD_CROP_SHARE:
-            crop = self.hard_crops.pop(rng.randrange(len(self.hard_crops)))
-            x, y = (rng.randint(-HARD_CROP_JITTER_PX, HARD_CROP_JITTER_PX) for _ in range(2))
-            return self.clamp_crop(crop.tile, crop.x + x, crop.y + y)
-        tile = rng.choice(self.tiles)
-        limit = len(tile.is_ink) - self.crop_size
-        crops = [
-            Crop(tile, rng.randint(0, limit), rng.randint(0, limit))
-            for _ in range(rng.randint(1, 2))
-        ]
-        return max(crops, key=lambda crop: tile.weight[self.slice_crop(crop)][::4, ::4].sum())
-
-    def record_losses(self, batch: Batch, crop_losses: Tensor) -> None:
-        """Queue the hardest crop of `batch` for another visit."""
-        self.hard_crops.append(batch.crops[int(crop_losses.argmax())])
+    def encode_crop(self, example: Example, window: tuple[slice, slice]) -> Array:
+        is_small = example.tile.conditions.text_size_px < MAX_SMALL_TEXT_SIZE_PX
+        is_known = self.rng.random() > UNKNOWN_STYLE_SHARES["small" if is_small else "large"]
+        styles = example.styles[window] * is_known
+        return jitter_colors(self.rng, encode_page(example.tile.page[window], styles))
 
     def sample_batch(self) -> Batch:
-        self.crop_count += self.batch_size
-        if self.crop_count >= CROPS_PER_TILE * TILES_PER_BURST:
-            self.crop_count = 0
-            self.add_tiles(TILES_PER_BURST)
-        crops = [self.choose_crop() for _ in range(self.batch_size)]
-
-        def cut_layer(name: str) -> list[Array]:
-            return [getattr(crop.tile, name)[self.slice_crop(crop)] for crop in crops]
-
-        pages = [jitter_colors(self.rng, encode_page(page)) for page in cut_layer("page")]
-        is_ink, print_share, weight = (
-            stack_images(cut_layer(name)) / 255 for name in ("is_ink", "print_share", "weight")
+        self.pixel_count += self.batch_size * self.crop_size**2
+        if self.pixel_count >= PIXELS_PER_TILE:
+            self.pixel_count -= PIXELS_PER_TILE
+            self.examples.append(create_example(self.rng, self.model))
+        difficulties = [example.difficulty for example in self.examples]
+        examples = self.rng.choices(self.examples, difficulties, k=self.batch_size)
+        crops = [(example, self.choose_window(example)) for example in examples]
+        is_ink, print_share, ink_weight, share_weight = (
+            stack_images([getattr(example.tile, name)[window] for example, window in crops]) / 255
+            for name in ("is_ink", "print_share", "ink_weight", "share_weight")
         )
-        turn_counts = torch.tensor([crop.tile.quarter_turn_count for crop in crops])
-        return Batch(crops, stack_images(pages), is_ink, print_share, weight, turn_counts)
+        page = stack_images([self.encode_crop(*crop) for crop in crops])
+        turn_counts = torch.tensor(
+            [example.tile.conditions.quarter_turn_count for example in examples]
+        )
+        return Batch(page, is_ink, print_share, ink_weight, share_weight, turn_counts)

@@ -35,8 +35,9 @@ def create_blank_sheet() -> Sheet:
     sheet = Sheet(Random(4), (height, width), EM)
     sheet.style, sheet.color, sheet.line_width = BODY_STYLE, BLACK, 2
     for writer, color in ((sheet.pupil, (170, 60, 30)), (sheet.marker, (60, 45, 220))):
-        writer.color, writer.height, writer.pen_width = color, EM * 1.05, 3.4
-        writer.sloppiness, writer.gap, writer.aspect, writer.pressure_variation = 0.8, 0.15, 1, 0.1
+        writer.pen.color, writer.height, writer.pen.width = color, EM * 1.05, 3.4
+        writer.sloppiness, writer.gap, writer.aspect = 0.8, 0.15, 1
+        writer.pen.pressure_variation, writer.words = 0.1, []
         # Only sources under permissive licences, because this page is committed.
         writer.chinese_source, writer.digit_source, writer.letter_source = (
             "jason",
@@ -120,8 +121,8 @@ def main() -> None:
     print_layer = shrink(sheet.image)
     ink_layer = np.ones_like(print_layer)
     for writer in sheet.writers:
-        ink_layer *= 1 - shrink(writer.get_coverage())[..., None] * (
-            1 - np.array(writer.color, np.float32) / 255
+        ink_layer *= 1 - shrink(writer.pen.render_coverage())[..., None] * (
+            1 - np.array(writer.pen.color, np.float32) / 255
         )
     shading = np.linspace(244, 226, PAGE_SIZE[1])[:, None, None] * (0.97, 0.99, 1)
     photo = cv2.GaussianBlur(print_layer * ink_layer, (0, 0), 0.5) * shading

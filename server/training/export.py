@@ -8,6 +8,7 @@ from torch import Tensor, nn
 
 from reblank.processing.erase.model import MODEL_PATH, SIZE_MULTIPLE
 from training.checkpoint import load_network
+from training.network import INPUT_CHANNEL_COUNT
 from training.paths import CHECKPOINT_PATH
 
 
@@ -30,7 +31,7 @@ def main() -> None:
     arguments = parser.parse_args()
     torch.onnx.export(
         ServedNetwork(load_network(arguments.checkpoint)).eval(),
-        (torch.zeros(1, 2 * SIZE_MULTIPLE, 2 * SIZE_MULTIPLE, 3),),
+        (torch.zeros(1, 2 * SIZE_MULTIPLE, 2 * SIZE_MULTIPLE, INPUT_CHANNEL_COUNT),),
         arguments.output,
         input_names=["page"],
         output_names=["pixel_logits", "rotation_logits"],

@@ -4,8 +4,9 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-WIDTHS = (16, 32, 64, 96, 128)
-BLOCK_COUNTS = (1, 1, 2, 1)
+WIDTHS = (24, 32, 64, 96, 128)
+BLOCK_COUNTS = (1, 2, 3, 1)
+INPUT_CHANNEL_COUNT = 5
 OUTPUT_CHANNEL_COUNT = 4
 ROTATION_COUNT = 4
 
@@ -78,7 +79,7 @@ class EraserNetwork(nn.Module):
 
     def __init__(self) -> None:
         super().__init__()
-        self.stem = build_convolution(3, WIDTHS[0], kernel_size=4, stride=2)
+        self.stem = build_convolution(INPUT_CHANNEL_COUNT, WIDTHS[0], kernel_size=4, stride=2)
         self.encoder = nn.ModuleList(
             nn.Sequential(
                 build_convolution(WIDTHS[level], WIDTHS[level + 1], stride=2),
@@ -90,6 +91,7 @@ class EraserNetwork(nn.Module):
         self.decoder = nn.ModuleList(
             DecoderStage(WIDTHS[level + 1], WIDTHS[level]) for level in (3, 2, 1)
         )
+        self.decoder_block = ResidualBlock(WIDTHS[2])
         self.expansion = nn.ConvTranspose2d(WIDTHS[1], WIDTHS[0], kernel_size=2, stride=2)
         self.pixel_head = nn.Conv2d(WIDTHS[0], 4 * OUTPUT_CHANNEL_COUNT, kernel_size=3, padding=1)
         self.rotation_head = nn.Conv2d(WIDTHS[4], ROTATION_COUNT, kernel_size=1)
@@ -100,7 +102,7 @@ class EraserNetwork(nn.Module):
         for stage in self.encoder:
             skips.append(stage(skips[-1]))
         sixteenth = self.decoder[0](skips[4], skips[3])
-        eighth = self.decoder[1](sixteenth, skips[2])
+        eighth = self.decoder_block(self.decoder[1](sixteenth, skips[2]))
         quarter = self.decoder[2](eighth, skips[1])
         half = torch.relu(self.expansion(quarter) + skips[0])
         pixel_logits = functional.pixel_shuffle(self.pixel_head(half), 2)

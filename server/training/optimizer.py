@@ -1,7 +1,7 @@
-"""The optimiser, and the averaging of gradients among the training processes."""
+"""The optimiser."""
 
 import torch
-from torch import Tensor, distributed, nn
+from torch import Tensor, nn
 
 MOMENTUM = 0.93
 WEIGHT_DECAY = 0.05
@@ -22,15 +22,6 @@ def orthogonalize(matrix: Tensor) -> Tensor:
         transform = factor @ transform
         gram = factor @ gram @ factor
     return transform @ matrix
-
-
-def average_gradients(network: nn.Module) -> None:
-    gradients = [parameter.grad for parameter in network.parameters() if parameter.grad is not None]
-    flat = torch.cat([gradient.flatten() for gradient in gradients])
-    distributed.all_reduce(flat)
-    flat /= distributed.get_world_size()
-    for gradient, values in zip(gradients, flat.split([g.numel() for g in gradients]), strict=True):
-        gradient.copy_(values.view(gradient.shape))
 
 
 class Optimizer:

@@ -15,6 +15,7 @@ from PIL import Image
 
 from training.paths import ASSET_DIRECTORY, CLIP_ART_DIRECTORY, SOURCE_DIRECTORY
 from training.prepare_glyphs import FONT_DIRECTORY, build_glyph_sets
+from training.prepare_words import build_word_sets
 
 WORD_COUNT = 12_000
 HANDWRITTEN_CHARACTER_COUNT = 1800
@@ -26,7 +27,9 @@ CLIP_ART_CATEGORIES = (
     "office", "people", "plants", "recreation", "science", "tools", "transportation",
 )  # fmt: skip
 EXAM_RENDER_SCALE = 3.4
-FONT_MEMBER_PATTERN = re.compile(r"package/files/(.+-(?:latin|chinese-simplified))-400-normal.woff")
+FONT_MEMBER_PATTERN = re.compile(
+    r"package/files/(.+-(?:latin|chinese-simplified|emoji))-400-normal.woff"
+)
 
 
 def extract_fonts() -> None:
@@ -47,7 +50,7 @@ def count_chinese_words() -> dict[str, int]:
 
 
 def list_common_characters(word_counts: dict[str, int]) -> str:
-    counts = Counter(dict.fromkeys("答解设厘锐钝棱", 10**9))
+    counts = Counter(dict.fromkeys("答解订设厘锐钝棱", 10**9))
     for word, count in word_counts.items():
         counts.update(dict.fromkeys(word, count))
     return "".join(character for character, _ in counts.most_common(HANDWRITTEN_CHARACTER_COUNT))
@@ -81,6 +84,11 @@ def load_clip_art() -> list[bytes]:
     return pictures
 
 
+def read_textbook_figures() -> list[bytes]:
+    paths = sorted((SOURCE_DIRECTORY / "physics_figures").glob("*.jpg"))
+    return [path.read_bytes() for path in paths]
+
+
 def extract_cursive_ink() -> list[bytes]:
     """Return the ink coverage of each photographed page, without its margins."""
     pages = []
@@ -107,6 +115,8 @@ def main() -> None:
     save_asset("glyphs", build_glyph_sets(list_common_characters(word_counts)))
     save_asset("exam_pages", render_exam_pages())
     save_asset("clip_art", load_clip_art())
+    save_asset("textbook_figures", read_textbook_figures())
+    save_asset("words", build_word_sets())
     save_asset("cursive_ink", extract_cursive_ink())
 
 

@@ -125,6 +125,20 @@ def load_trajectory_glyphs() -> GlyphSet:
     return dict(glyphs)
 
 
+def load_tablet_glyphs() -> dict[str, GlyphSet]:
+    """Return the letters and digits of each writer of UJI Pen Characters."""
+    writers: dict[str, GlyphSet] = defaultdict(lambda: defaultdict(list))
+    for record in (SOURCE_DIRECTORY / "ujipenchars2.txt").read_text("utf-8").split("\nWORD ")[1:]:
+        character, sample_name = record.split()[:2]
+        if not (character.isascii() and character.isalnum()):
+            continue
+        rows = [line.partition("#")[2].split() for line in record.splitlines() if "POINTS" in line]
+        strokes = [np.array(row, np.float32).reshape(-1, 2) for row in rows]
+        glyph = fit_glyph(strokes, *get_letter_extent(character))
+        writers[sample_name.partition("-")[0]][character].append(glyph)
+    return {name: dict(glyphs) for name, glyphs in writers.items()}
+
+
 def load_stroke_order_glyphs(characters: str) -> GlyphSet:
     names = {f"package/{character}.json": character for character in characters}
     glyphs = {}
@@ -149,6 +163,7 @@ def build_glyph_sets(chinese_characters: str) -> dict[str, dict[str, GlyphSet]]:
     latin["jason"] = trace_font(jason_path, LATIN_CHARACTERS, "B")
     latin["symbols"] = load_symbol_glyphs()
     latin["trajectories"] = load_trajectory_glyphs()
+    latin |= load_tablet_glyphs()
     chinese = {
         name: trace_font(
             FONT_DIRECTORY / f"{name}-chinese-simplified.ttf", chinese_characters, "香"
@@ -156,5 +171,7 @@ def build_glyph_sets(chinese_characters: str) -> dict[str, dict[str, GlyphSet]]:
         for name in CHINESE_FONT_NAMES
     }
     chinese["jason"] = trace_font(jason_path, chinese_characters, "香")
+    for path in sorted((SOURCE_DIRECTORY / "handwriting_fonts").iterdir()):
+        chinese[path.stem] = trace_font(path, chinese_characters, "香")
     chinese["stroke_order"] = load_stroke_order_glyphs(chinese_characters)
     return {"latin": latin, "chinese": chinese}

@@ -19,14 +19,17 @@ from training.synthesis.tile import Tile, create_tile
 
 VALIDATION_SET_PATH = ASSET_DIRECTORY / "validation.pickle"
 TILES_PER_KIND = 6
+# Serving scales a page to about this text size.
 PLAIN_CONDITIONS: dict[str, Any] = {
+    "text_size_px": 24, "is_answered": True,
     "is_defocused": False, "is_slanted": False, "has_show_through": False, "quarter_turn_count": 0,
 }  # fmt: skip
 HARD_CONDITIONS: dict[str, dict[str, Any]] = {
     "defocus": {"is_defocused": True},
     "slant": {"is_slanted": True},
     "show_through": {"has_show_through": True},
-    "small_text": {"text_size_px": 14},
+    "small_text": {"text_size_px": 16},
+    "unanswered": {"is_answered": False},
     "turned_90": {"quarter_turn_count": 1},
     "turned_180": {"quarter_turn_count": 2},
     "turned_270": {"quarter_turn_count": 3},

@@ -3,13 +3,22 @@
 import pickle
 from functools import cache
 from random import Random
-from typing import Any
+from typing import Any, NamedTuple
 
 import cv2
 import numpy as np
 
 from training.paths import ASSET_DIRECTORY
 from training.synthesis.geometry import Array
+
+WORD_HEIGHT_PX = 64
+
+
+class Word(NamedTuple):
+    """A photographed word, scaled so that its writer's typical word is `WORD_HEIGHT_PX` high."""
+
+    text: str
+    coverage: Array
 
 
 @cache

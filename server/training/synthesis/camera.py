@@ -13,6 +13,7 @@ from training.synthesis.sheet import Sheet
 @dataclass(frozen=True)
 class Conditions:
     text_size_px: float
+    is_answered: bool
     is_defocused: bool
     is_slanted: bool
     has_show_through: bool
@@ -21,7 +22,8 @@ class Conditions:
     @classmethod
     def choose(cls, rng: Random) -> "Conditions":
         return cls(
-            text_size_px=rng.triangular(12, 31, 20),
+            text_size_px=rng.triangular(14, 31, 23),
+            is_answered=rng.random() < 0.92,
             is_defocused=rng.random() < 0.25,
             is_slanted=rng.random() < 0.3,
             has_show_through=rng.random() < 0.3,
@@ -48,11 +50,17 @@ def create_warp(rng: Random, shape: tuple[int, int], is_slanted: bool) -> Array:
     rotation = cv2.getRotationMatrix2D((width / 2, height / 2), angle, 1)
     moved = cv2.transform(corners[None], rotation)[0]
     moved += np.array([(rng.gauss(0, spread), rng.gauss(0, spread)) for _ in corners], np.float32)
+    if is_slanted:  # A page seen from an angle is sheared and foreshortened.
+        shear = np.array(
+            [[rng.gauss(1, 0.06), 0], [rng.gauss(0, 0.1), rng.gauss(0.97, 0.08)]], np.float32
+        )
+        moved = (moved - moved.mean(axis=0)) @ shear + moved.mean(axis=0)
     grid = np.dstack(np.meshgrid(np.arange(width, dtype="f4"), np.arange(height, dtype="f4")))
     warp: Array = cv2.perspectiveTransform(grid, cv2.getPerspectiveTransform(corners, moved))
     warp += create_noise(rng, grid.shape, 300) * rng.uniform(0, 7 if is_slanted else 1.5)
-    if rng.random() < 0.2:
-        warp += create_noise(rng, grid.shape, 45) * rng.uniform(0.2, 0.9)
+    if rng.random() < 0.3:
+        cell_size = rng.uniform(35, 90)
+        warp += create_noise(rng, grid.shape, cell_size) * cell_size * rng.uniform(0.005, 0.022)
     return warp
 
 
@@ -92,8 +100,8 @@ def apply_lens(rng: Random, layers: list[Array], is_defocused: bool) -> list[Arr
     sharp_layers = [cv2.GaussianBlur(layer, (0, 0), sigma) for layer in layers]
     if not is_defocused:
         return sharp_layers
-    sigma_x, sigma_y = rng.uniform(0.6, 1.45), rng.uniform(0.6, 1.45)
-    share = (create_noise(rng, layers[0].shape[:2], 350) * 0.5 + 0.6).clip(0, 1)
+    sigma_x, sigma_y = rng.uniform(0.6, 1.7), rng.uniform(0.6, 1.7)
+    share = (create_noise(rng, layers[0].shape[:2], 350) * 0.55 + 0.55).clip(0, 1)
     return [
         cv2.blendLinear(
             cv2.GaussianBlur(layer, (0, 0), sigma_x, sigmaY=sigma_y), layer, share, 1 - share
@@ -115,15 +123,34 @@ def develop_photo(rng: Random, answered_layer: Array) -> Array:
     else:
         lighting = 1 + create_noise(rng, shape, 250) * rng.uniform(0, 0.07)
         lighting += create_noise(rng, shape, rng.uniform(1, 2.5)) * rng.triangular(0, 0.028, 0)
+        if rng.random() < 0.3:  # The fibres of newsprint.
+            fibres = cv2.resize(create_noise(rng, (shape[0] // 3, shape[1]), 1.3), shape[::-1])
+            lighting += fibres * rng.uniform(0.01, 0.03)
         brightness = rng.uniform(130, 235)
         tint = np.diag([brightness * rng.gauss(1, 0.035) for _ in range(3)])
         image = cv2.multiply(cv2.transform(image, tint), cv2.merge([lighting] * 3))
         image = image + create_noise(rng, image.shape, 5) * rng.uniform(0, 1.6)
-    options = [cv2.IMWRITE_JPEG_QUALITY, rng.randint(50, 97)]
-    if rng.random() < 0.5:
+    options = [cv2.IMWRITE_JPEG_QUALITY, round(rng.triangular(45, 100, 95))]
+    if rng.random() < 0.6:
         options += [cv2.IMWRITE_JPEG_SAMPLING_FACTOR, cv2.IMWRITE_JPEG_SAMPLING_FACTOR_444]
     _, jpeg = cv2.imencode(".jpg", np.array(image.clip(0, 255), np.uint8), options)
     return np.asarray(cv2.imdecode(jpeg, cv2.IMREAD_COLOR))
+
+
+def apply_printer(rng: Random, darkness: Array) -> Array:
+    """Return `darkness` with toner that spreads or runs short, and a duplicator's ragged edges."""
+    if rng.random() < 0.5:
+        morph, max_share = rng.choice(((cv2.dilate, 1), (cv2.erode, 0.55)))
+        share = rng.uniform(0.2, max_share)
+        darkness = cv2.addWeighted(
+            morph(darkness, np.ones((2, 2), np.uint8)), share, darkness, 1 - share, 0
+        )
+    if rng.random() < 0.25:
+        offsets = create_noise(rng, (*darkness.shape[:2], 2), rng.uniform(2, 4)) * rng.triangular(
+            0.2, 1.1, 0.3
+        )
+        darkness = cv2.remap(darkness, offsets, None, cv2.INTER_LINEAR | cv2.WARP_RELATIVE_MAP)
+    return darkness
 
 
 def photograph_sheet(rng: Random, sheet: Sheet, conditions: Conditions) -> Photograph:
@@ -139,33 +166,36 @@ def photograph_sheet(rng: Random, sheet: Sheet, conditions: Conditions) -> Photo
         density = 1 + create_noise(rng, (height, width), rng.uniform(8, 120)) * variation
         return density + create_noise(rng, (height, width), rng.uniform(1, 2.2)) * grain
 
-    print_darkness: Array = 255 - sheet.image
-    if rng.random() < 0.5:  # Toner that spreads or runs short.
-        morph, max_share = rng.choice(((cv2.dilate, 1), (cv2.erode, 0.55)))
-        morphed = morph(print_darkness, np.ones((2, 2), np.uint8))
-        share = rng.uniform(0.2, max_share)
-        print_darkness = cv2.addWeighted(morphed, share, print_darkness, 1 - share, 0)
+    print_darkness = apply_printer(rng, 255 - sheet.image)
     density = create_density(rng.uniform(0, 0.08), rng.choice((0.01, 0.03, 0.06, 0.13)))
     density *= rng.uniform(0.85, 1.25)
+    if rng.random() < 0.25:  # Print that fades towards one part of the page.
+        density *= 1 - create_noise(rng, (height, width), 400).clip(0, 1.5) * rng.uniform(0.1, 0.35)
     print_layer = 1 - cv2.multiply(project(print_darkness), cv2.merge([density] * 3)).clip(0, 1)
     ink_layer = np.ones_like(print_layer)
-    for writer in sheet.writers:
-        coverage = project(writer.get_coverage()) * create_density(writer.grain * 0.6, writer.grain)
+    pens = [writer.pen for writer in sheet.writers] if conditions.is_answered else []
+    for pen in pens:
+        coverage = project(pen.render_coverage()) * create_density(pen.grain * 0.6, pen.grain)
         coverage = (coverage * rng.uniform(0.95, 1.25)).clip(0, 1)
-        ink_layer *= cv2.merge([1 - coverage * (1 - max(0, value) / 255) for value in writer.color])
+        ink_layer *= cv2.merge([1 - coverage * (1 - max(0, value) / 255) for value in pen.color])
     if conditions.has_show_through:
         if rng.random() < 0.35:
             ink_layer *= create_bleed_layer(rng, ink_layer)
         else:
-            ink_layer *= create_back_layer(rng, ink_layer, rng.uniform(0.1, 0.45))
+            ink_layer *= create_back_layer(rng, ink_layer, rng.uniform(0.1, 0.5))
         ink_layer *= create_back_layer(rng, print_layer, rng.uniform(0.03, 0.2))
     if rng.random() < 0.2:
         ink_layer *= create_creases(rng, (height, width))
     layers = [print_layer, ink_layer, print_layer * ink_layer]
     layers = apply_lens(rng, layers, conditions.is_defocused)
     if rng.random() < 0.08:  # A copier's contrast curve, which makes every stroke solid and bold.
-        gain = rng.uniform(1.5, 3)
+        gain, sharpening = rng.uniform(1.5, 3), rng.choice((0, rng.uniform(0.5, 2)))
+        layers = [layer + (layer - cv2.blur(layer, (3, 3))) * sharpening for layer in layers]
         layers = [1 - ((0.94 - layer) * gain).clip(0, 1) for layer in layers]
+    if rng.random() < 0.2:  # A camera that dulls colours, or a greyscale scan.
+        saturation = rng.choice((0, 0.5, 0.7))
+        matrix = np.eye(3) * saturation + (1 - saturation) / 3
+        layers = [cv2.transform(layer, matrix) for layer in layers]
     layers = [develop_photo(rng, layers[2]), *layers]
     turn_count = conditions.quarter_turn_count
     return Photograph(*(np.ascontiguousarray(np.rot90(layer, turn_count)) for layer in layers))

@@ -43,6 +43,22 @@ def print_arrow(sheet: Sheet, start: Array, end: Array) -> None:
     sheet.print_fill([end, end - direction + side, end - direction - side], sheet.color)
 
 
+def mark_angle(sheet: Sheet, vertex: Array, first: Array, second: Array) -> None:
+    """Print or write an arc and a label in the angle at `vertex`."""
+    rng = sheet.rng
+    rays = np.linspace(first - vertex, second - vertex, 7)
+    directions = rays / (np.linalg.norm(rays, axis=1, keepdims=True) + 1e-3)
+    arc = vertex + directions * sheet.em * rng.uniform(0.4, 0.8)
+    x, y = vertex + directions[3] * sheet.em * 1.3 + (0, sheet.em * 0.3)
+    label = rng.choice(("1", "2", f"{rng.randrange(20, 130, 5)}°"))
+    if rng.random() < 0.55:
+        sheet.print_line(arc)
+        sheet.print_text(label, x, y, sheet.style.scale(0.7), is_centered=True)
+    else:
+        sheet.pupil.draw_freehand(arc, 0.6)
+        sheet.pupil.write_text(label, x - sheet.em * 0.4, y, scale=0.75)
+
+
 def print_polygon(sheet: Sheet, box: Box) -> None:
     rng = sheet.rng
     apex = rng.uniform(0, 0.6)
@@ -61,11 +77,13 @@ def print_polygon(sheet: Sheet, box: Box) -> None:
     sheet.print_line(
         [*vertices, vertices[0]], sheet.choose_line_color(), rng.choice((1, 1, 2, 2, 3))
     )
-    is_labelled = rng.random() < 0.7
+    is_labelled = rng.random() < 0.6
     for index, vertex in enumerate(vertices):
+        if rng.random() < 0.25:
+            mark_angle(sheet, vertex, vertices[index - 1], vertices[index + 1 - len(vertices)])
         if is_labelled:
             print_label(sheet, vertex + np.sign(vertex - box.center) * sheet.em * 0.4 + (0, 10))
-        if is_labelled and rng.random() < 0.5:
+        if rng.random() < 0.35:
             share = rng.random()
             foot = vertices[index - 1] * share + vertices[index - 2] * (1 - share)
             sheet.print_line([vertex, foot], dash_length=rng.choice((0, 0, 8)))
@@ -134,8 +152,8 @@ def print_squares(sheet: Sheet, box: Box) -> None:
 def print_rays(sheet: Sheet, box: Box) -> None:
     """Print parallel rays that are reflected by level surfaces."""
     rng = sheet.rng
-    color, width = sheet.choose_line_color(), rng.choice((1, 2, 2, 3))
-    reach = rng.uniform(0.3, 0.8)
+    color, width = sheet.choose_line_color(), rng.choice((1, 2, 3, 3, 4))
+    reach = rng.uniform(0.3, 1.2)
     for y in np.linspace(1, 0.4, rng.randint(1, 4)):
         sheet.print_line(box.map_points([(0, y), (1.2, y)]), color, width)
         path = box.map_points([(y * reach - 0.3, 0), (y * 0.6, y), (y * (0.6 + reach), 0)])
@@ -194,7 +212,7 @@ def annotate_figure(sheet: Sheet, box: Box) -> None:
             label = text.create_number(rng) + rng.choice(("", *text.WRITTEN_UNITS))
             writer.write_text(label, *points[0], scale=0.8, angle=rng.choice((0, rng.gauss(0, 30))))
         else:
-            writer.draw_freehand(points, rng.uniform(0.6, 1.5))
+            writer.draw_straight(points)
 
 
 def fill_with_figures(sheet: Sheet, area: Box, weights: FigureWeights) -> None:
@@ -214,12 +232,12 @@ def fill_with_figures(sheet: Sheet, area: Box, weights: FigureWeights) -> None:
 
 def add_figures(sheet: Sheet, area: Box) -> None:
     weights: FigureWeights = {
-        print_polygon: 3,
+        print_polygon: 4.5,
         print_solid: 2,
         print_graph: 3,
         print_squares: 2,
         print_diagram: 2,
-        print_rays: 1.6,
+        print_rays: 2,
         print_plot_on_grid: 1.2,
     }
     fill_with_figures(sheet, area, weights)
@@ -238,7 +256,11 @@ def add_table(sheet: Sheet, area: Box) -> None:
             sheet.print_line(cell.get_outline(), color)
             if row_index == 0 or column_index == 0 or rng.random() < 0.3:
                 content = rng.choice(
-                    (sheet.create_phrase(1), text.create_number(rng), rng.choice("甲乙丙一二三ABC"))
+                    (
+                        sheet.create_phrase(1),
+                        text.create_number(rng),
+                        rng.choice("甲乙丙一二三ABC□△○"),
+                    )
                 )
                 baseline = cell.center[1] + sheet.em * 0.35
                 sheet.print_text(content, cell.center[0], baseline, is_centered=True)

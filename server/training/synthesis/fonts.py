@@ -25,7 +25,7 @@ KAI_FONTS = {
 }  # fmt: skip
 HEADING_FONTS = {
     "NotoSansCJK-Bold.ttc": 4, "NotoSerifCJK-Bold.ttc": 3, "NotoSansCJK-Regular.ttc": 2,
-    "LXGWWenKai-Bold.ttf": 1, "ma-shan-zheng-chinese-simplified.ttf": 0.6,
+    "LXGWWenKai-Bold.ttf": 1, "ma-shan-zheng-chinese-simplified.ttf": 1.2,
     "zcool-xiaowei-chinese-simplified.ttf": 0.6, "zcool-kuaile-chinese-simplified.ttf": 0.3,
 }  # fmt: skip
 LATIN_FONTS = {
@@ -37,8 +37,13 @@ LATIN_FONTS = {
     "LiberationSerif-Italic.ttf": 0.6, "LiberationSans-Italic.ttf": 0.5, "gbsn00lp.ttf": 1.5,
     "uming.ttc": 1, "gkai00mp.ttf": 1, "NotoSerifCJK-Regular.ttc": 1,
     "Carlito-Regular.ttf": 1.5, "Carlito-Italic.ttf": 0.7, "Carlito-Bold.ttf": 0.5,
-    "TW-Kai-98_1.ttf": 0.5,
+    "TW-Kai-98_1.ttf": 0.7, "LXGWWenKai-Regular.ttf": 0.6, "LXGWWenKai-Light.ttf": 0.4,
+    "NotoSansCJK-Regular.ttc": 0.6, "varela-round-latin.ttf": 1, "abeezee-latin.ttf": 0.5,
 }  # fmt: skip
+PINYIN_FONTS = (
+    "texgyreadventor-regular.otf", "gbsn00lp.ttf", "NotoSansCJK-Regular.ttc", "DejaVuSans.ttf",
+    "Carlito-Regular.ttf",
+)  # fmt: skip
 ITALIC_FONTS = {
     "LiberationSerif-Italic.ttf": 3, "STIXGeneral-Italic.otf": 2, "texgyreschola-italic.otf": 2,
     "texgyrepagella-italic.otf": 0.5, "LiberationSerif-BoldItalic.ttf": 0.5,
@@ -46,6 +51,7 @@ ITALIC_FONTS = {
 BOLD_LATIN_FONTS = {
     "LiberationSerif-Bold.ttf": 2, "LiberationSans-Bold.ttf": 3, "DejaVuSans-Bold.ttf": 0.5,
     "texgyreadventor-bold.otf": 1, "texgyreheros-bolditalic.otf": 0.5,
+    "varela-round-latin.ttf": 1,
 }  # fmt: skip
 
 

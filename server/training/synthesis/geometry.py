@@ -49,6 +49,14 @@ class Box(NamedTuple):
         angles = 2 * np.pi * (start + np.linspace(0, turn_count, int(40 * turn_count) + 2))
         return self.map_points(np.stack([np.cos(angles), np.sin(angles)], axis=1) / 2 + 0.5)
 
+    def get_rounded_outline(self) -> Stroke:
+        """Return the outline of a box that is wider than tall, with a half circle at each end."""
+        left, right = (
+            Box(x, self.y, self.height, self.height) for x in (self.x, self.right - self.height)
+        )
+        left_arc = left.get_ellipse(0.25, 0.5)
+        return np.concatenate([left_arc, right.get_ellipse(0.75, 0.5), left_arc[:1]])
+
     def grow(self, margin: float) -> "Box":
         return Box(
             self.x - margin, self.y - margin, self.width + 2 * margin, self.height + 2 * margin

@@ -3,6 +3,7 @@
 from random import Random
 
 from training.synthesis import (
+    exercise_blocks,
     figure_blocks,
     marks,
     picture_blocks,
@@ -14,7 +15,7 @@ from training.synthesis.geometry import Box, choose_weighted
 from training.synthesis.sheet import Sheet
 
 SHEET_SIZE_PX = 1024
-TALL_BLOCK_KINDS = {"figures", "line_art", "pictures"}
+TALL_BLOCK_KINDS = {"figures", "line_art", "pictures", "paintings"}
 
 # Each kind of block with the function that adds it and its sampling weight.
 BLOCKS = {
@@ -23,8 +24,8 @@ BLOCKS = {
     "boxes_and_circles": (text_blocks.add_boxes_and_circles, 1.5),
     "sums": (text_blocks.add_sums, 2.4),
     "options": (text_blocks.add_options, 1.4),
-    "prose": (text_blocks.add_prose, 2.0),
-    "kai": (text_blocks.add_kai_text, 1.1),
+    "prose": (text_blocks.add_prose, 1.2),
+    "kai": (text_blocks.add_kai_text, 1.7),
     "symbols": (text_blocks.add_symbol_runs, 0.8),
     "working": (text_blocks.add_working, 3.4),
     "ruled_lines": (text_blocks.add_ruled_lines, 1.2),
@@ -32,11 +33,18 @@ BLOCKS = {
     "typeset_exam": (text_blocks.add_typeset_exam, 1.6),
     "headings": (text_blocks.add_heading, 0.9),
     "tinted_fills": (text_blocks.add_tinted_panel, 0.7),
-    "scattered": (sparse_blocks.add_scattered_items, 2.3),
-    "figures": (figure_blocks.add_figures, 2.0),
-    "line_art": (picture_blocks.add_line_art, 1.2),
+    "pinyin": (exercise_blocks.add_pinyin_choices, 0.8),
+    "corrections": (exercise_blocks.add_corrections, 2.0),
+    "true_or_false": (exercise_blocks.add_true_or_false, 0.9),
+    "shape_rows": (exercise_blocks.add_shape_rows, 0.5),
+    "underlined": (exercise_blocks.add_underlined_passage, 1.0),
+    "badges": (exercise_blocks.add_badges, 0.3),
+    "paintings": (picture_blocks.add_painting, 0.8),
+    "scattered": (sparse_blocks.add_scattered_items, 3.0),
+    "figures": (figure_blocks.add_figures, 2.7),
+    "line_art": (picture_blocks.add_line_art, 1.9),
     "pictures": (picture_blocks.add_pictures, 0.9),
-    "tables": (figure_blocks.add_table, 0.8),
+    "tables": (figure_blocks.add_table, 1.0),
     "writing_grids": (figure_blocks.add_writing_grid, 0.9),
 }
 
@@ -56,9 +64,9 @@ def mark_answers(sheet: Sheet) -> None:
 
 def annotate_print(sheet: Sheet) -> None:
     rng = sheet.rng
-    count = min(len(sheet.text_boxes), rng.choice((0, 2, 4, 7, 13)))
+    count = min(len(sheet.text_boxes), rng.choice((0, 2, 4, 6, 10)))
     for box in rng.sample(sheet.text_boxes, count):
-        writer = sheet.pupil if rng.random() < 0.7 else sheet.marker
+        writer = rng.choices((sheet.pupil, sheet.marker, sheet.corrector), (6, 3, 1))[0]
         if rng.random() < 0.6:
             width = min(box.width, sheet.em * rng.choice((1, 2, 4)))
             choose_weighted(rng, marks.PRINT_MARKS)(writer, box._replace(width=width))
@@ -74,15 +82,27 @@ def annotate_print(sheet: Sheet) -> None:
         x, y = rng.uniform(0, SHEET_SIZE_PX), rng.uniform(0, SHEET_SIZE_PX)
         box = Box(x, y, sheet.em * rng.uniform(2, 6), sheet.em * rng.uniform(2, 5))
         choose_weighted(rng, sparse_blocks.SCRATCH_MARKS)(sheet.pupil, box)
-    if rng.random() < 0.07:
+    if rng.random() < 0.12:
         x, writer = rng.uniform(0, SHEET_SIZE_PX), rng.choice(sheet.writers)
-        for index, character in enumerate(text.create_chinese(rng, 6)):
-            writer.write_text(character, x, 200 + index * writer.height * 1.4)
-    if sheet.text_boxes and rng.random() < 0.07:
+        column = rng.choice((text.create_chinese(rng, 6), text.SIMPLE_CHARACTERS))
+        pitch, angle = writer.height * rng.uniform(1.3, 2), rng.choice((0, 0, 90))
+        for index, character in enumerate(column):
+            writer.write_text(character, x, 200 + index * pitch, angle=angle)
+    if sheet.text_boxes and rng.random() < 0.04:
         highlighter = sheet.create_writer("highlighter")
         sheet.writers.append(highlighter)
         for box in rng.choices(sheet.text_boxes, k=5):
             marks.draw_highlight(highlighter, box)
+
+
+def print_column_rule(sheet: Sheet) -> None:
+    """Print the line between two columns, or the binding line of an exam."""
+    rng = sheet.rng
+    x = rng.uniform(0, SHEET_SIZE_PX)
+    color = rng.choice((sheet.color, sheet.accent_color))
+    ends = [(x, rng.uniform(-300, 300)), (x, SHEET_SIZE_PX + rng.uniform(-300, 300))]
+    sheet.image[:, max(0, int(x) - sheet.em // 2) : int(x) + sheet.em // 2] = 255
+    sheet.print_line(ends, color, rng.randint(1, 4), rng.choice((0, 0, 0, 6)))
 
 
 def create_sheet(rng: Random, block_kind: str | None = None) -> Sheet:
@@ -98,8 +118,8 @@ def create_sheet(rng: Random, block_kind: str | None = None) -> Sheet:
         add_block, _ = BLOCKS[kind]
         add_block(sheet, area)
         y = area.bottom
+    if rng.random() < 0.15:
+        print_column_rule(sheet)
     mark_answers(sheet)
     annotate_print(sheet)
-    if block_kind is None and rng.random() < 0.06:
-        sheet.writers = []
     return sheet

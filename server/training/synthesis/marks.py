@@ -3,12 +3,13 @@
 import numpy as np
 
 from training.synthesis.geometry import Box, draw_polyline, interpolate_spline, warp_points
-from training.synthesis.writer import SUPERSAMPLING, Writer
+from training.synthesis.pen import SUPERSAMPLING
+from training.synthesis.writer import Writer
 
 
 def draw_tick(writer: Writer, box: Box) -> None:
     rng = writer.rng
-    size = writer.em * rng.choice((1, 1.5, 2.5, 4, 7)) * rng.uniform(0.8, 1.3)
+    size = writer.em * rng.choice((1, 1.5, 2.5, 4, 7, 12)) * rng.uniform(0.8, 1.3)
     height = size * rng.uniform(0.5, 1)
     bounds = Box(
         box.center[0] - size * rng.uniform(0, 0.4), box.bottom - height * 0.8, size, height
@@ -29,6 +30,8 @@ def draw_circle(writer: Writer, box: Box) -> None:
     rng = writer.rng
     bounds = box.grow(writer.em * rng.uniform(0.1, 0.55))
     ellipse = bounds.get_ellipse(rng.random(), rng.uniform(0.88, 1.25))
+    if bounds.width > bounds.height * 1.5 and rng.random() < 0.5:
+        ellipse = bounds.get_rounded_outline()[rng.randrange(6) :]
     drift = np.linspace((0, 0), (rng.gauss(0, 5), rng.gauss(0, 5)), len(ellipse))
     writer.draw_freehand(ellipse + drift, 1.4)
 
@@ -44,7 +47,30 @@ def draw_underline(writer: Writer, box: Box) -> None:
     if rng.random() < 0.25:
         phases = np.cumsum([rng.uniform(0.6, 1.4) for _ in x]) * rng.uniform(12, 35) / writer.em
         y += np.sin(phases) * writer.em * rng.uniform(0.05, 0.13)
-    writer.draw_freehand(np.stack([x, y], axis=1), rng.uniform(0.5, 1.2))
+    if rng.random() < 0.4:  # The hook where the pen lands.
+        y[0] += writer.em * rng.gauss(0, 0.15)
+    writer.draw_freehand(np.stack([x, y], axis=1), rng.uniform(0.3, 1.1))
+
+
+def draw_slash(writer: Writer, box: Box) -> None:
+    """Cancel one or two characters of `box` with a short diagonal stroke each."""
+    rng = writer.rng
+    x, lean = box.x + box.width * rng.uniform(0.2, 0.8), writer.em * rng.uniform(-0.7, 0.7)
+    for index in range(rng.choice((1, 1, 2))):
+        center = x + index * writer.em / 2
+        overshoot = writer.em * rng.uniform(-0.05, 0.3)
+        writer.draw_freehand(
+            [(center - lean, box.y - overshoot), (center + lean, box.bottom + overshoot)], 0.5
+        )
+
+
+def draw_dot(writer: Writer, box: Box) -> None:
+    """Draw the dot or blot of a pen that rests beside `box`."""
+    rng = writer.rng
+    center = box.map_points((rng.random(), rng.choice((-0.25, 1.25))))
+    spread = writer.em * rng.choice((0.02, 0.04, 0.14))
+    offsets = [(rng.gauss(0, spread), rng.gauss(0, spread)) for _ in range(14)]
+    writer.pen.draw_stroke(np.array(offsets + center, np.float32))
 
 
 def draw_strike(writer: Writer, box: Box) -> None:
@@ -115,7 +141,7 @@ def draw_highlight(writer: Writer, box: Box) -> None:
     stroke = box.map_points(np.linspace((0, rng.gauss(0.5, 0.15)), (1, rng.gauss(0.5, 0.15)), 12))
     stroke = warp_points(rng, stroke, writer.em * 0.12, writer.em * 4) * SUPERSAMPLING
     thickness = int(writer.em * rng.uniform(0.55, 1) * SUPERSAMPLING)
-    draw_polyline(writer.coverage, stroke, rng.uniform(180, 255), thickness)
+    draw_polyline(writer.pen.coverage, stroke, rng.uniform(180, 255), thickness)
 
 
 # Marks with their sampling weights, by what they are drawn on.
@@ -124,5 +150,5 @@ CORRECTION_MARKS = {draw_scribble: 2, draw_strike: 2, draw_circle: 0.6, draw_cro
 PRINT_MARKS = {
     draw_underline: 4, draw_circle: 2.5, draw_strike: 1.6, draw_tick: 1.6, draw_cross: 0.8,
     draw_connector: 1.3, draw_frame: 0.5, draw_star: 0.25, draw_scribble: 0.25,
-    draw_divider: 0.7,
+    draw_divider: 0.7, draw_slash: 1.2, draw_dot: 1,
 }  # fmt: skip

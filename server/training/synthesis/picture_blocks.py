@@ -3,10 +3,14 @@
 import cv2
 import numpy as np
 
-from training.synthesis.assets import choose_image
+from training.synthesis import fonts, text
+from training.synthesis.assets import choose_image, crop_randomly
 from training.synthesis.figure_blocks import FigureWeights, fill_with_figures, print_diagram
 from training.synthesis.geometry import Array, Box, create_noise, interpolate_spline
 from training.synthesis.sheet import Sheet, mix_with_white
+
+EMOJI_FONT = "noto-emoji-emoji.ttf"
+FIRST_EMOJI_CODE_POINT = 0x1F300
 
 
 def load_clip_art(sheet: Sheet, box: Box) -> Array:
@@ -34,6 +38,47 @@ def print_line_art(sheet: Sheet, box: Box) -> None:
         is_dot = create_noise(rng, coverage.shape, 2.5) * 70 > picture.min(axis=2)
         coverage[is_dot] = 220
     sheet.print_coverage(coverage, box.x, box.y, sheet.color)
+
+
+def render_emoji(sheet: Sheet, size: int) -> Array:
+    code_points = sorted(
+        code for code in fonts.list_code_points(EMOJI_FONT) if code >= FIRST_EMOJI_CODE_POINT
+    )
+    character = chr(sheet.rng.choice(code_points))
+    return np.pad(fonts.render_character(character, EMOJI_FONT, size).coverage, 4)
+
+
+def print_outline_emoji(sheet: Sheet, box: Box) -> None:
+    rng = sheet.rng
+    size = max(32, int(box.height * rng.uniform(0.4, 0.9)) // 32 * 32)
+    thinning = max(1, round(size * rng.uniform(0.015, 0.04)))
+    coverage = cv2.erode(render_emoji(sheet, size), np.ones((thinning, thinning), np.uint8))
+    sheet.print_coverage(coverage, box.x, box.y, sheet.color)
+
+
+def print_large_outline(sheet: Sheet, box: Box) -> None:
+    """Print the long, even curves of a drawing that is larger than a crop."""
+    rng = sheet.rng
+    contours, _ = cv2.findContours(
+        render_emoji(sheet, 256) // 128, cv2.RETR_LIST, cv2.CHAIN_APPROX_NONE
+    )
+    scale, width = box.height / 256 * rng.uniform(0.9, 1.2), rng.randint(2, 4)
+    for contour in contours:
+        if len(contour) > 40 and rng.random() < 0.6:
+            points = cv2.blur(contour[:, 0].astype(np.float32), (1, 9))[::3]
+            points = points[: int(len(points) * min(1, rng.uniform(0.3, 1.5)))]
+            sheet.print_line(points * scale + (box.x, box.y), width=width)
+
+
+def print_textbook_figure(sheet: Sheet, box: Box) -> None:
+    rng = sheet.rng
+    figure = choose_image(rng, "textbook_figures")
+    scale = sheet.em * rng.uniform(8, 16) / max(figure.shape)
+    crop = crop_randomly(rng, figure, box.width / scale, box.height / scale)
+    if rng.random() < 0.7:
+        crop = crop.min(axis=2, keepdims=True)
+    picture = cv2.resize(crop, None, fx=scale, fy=scale, interpolation=cv2.INTER_AREA)
+    sheet.print_picture(np.atleast_3d(picture), box.x, box.y)
 
 
 def print_photograph(sheet: Sheet, box: Box) -> None:
@@ -90,7 +135,10 @@ def print_ornament(sheet: Sheet, box: Box) -> None:
 
 def add_line_art(sheet: Sheet, area: Box) -> None:
     weights: FigureWeights = {
-        print_line_art: 4,
+        print_line_art: 3,
+        print_outline_emoji: 1.5,
+        print_large_outline: 2,
+        print_textbook_figure: 3.5,
         print_contour_drawing: 1.6,
         print_ornament: 1,
         print_diagram: 0.6,
@@ -100,3 +148,32 @@ def add_line_art(sheet: Sheet, area: Box) -> None:
 
 def add_pictures(sheet: Sheet, area: Box) -> None:
     fill_with_figures(sheet, area, {print_clip_art: 3, print_photograph: 1.5})
+
+
+def add_painting(sheet: Sheet, area: Box) -> None:
+    """Add a soft, pale illustration with a caption and notes written across it."""
+    rng = sheet.rng
+    strength, is_grey = rng.uniform(0.3, 0.9), rng.random() < 0.3
+    for _ in range(rng.randint(4, 9)):
+        size = area.height * rng.uniform(0.5, 1)
+        subject = load_clip_art(sheet, Box(0, 0, size * 1.5, size))
+        darkness = cv2.GaussianBlur(255 - subject, (0, 0), rng.uniform(0.4, 2)).astype(np.float32)
+        if is_grey:
+            darkness[:] = darkness.mean(axis=2, keepdims=True)
+        texture = 1 + create_noise(rng, subject.shape[:2], rng.uniform(3, 25)) * rng.uniform(
+            0, 0.25
+        )
+        picture = (255 - darkness * texture[..., None] * strength).clip(0, 255).astype(np.uint8)
+        sheet.print_picture(
+            picture, area.x + area.width * rng.uniform(-0.1, 0.9), area.bottom - size
+        )
+    for baseline in np.arange(area.y + sheet.em, area.bottom, sheet.em * rng.uniform(1.5, 2.5)):
+        x = area.x + area.width * rng.uniform(0, 0.6)
+        if rng.random() < 0.3:
+            sheet.print_text(
+                sheet.create_phrase(6), x, baseline, sheet.style.scale(rng.uniform(0.6, 1.1))
+            )
+        else:
+            rng.choice(sheet.writers).write_text(
+                text.create_working_line(rng, sheet.is_english), x, baseline
+            )

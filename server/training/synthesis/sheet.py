@@ -18,8 +18,9 @@ from training.synthesis.geometry import (
 )
 from training.synthesis.writer import Writer
 
-PUPIL_PEN_WEIGHTS = {"pencil": 28, "black": 32, "print_tone": 22, "blue": 11, "red": 7}
+PUPIL_PEN_WEIGHTS = {"pencil": 27, "black": 40, "print_tone": 18, "blue": 10, "red": 5}
 MARKER_PEN_WEIGHTS = {"red": 70, "blue": 8, "black": 11, "pencil": 11}
+CORRECTOR_PEN_WEIGHTS = {"pencil": 30, "print_tone": 25, "black": 20, "red": 15, "blue": 10}
 ACCENT_COLORS = (
     (210, 150, 20), (170, 80, 20), (130, 30, 220), (40, 40, 200), (70, 140, 30), (30, 120, 235),
     (50, 60, 160), (150, 50, 110), (225, 170, 60), (110, 110, 110),
@@ -35,6 +36,7 @@ class TextStyle:
     size: float
     color: Color
     tracking: float = 0.0
+    is_bold: bool = False
 
     @property
     def pixel_size(self) -> int:
@@ -52,7 +54,7 @@ def mix_with_white(color: Color, strength: float) -> Color:
 def render_text(content: str, style: TextStyle) -> tuple[Array, float]:
     """Return the coverage, whose origin is 1 em from the left and 1.5 em down, and the advance."""
     size = style.pixel_size
-    coverage = np.zeros((size * 2, (size * 3 // 2) * (len(content) + 2)), np.uint8)
+    coverage: Array = np.zeros((size * 2, (size * 3 // 2) * (len(content) + 2)), np.uint8)
     cursor = float(size)
     for character in content:
         is_cjk = character >= FIRST_CJK_CHARACTER and character != "−"
@@ -62,6 +64,8 @@ def render_text(content: str, style: TextStyle) -> tuple[Array, float]:
         region = region[: glyph.coverage.shape[0], : glyph.coverage.shape[1]]
         np.maximum(region, glyph.coverage[: len(region), : region.shape[1]], out=region)
         cursor += glyph.advance + style.tracking * size * (1 if is_cjk else 0.4)
+    if style.is_bold:  # As a word processor emboldens a typeface that has no bold.
+        coverage = cv2.dilate(coverage, np.ones((2, 2 + (size > 36)), np.uint8))
     return coverage[:, : int(cursor) + size // 2], cursor - size
 
 
@@ -70,12 +74,17 @@ class Sheet:
         self.rng = rng
         self.em = em
         self.image = np.full((*shape, 3), 255, np.uint8)
-        self.is_english = rng.random() < 0.18
+        self.is_english = rng.random() < 0.2
         self.is_traditional = rng.random() < 0.12
-        self.accent_color = tuple(
-            min(255, max(0, value + rng.gauss(0, 18))) for value in rng.choice(ACCENT_COLORS)
+        grey = rng.triangular(0, 135, 25)
+        self.color = (grey,) * 3
+        # Most papers are printed in black alone.
+        accent_color = rng.choice(ACCENT_COLORS)
+        self.accent_color = (
+            tuple(min(255, max(0, value + rng.gauss(0, 18))) for value in accent_color)
+            if rng.random() < 0.6
+            else (grey * rng.uniform(0.3, 1.3),) * 3
         )
-        self.color = (rng.triangular(0, 135, 25),) * 3
         self.style = TextStyle(
             choose_weighted(
                 rng, fonts.KAI_FONTS if rng.random() < 0.25 else fonts.SONG_AND_HEI_FONTS
@@ -84,14 +93,17 @@ class Sheet:
             em,
             self.color,
             rng.choice((0, 0, 0, 0.03, 0.08, 0.2)),
+            rng.random() < 0.12,
         )
         self.italic_font = choose_weighted(rng, fonts.ITALIC_FONTS)
-        self.line_width = rng.choice((1, 1, 1, 2, 2))
+        self.pinyin_font = rng.choice((self.style.latin_font, *fonts.PINYIN_FONTS))
+        self.line_width = rng.choice((1, 1, 1, 2, 2, 3))
         self.line_pitch = em * rng.uniform(1.15 if self.is_english else 1.35, 2.4)
         self.answer_probability = rng.choice((0.6, 0.9, 1, 1))
         self.pupil = self.create_writer(choose_weighted(rng, PUPIL_PEN_WEIGHTS))
         self.marker = self.create_writer(choose_weighted(rng, MARKER_PEN_WEIGHTS))
-        self.writers = [self.pupil, self.marker]
+        self.corrector = self.create_writer(choose_weighted(rng, CORRECTOR_PEN_WEIGHTS))
+        self.writers = [self.pupil, self.marker, self.corrector]
         self.text_boxes: list[Box] = []
         self.answer_boxes: list[Box] = []
 
@@ -184,7 +196,7 @@ class Sheet:
             box = writer.write_text(
                 answer, slot.x, baseline, scale=scale, centered_width=slot.width
             )
-        if rng.random() < 0.06:
+        if rng.random() < 0.05:
             correction = text.create_short_answer(rng, self.is_english)[: len(answer)]
             writer.write_text(correction, slot.x, baseline, scale=scale, centered_width=slot.width)
         self.answer_boxes.append(box)

@@ -55,7 +55,7 @@ def draw_sketch(writer: Writer, box: Box) -> None:
             for point in (start, end)
         ]
         for _ in range(rng.choice((1, 1, 1, 2))):
-            writer.draw_freehand(ends, rng.uniform(0.7, 1.6))
+            writer.draw_straight(ends)
         if rng.random() < 0.5:
             writer.write_text(rng.choice("ABCDxy234"), *start, scale=0.8)
     if rng.random() < 0.6:
@@ -97,7 +97,22 @@ def print_fragment(sheet: Sheet, box: Box) -> None:
     rng = sheet.rng
     line = Line(sheet, box.x, box.y + sheet.em * rng.uniform(1, 2), choose_block_style(sheet))
     if rng.random() < 0.4:
-        pattern = rng.choice(("{}", "{}.", "({})", "{}×{}", "A", "B", "C.", "D", "— {} —", "图 {}"))
+        pattern = rng.choice(
+            (
+                "{}",
+                "{}.",
+                "({})",
+                "{}×{}",
+                "{} × {}",
+                "{} + {}",
+                "A",
+                "B",
+                "C.",
+                "D",
+                "— {} —",
+                "图 {}",
+            )
+        )
         line.add_text(pattern.format(rng.randint(1, 12), rng.randint(1, 9)))
     else:
         choose_weighted(rng, PROSE_PARTS | {Line.add_expression: 6})(line)
@@ -110,9 +125,9 @@ def add_scattered_items(sheet: Sheet, area: Box) -> None:
         height = area.height * rng.uniform(0.5, 0.9)
         y = rng.uniform(area.y, area.bottom - height)
         box = Box(x, y, sheet.em * rng.uniform(2, 4.5), height)
-        if rng.random() < 0.6:
+        if rng.random() < 0.48:
             writer = sheet.pupil if rng.random() < 0.8 else sheet.marker
             choose_weighted(rng, SCRATCH_MARKS)(writer, box)
         else:
-            choose_weighted(rng, {print_fragment: 6, print_column_sum: 1})(sheet, box)
+            choose_weighted(rng, {print_fragment: 6, print_column_sum: 0.6})(sheet, box)
         x = box.right + sheet.em * rng.uniform(0, 2)

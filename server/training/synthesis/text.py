@@ -12,6 +12,7 @@ COMMON_ENGLISH = "the of and a to in is I you that it he was for on are as with 
 UNITS = ("厘米", "米", "个", "元", "千克", "分", "倍", "平方米", "cm", "m", "kg", "dm", "%", "°")
 WRITTEN_UNITS = (*UNITS, "cm", "cm", "m", "cm²", "cm³", "dm³", "m²")
 SYMBOLS = "★☆◆◇○●△▲□■◎①②③④⑤⑥<>/+{}[]=≈≠≤≥∠⊥∥∵∴→←…·—~√×÷±π℃※《》“”、"
+SIMPLE_CHARACTERS = "一二三四五六七八九十百千万个大小上下左右"
 PINYIN_INITIALS = ("b", "p", "m", "f", "d", "t", "n", "l", "g", "h", "j", "q", "x", "zh", "sh", "y")
 PINYIN_FINALS = ("ā", "án", "ǎng", "ào", "ē", "én", "ěi", "ì", "īng", "iǎo", "ōu", "óng", "ǔ", "uì")
 
@@ -79,17 +80,21 @@ def create_short_answer(rng: Random, is_english: bool) -> str:
         create_chinese(rng, rng.randint(1, 2)): 0 if is_english else 3.2,
         create_number(rng) + rng.choice(WRITTEN_UNITS): 0.9,
         create_expression(rng, 2): 0.4,
+        rng.choice(SIMPLE_CHARACTERS): 0 if is_english else 0.5,
         rng.choice("<>=−") + str(rng.randrange(10)): 0.25,
-        rng.choice("1一17"): 0.3,
+        rng.choice(("1", "1", "1", "一", "7", "11", "10", "15")): 0.8,
     }
     return choose_weighted(rng, answers)
 
 
 def create_working_line(rng: Random, is_english: bool) -> str:
     equation = f"{create_expression(rng, rng.randint(2, 3))}={create_number(rng)}"
-    conclusion = f"{rng.choice('答解')}:{create_chinese(rng, 2)}"
+    conclusion = f"{rng.choice('答答解订')}:{create_chinese(rng, 2)}"
     lines = {
         equation: 3,
+        f"订:{equation}{rng.choice(WRITTEN_UNITS)}": 0.7,
+        "=".join(create_number(rng) + rng.choice(WRITTEN_UNITS) for _ in range(2)): 0.8,
+        f"{rng.choice('FPvayE')}={''.join(rng.sample('kmgvxtF2+−', 3))}": 0.5,
         f"{equation}({rng.choice(WRITTEN_UNITS)})": 1.8,
         equation + rng.choice(WRITTEN_UNITS): 1,
         f"={create_expression(rng, rng.randint(1, 3))}": 2.5,

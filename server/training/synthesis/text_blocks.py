@@ -1,6 +1,6 @@
 """Blocks of text and their answers. Each function fills `area` of the sheet."""
 
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Iterator, Mapping
 from dataclasses import replace
 
 import cv2
@@ -10,14 +10,14 @@ from training.synthesis import fonts, text
 from training.synthesis.assets import choose_image, crop_randomly
 from training.synthesis.geometry import Box, choose_weighted
 from training.synthesis.line import Line
+from training.synthesis.pen import SUPERSAMPLING
 from training.synthesis.sheet import WHITE, Sheet, TextStyle, mix_with_white
-from training.synthesis.writer import SUPERSAMPLING
 
-PartWeights = dict[Callable[[Line], None], float]
-PROSE_PARTS: PartWeights = {
+PartWeights = Mapping[Callable[[Line], object], float]
+PROSE_PARTS: dict[Callable[[Line], object], float] = {
     Line.add_phrase: 10, Line.add_quantity: 2, Line.add_formula: 0.8, Line.add_expression: 0.6,
-    Line.add_fraction: 0.35, Line.add_symbols: 0.5, Line.add_item_label: 0.6,
-    Line.add_pinyin_choice: 0.2,
+    Line.add_fraction: 0.6, Line.add_symbols: 0.5, Line.add_item_label: 0.6,
+    Line.add_pinyin_choice: 0.2, Line.add_badge: 0.05,
 }  # fmt: skip
 
 
@@ -36,6 +36,10 @@ def choose_block_style(sheet: Sheet) -> TextStyle:
     if rng.random() < 0.15:
         style = replace(style, latin_font=choose_weighted(rng, fonts.LATIN_FONTS))
     if rng.random() < 0.1:
+        style = replace(style, is_bold=True)
+    if rng.random() < 0.1:
+        style = replace(style, color=tuple(value / 3 for value in style.color))
+    if rng.random() < 0.13:
         style = replace(style, color=sheet.accent_color)
     return style.scale(rng.uniform(0.6, 1.35)) if rng.random() < 0.17 else style
 
@@ -45,7 +49,9 @@ def fill_lines(sheet: Sheet, area: Box, parts: PartWeights, style: TextStyle | N
     for line in iterate_lines(sheet, area, style):
         if rng.random() < 0.4:
             line.add_text(
-                rng.choice(("{}. ", "({}) ", "{}、", "（{}）")).format(rng.randint(1, 19))
+                rng.choice(("{}. ", "({}) ", "{}、", "（{}）", "( {} ) ")).format(
+                    rng.randint(1, rng.choice((5, 19)))
+                )
             )
         right = area.right - line.em * 3 - (area.width * rng.random() * 0.6) * (rng.random() < 0.3)
         while line.x < right:
@@ -67,7 +73,8 @@ def add_answer_lines(sheet: Sheet, area: Box) -> None:
 def add_kai_text(sheet: Sheet, area: Box) -> None:
     font = choose_weighted(sheet.rng, fonts.KAI_FONTS)
     parts = PROSE_PARTS | {Line.add_bracket_blank: 2, Line.add_underlined_blank: 2}
-    fill_lines(sheet, area, parts, replace(choose_block_style(sheet), chinese_font=font))
+    style = replace(choose_block_style(sheet), chinese_font=font, is_bold=sheet.rng.random() < 0.45)
+    fill_lines(sheet, area, parts, style)
 
 
 def add_symbol_runs(sheet: Sheet, area: Box) -> None:
@@ -120,6 +127,7 @@ def add_options(sheet: Sheet, area: Box) -> None:
 def write_column_sum(sheet: Sheet, x: float, y: float) -> None:
     rng, writer = sheet.rng, sheet.pupil
     width = writer.height * rng.uniform(2.5, 4)
+    separator = rng.choice(("", "", " "))
     is_division = rng.random() < 0.35
     if is_division:
         corner = (x + writer.height * 0.3, y + writer.height * 1.1)
@@ -128,7 +136,8 @@ def write_column_sum(sheet: Sheet, x: float, y: float) -> None:
     for row_index in range(rng.randint(3, 5)):
         y += writer.height * 1.2
         prefix = rng.choice("×+−") if row_index == 1 and not is_division else ""
-        writer.write_text(prefix + text.create_number(rng), x, y, centered_width=width)
+        number = separator.join(text.create_number(rng))
+        writer.write_text(prefix + separator + number, x, y, centered_width=width)
         if row_index % 2 != is_division:
             y += writer.height * 0.2
             ends = [(x - writer.height * 0.3, y), (x + width, y + rng.gauss(0, 3))]
@@ -163,6 +172,13 @@ def add_working(sheet: Sheet, area: Box) -> None:
         pitch = writer.height * rng.uniform(1.25, 2)
         for baseline in np.arange(top + writer.height, area.bottom + sheet.em / 2, pitch):
             content = text.create_working_line(rng, sheet.is_english)
+            if rng.random() < 0.2:  # Print among the working, so that position proves nothing.
+                content = rng.choice(
+                    (text.create_expression(rng, 2), sheet.create_phrase(2), content)
+                )
+                box = sheet.print_text(content, x + rng.uniform(0, 2) * sheet.em, baseline)
+                right = max(right, box.right)
+                continue
             box = writer.write_text(content, x + rng.gauss(0, 8), baseline)
             if rng.random() < 0.15:
                 writer.write_fraction("1", text.create_number(rng), box.right + 5, baseline)
@@ -174,13 +190,14 @@ def add_working(sheet: Sheet, area: Box) -> None:
 def add_ruled_lines(sheet: Sheet, area: Box) -> None:
     rng, writer = sheet.rng, sheet.pupil
     color, dash_length = sheet.choose_line_color(), rng.choice((0, 0, 0, 3, 4, 8))
+    width = rng.choice((None, None, 2))
     offsets = (0, -0.45, -0.9, 0.45) if rng.random() < 0.15 else (0,)
     for line in iterate_lines(sheet, area, pitch=max(sheet.line_pitch, writer.height * 1.5)):
         if rng.random() < 0.3:
             line.add_phrase()
         for offset in offsets:
             y = line.baseline + offset * sheet.em
-            sheet.print_line([(line.x, y), (area.right, y)], color, dash_length=dash_length)
+            sheet.print_line([(line.x, y), (area.right, y)], color, width, dash_length)
         right = area.right * rng.uniform(0.4, 0.9) if rng.random() < 0.85 else 0
         while line.x < right:
             is_english = sheet.is_english or rng.random() < 0.15
@@ -193,7 +210,7 @@ def add_photographed_cursive(sheet: Sheet, area: Box) -> None:
     scale = sheet.em * SUPERSAMPLING / sheet.rng.uniform(40, 65)
     width, height = (length * SUPERSAMPLING / scale for length in area[2:])
     ink = crop_randomly(sheet.rng, choose_image(sheet.rng, "cursive_ink"), width, height)
-    sheet.pupil.paste_ink(cv2.resize(ink, None, fx=scale, fy=scale), area.x, area.y)
+    sheet.pupil.pen.paste_ink(cv2.resize(ink, None, fx=scale, fy=scale), area.x, area.y)
     for line in iterate_lines(sheet, area, pitch=sheet.line_pitch * sheet.rng.choice((1, 3))):
         sheet.print_line([(area.x, line.baseline), (area.right, line.baseline)])
 

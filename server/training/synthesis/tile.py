@@ -16,7 +16,9 @@ from training.synthesis.layout import create_sheet
 MIN_INK_DARKNESS = 0.12
 MIN_HALO_DARKNESS = 0.015
 MIN_SPECK_DARKNESS = 0.12
-PRINT_WEIGHT = 1.2
+PRINT_WEIGHT = 1.5
+COVERED_PRINT_WEIGHT = 1.5
+CONTACT_WEIGHT = 0.6
 
 
 @dataclass(frozen=True)
@@ -26,11 +28,16 @@ class Tile:
     page: Array
     is_ink: Array
     print_share: Array
-    weight: Array
-    quarter_turn_count: int
+    ink_weight: Array
+    share_weight: Array
+    conditions: Conditions
 
 
-def label_photograph(photograph: Photograph, quarter_turn_count: int) -> Tile:
+def measure_visibility(darkness: Array) -> Array:
+    return ((darkness - 0.03) / 0.26).clip(0.01, 1)
+
+
+def label_photograph(photograph: Photograph, conditions: Conditions) -> Tile:
     page = enhance_contrast(divide_by_paper(photograph.photo))
     ink_darkness = 1 - get_darkest_channel(photograph.ink_layer)
     print_darkness = 1 - get_darkest_channel(photograph.print_layer)
@@ -38,19 +45,27 @@ def label_photograph(photograph: Photograph, quarter_turn_count: int) -> Tile:
     is_ink: Array = ink_darkness > np.clip(
         print_darkness * 0.4, MIN_HALO_DARKNESS, MIN_INK_DARKNESS
     )
-    print_share = (1 - photograph.print_layer) / (1.01 - photograph.answered_layer)
+    print_share = ((1 - photograph.print_layer) / (1.01 - photograph.answered_layer)).clip(0, 1)
 
     # Dark pixels count most, and sparse ones more than dense ones, so that a lone digit matters.
     darkness = 1 - get_darkest_channel(page) * np.float32(1 / 255)
     is_near_print = cv2.dilate(print_darkness, np.ones((7, 7), np.uint8)) > MIN_HALO_DARKNESS
     is_ink |= ~is_near_print & (darkness > MIN_SPECK_DARKNESS)
-    is_marked = is_ink | (print_darkness > MIN_HALO_DARKNESS)
-    visibility = ((darkness - 0.03) * is_marked / 0.26).clip(0.01, 1)
-    density = cv2.blur(visibility, (25, 25))
-    weight = visibility * 0.25 / (density + 0.25) * np.where(is_ink, 1 / PRINT_WEIGHT, 1)
-    layers = (is_ink, print_share.clip(0, 1), weight)
-    is_ink, print_share, weight = (np.array(layer * 255.0 + 0.5, np.uint8) for layer in layers)
-    return Tile(page, is_ink, print_share, weight, quarter_turn_count)
+    visibility = measure_visibility(darkness * (is_ink | (print_darkness > MIN_HALO_DARKNESS)))
+    sparseness = 0.25 / (cv2.blur(visibility, (25, 25)) + 0.25)
+    # Ink that dark print hides does no harm when it is missed.
+    ink_visibility = measure_visibility(darkness * (1 - get_darkest_channel(print_share)))
+    ink_weight = np.where(is_ink, ink_visibility / PRINT_WEIGHT, visibility) * sparseness
+    # The edges between ink and print would otherwise outweigh the characters that stand alone.
+    is_near_ink = cv2.dilate(is_ink.view(np.uint8), np.ones((3, 3), np.uint8)) > 0
+    ink_weight[is_near_ink & (print_darkness > MIN_INK_DARKNESS / 2)] *= CONTACT_WEIGHT
+    covered_print_weight = (1 + COVERED_PRINT_WEIGHT * print_darkness) / (1 + COVERED_PRINT_WEIGHT)
+    share_weight = is_ink * visibility * sparseness * covered_print_weight
+    layers = (is_ink, print_share, ink_weight, share_weight)
+    is_ink, print_share, ink_weight, share_weight = (
+        np.array(layer * np.float32(255) + 0.5, np.uint8) for layer in layers
+    )
+    return Tile(page, is_ink, print_share, ink_weight, share_weight, conditions)
 
 
 def create_tile(seed: int | str, block_kind: str | None = None, **conditions: Any) -> Tile:
@@ -58,4 +73,4 @@ def create_tile(seed: int | str, block_kind: str | None = None, **conditions: An
     rng = Random(seed)
     sheet = create_sheet(rng, block_kind)
     chosen = replace(Conditions.choose(rng), **conditions)
-    return label_photograph(photograph_sheet(rng, sheet, chosen), chosen.quarter_turn_count)
+    return label_photograph(photograph_sheet(rng, sheet, chosen), chosen)

@@ -6,60 +6,36 @@ import cv2
 import numpy as np
 from numpy.typing import ArrayLike
 
-from training.synthesis.assets import load_asset
+from training.synthesis.assets import WORD_HEIGHT_PX, Word, load_asset
 from training.synthesis.geometry import (
-    Array,
     Box,
     Color,
     Glyph,
-    Stroke,
-    choose_weighted,
     create_rotation,
-    draw_polyline,
     resample_stroke,
     warp_points,
 )
+from training.synthesis.pen import SUPERSAMPLING, Pen
 from training.synthesis.templates import create_template_glyph, has_template
 
-SUPERSAMPLING = 2
-CHINESE_SOURCE_WEIGHTS = {
-    "stroke_order": 5, "jason": 2, "long-cang": 2.5, "zhi-mang-xing": 1, "liu-jian-mao-cao": 0.5,
-}  # fmt: skip
+STROKE_ORDER_SHARE = 0.3
+PHOTOGRAPHED_WORD_SHARE = 0.22
 CHINESE_SCALE = 1.25
 
 
-def choose_pen_color(rng: Random, pen_type: str, print_color: Color) -> Color:
-    """Return the pen's blue, green and red values on white paper."""
-    if pen_type == "print_tone":
-        return print_color
-    if pen_type == "highlighter":
-        colors = ((90, 250, 250), (130, 250, 170), (90, 245, 255), (225, 175, 255), (110, 205, 255))
-        dilution = rng.uniform(0, 0.5)
-        return tuple(value + (255 - value) * dilution for value in rng.choice(colors))
-    if pen_type == "red":
-        green = rng.uniform(15, 150)
-        return green + rng.uniform(-10, 50), green, rng.uniform(max(135, green + 70), 255)
-    if pen_type == "blue":
-        red = rng.uniform(10, 110)
-        return red + rng.uniform(45, 140), red + rng.uniform(-10, 45), red
-    grey = rng.uniform(60, 185) if pen_type == "pencil" else rng.uniform(0, 50)
-    return grey + rng.uniform(-3, 9), grey, grey + rng.uniform(-3, 4)
-
-
 class Writer:
-    """Draws into `coverage`, a supersampled layer of the sheet. Arguments are sheet pixels."""
+    """Writes and draws with `pen`. Arguments are sheet pixels."""
 
     def __init__(
         self, rng: Random, shape: tuple[int, int], em: float, pen_type: str, print_color: Color
     ) -> None:
         self.rng = rng
         self.em = em
-        self.coverage = np.zeros((shape[0] * SUPERSAMPLING, shape[1] * SUPERSAMPLING), np.uint8)
-        self.color = choose_pen_color(rng, pen_type, print_color)
-        self.grain = rng.uniform(0.05, 0.3) if pen_type == "pencil" else rng.uniform(0, 0.12)
         self.height = em * rng.triangular(0.52, 1.45, 0.8)
-        self.pen_width = em * rng.triangular(0.025, 0.13, 0.045) * (self.height / em) ** 0.3
-        self.pressure_variation = rng.uniform(0.05, 0.45 if pen_type == "pencil" else 0.25)
+        width_share = rng.triangular(0.025, 0.12, 0.075 if pen_type == "black" else 0.05)
+        self.pen = Pen(
+            rng, shape, em * width_share * (self.height / em) ** 0.6, pen_type, print_color
+        )
         self.sloppiness = rng.uniform(0.15, 0.65) if rng.random() < 0.55 else rng.uniform(0.7, 1.5)
         self.slant = rng.gauss(0.06, 0.13)
         self.rise = rng.gauss(0.06, 0.07)
@@ -69,48 +45,49 @@ class Writer:
         self.zero_scale = rng.choice((1, 1, 0.8, 0.6))
         self.size_variation = rng.uniform(0.04, 0.17)
         self.join_probability = rng.choice((0, 0, 0.15, 0.4, 0.75))
-        self.chinese_source = choose_weighted(rng, CHINESE_SOURCE_WEIGHTS)
+        self.chinese_source = (
+            "stroke_order"
+            if rng.random() < STROKE_ORDER_SHARE
+            else rng.choice(sorted(load_asset("glyphs")["chinese"]))
+        )
+        self.words: list[Word] = (
+            rng.choice(load_asset("words")) if rng.random() < PHOTOGRAPHED_WORD_SHARE else []
+        )
         self.font_source = rng.choice(sorted(load_asset("glyphs")["latin"]))
-        self.digit_source = rng.choice(("templates", "templates", "symbols", self.font_source))
+        self.digit_source = rng.choice(
+            ("templates", "templates", "templates", "symbols", self.font_source, self.font_source)
+        )
         self.letter_source = rng.choice(
             ("trajectories", "templates", self.font_source, self.font_source)
         )
+        self.retrace_probability = rng.uniform(0.3, 1) if rng.random() < 0.07 else 0.02
+        # Only a pen that differs from print can use a ruler and still be told from a figure.
+        self.has_ruler = rng.random() < 0.5 and (
+            pen_type in ("red", "blue") or (self.pen.grain > 0.2 and self.pen.color[1] > 100)
+        )
         self.variant_offset = rng.randrange(1000)
-        if rng.random() < 0.27:
+        if rng.random() < 0.38:
             self.adopt_neat_style()
 
     def adopt_neat_style(self) -> None:
         """Write small, upright and evenly, which is the hardest to tell from print."""
         rng = self.rng
         self.height = self.em * rng.uniform(0.6, 0.95)
-        self.pen_width = self.em * rng.uniform(0.035, 0.085)
+        self.pen.width = min(self.pen.width, self.height * 0.13)
         self.sloppiness, self.size_variation = rng.uniform(0.1, 0.4), rng.uniform(0.03, 0.09)
         self.slant, self.rise = rng.gauss(0.03, 0.07), rng.gauss(0.02, 0.04)
-        self.aspect, self.gap = rng.uniform(0.8, 1.15), rng.uniform(0.08, 0.3)
-        self.pressure_variation, self.join_probability = rng.uniform(0.02, 0.15), 0
-
-    def draw_stroke(self, points: Stroke) -> None:
-        """Draw one stroke that is thinner and lighter where the pen lands and lifts."""
-        rng = self.rng
-        points = points * SUPERSAMPLING
-        width = self.pen_width * SUPERSAMPLING * rng.uniform(0.85, 1.15)
-        intensity = 255 * (1 - self.pressure_variation * rng.random())
-        start, end = int(len(points) * rng.uniform(0, 0.2)), int(len(points) * rng.uniform(0.7, 1))
-        draw_polyline(self.coverage, points, intensity * 0.85, max(1, round(width * 0.65 - 1)))
-        draw_polyline(self.coverage, points[start : end + 1], intensity, max(1, round(width - 1.3)))
+        self.aspect, self.gap = rng.uniform(0.75, 1.15), rng.uniform(0.08, 0.4)
+        self.join_probability = 0
 
     def draw_freehand(self, points: ArrayLike, unsteadiness: float = 1.0) -> None:
         stroke = resample_stroke(points, self.em / 7)
         stroke = warp_points(self.rng, stroke, self.em * 0.11 * unsteadiness, self.em * 7)
-        self.draw_stroke(
+        self.pen.draw_stroke(
             warp_points(self.rng, stroke, self.em * 0.025 * unsteadiness, self.em * 1.4)
         )
 
-    def paste_ink(self, coverage: Array, x: float, y: float) -> None:
-        """Add photographed ink, given at the supersampled resolution."""
-        region = self.coverage[max(0, int(y * SUPERSAMPLING)) :, max(0, int(x * SUPERSAMPLING)) :]
-        region = region[: coverage.shape[0], : coverage.shape[1]]
-        np.maximum(region, coverage[: region.shape[0], : region.shape[1]], out=region)
+    def draw_straight(self, points: ArrayLike) -> None:
+        self.draw_freehand(points, 0.05 if self.has_ruler else self.rng.uniform(0.7, 1.6))
 
     def choose_glyph(self, character: str) -> Glyph:
         glyph_sets = load_asset("glyphs")
@@ -184,6 +161,31 @@ class Writer:
             x += max(0.15, (right - left) * self.aspect * size) + gap + operator_gap
         return strokes
 
+    def choose_word(self, text: str) -> Word:
+        """Return a photographed word of about the length of `text`, with digits if it has any."""
+
+        def measure_difference(word: Word) -> float:
+            return abs(len(word.text) - len(text)) + 3 * (word.text.isalpha() != text.isalpha())
+
+        return min(self.rng.choices(self.words, k=8), key=measure_difference)
+
+    def paste_words(
+        self, text: str, x: float, baseline: float, height: float, centered_width: float | None
+    ) -> Box:
+        """Paste a photographed word for each word of `text`."""
+        scale = height * 1.35 * SUPERSAMPLING / WORD_HEIGHT_PX
+        coverages = [
+            cv2.resize(self.choose_word(part).coverage, None, fx=scale, fy=scale)
+            for part in text.split()
+        ]
+        widths = [coverage.shape[1] / SUPERSAMPLING + height * 0.4 for coverage in coverages]
+        if centered_width is not None:
+            x += (centered_width - sum(widths) + height * 0.4) / 2
+        for index, coverage in enumerate(coverages):
+            top = baseline - (height + len(coverage) / SUPERSAMPLING) / 2
+            self.pen.paste_ink(coverage, x + sum(widths[:index]), top)
+        return Box(x, baseline - height, sum(widths), height)
+
     def write_text(
         self,
         text: str,
@@ -197,6 +199,8 @@ class Writer:
         """Write from `x`, or squeezed and centred in the `centered_width` that starts there."""
         rng = self.rng
         height = self.height * scale * rng.uniform(0.9, 1.1)
+        if self.words and angle == 0 and len(text) > 1 and max(text) < "一":
+            return self.paste_words(text, x, baseline, height, centered_width)
         strokes = self.shape_text(text)
         width = max((float(stroke[:, 0].max()) for stroke in strokes), default=0) * height + 1
         squeeze = 1.0
@@ -206,8 +210,12 @@ class Writer:
         slope = rng.gauss(0, 0.025 * self.sloppiness)
         matrix = np.array([[squeeze, slope], [0, squeeze**0.4]], np.float32) * height
         matrix = matrix @ create_rotation(angle)
+        is_retraced = rng.random() < self.retrace_probability
         for stroke in strokes:
-            self.draw_stroke(stroke @ matrix + np.array([x, baseline], np.float32))
+            points = stroke @ matrix + np.array([x, baseline], np.float32)
+            self.pen.draw_stroke(points)
+            if is_retraced:
+                self.pen.draw_stroke(warp_points(rng, points, height * 0.07, height))
         return Box(x, baseline - height, width * squeeze, height)
 
     def write_fraction(self, numerator: str, denominator: str, x: float, baseline: float) -> Box:
@@ -217,8 +225,3 @@ class Writer:
         self.draw_freehand([(x, y), (x + width, y + self.rng.gauss(0, 2))])
         self.write_text(denominator, x, y + self.height * 0.9, scale=0.75, centered_width=width)
         return Box(x, y - self.height, width, 2 * self.height)
-
-    def get_coverage(self) -> Array:
-        """Return the layer at the sheet's resolution."""
-        scale = 1 / SUPERSAMPLING
-        return cv2.resize(self.coverage, None, fx=scale, fy=scale, interpolation=cv2.INTER_AREA)

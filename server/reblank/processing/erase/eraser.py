@@ -60,7 +60,7 @@ def apply_prediction(
     restored[is_border] = 255
     ink_logits[is_border] = np.inf
     blank_page = whiten_paper(repaint_page(page, restored, mask | is_border))
-    return blank_page, find_spots(working_page, ink_logits)
+    return blank_page, find_spots(working_page, ink_logits, prediction.print_share_logits)
 
 
 class Eraser:

@@ -8,12 +8,16 @@ import numpy as np
 import onnxruntime
 
 from reblank.processing.erase.preprocessing import Image, encode_page, resize_image
+from reblank.processing.erase.styles import create_unknown_styles, measure_styles
 
 MODEL_PATH = Path(__file__).with_name("eraser.onnx")
 SIZE_MULTIPLE = 32
 COARSE_SCALE = 0.72
-COARSE_WEIGHT = 0.4
+COARSE_WEIGHT = 0.5
+# Losing print is worse than leaving a mark, because nobody notices it.
+PRINT_BIAS = 0.25
 VOTING_DARKNESS_RANGE = (8, 40)
+MIN_UPRIGHT_MARGIN = 5
 
 
 @dataclass(frozen=True)
@@ -38,35 +42,54 @@ class Model:
         self._session = onnxruntime.InferenceSession(path, options, ["CPUExecutionProvider"])
 
     def predict(self, page: Image) -> Prediction:
-        """Average two scales. The smaller one also tells how to turn the page upright."""
-        small_page = resize_image(page, COARSE_SCALE)
-        coarse_logits, turn_count = self._run_network(small_page, 0)
-        if turn_count:
-            coarse_logits, _ = self._run_network(small_page, turn_count)
-        logits, _ = self._run_network(page, turn_count)
-        coarse_ink_logits = cv2.resize(coarse_logits[0], page.shape[1::-1])
+        """Average a first pass and a second one that knows the page's pens and typefaces."""
+        coarse_ink_logits, turn_count = self.predict_coarsely(page)
+        logits, _ = self._run_network(page, measure_styles(page, coarse_ink_logits), turn_count)
         ink_logits = cv2.addWeighted(
-            logits[0], 1 - COARSE_WEIGHT, coarse_ink_logits, COARSE_WEIGHT, 0
+            logits[0], 1 - COARSE_WEIGHT, coarse_ink_logits, COARSE_WEIGHT, -PRINT_BIAS
         )
         return Prediction(ink_logits, logits[1:])
 
-    def _run_network(self, page: Image, turn_count: int) -> tuple[Image, int]:
+    def predict_coarsely(self, page: Image) -> tuple[Image, int]:
+        """Return the ink logits from a smaller copy, and the clockwise turns to upright."""
+        small_page = resize_image(page, COARSE_SCALE)
+        styles = create_unknown_styles(small_page)
+        runs = {0: self._run_network(small_page, styles, 0)}
+        votes = runs[0][1]
+        if measure_upright_margin(votes) < MIN_UPRIGHT_MARGIN:
+            # One run tells whether the lines are level, but not reliably which side is up.
+            turn_counts = (1, 3) if votes.argmax() % 2 else (2,)
+            runs |= {count: self._run_network(small_page, styles, count) for count in turn_counts}
+        turn_count = max(runs, key=lambda count: measure_upright_margin(runs[count][1]))
+        return cv2.resize(runs[turn_count][0][0], page.shape[1::-1]), turn_count
+
+    def _run_network(self, page: Image, styles: Image, turn_count: int) -> tuple[Image, Image]:
         """Run on `page` turned clockwise `turn_count` times.
 
-        Return the logits in the orientation of `page`, and the turns that the network still sees.
+        Return the logits in the orientation of `page`, and the votes of `vote_on_rotation`.
         """
         upright = np.rot90(page, -turn_count)
         height, width = upright.shape[:2]
-        padding = (0, -height % SIZE_MULTIPLE, 0, -width % SIZE_MULTIPLE)
-        padded = cv2.copyMakeBorder(upright, *padding, cv2.BORDER_CONSTANT, value=(255, 255, 255))
-        pixel_logits, rotation_logits = self._session.run(None, {"page": encode_page(padded)[None]})
+        padded = pad_image(upright, 255)
+        encoded = encode_page(padded, pad_image(np.rot90(styles, -turn_count), 0))
+        pixel_logits, rotation_logits = self._session.run(None, {"page": encoded[None]})
         logits = np.rot90(pixel_logits[0, :, :height, :width], turn_count, axes=(1, 2))
         return logits, vote_on_rotation(rotation_logits[0], padded)
 
 
-def vote_on_rotation(rotation_logits: Image, page: Image) -> int:
-    """Return the counter-clockwise quarter turns of `page`, judged where it is not blank."""
+def pad_image(image: Image, value: int) -> Image:
+    """Extend `image` at the bottom and right to a multiple of `SIZE_MULTIPLE`."""
+    bottom, right = (-length % SIZE_MULTIPLE for length in image.shape[:2])
+    return cv2.copyMakeBorder(image, 0, bottom, 0, right, cv2.BORDER_CONSTANT, value=[value] * 3)
+
+
+def vote_on_rotation(rotation_logits: Image, page: Image) -> Image:
+    """Return the mean logit of each counter-clockwise quarter turn, where `page` is not blank."""
     darkness = 255 - cv2.cvtColor(page, cv2.COLOR_BGR2GRAY)
     cells = cv2.resize(darkness, rotation_logits.shape[:0:-1], interpolation=cv2.INTER_AREA)
     weights = cells.clip(*VOTING_DARKNESS_RANGE) - VOTING_DARKNESS_RANGE[0]
-    return int((rotation_logits * weights).sum(axis=(1, 2)).argmax())
+    return np.asarray((rotation_logits * weights).sum(axis=(1, 2)) / max(int(weights.sum()), 1))
+
+
+def measure_upright_margin(votes: Image) -> float:
+    return float(votes[0] - votes[1:].max())

@@ -8,6 +8,8 @@ from numpy.typing import NDArray
 
 Image = NDArray[Any]
 
+MIN_STROKE_DARKNESS = 45
+
 INK_PERCENTILE = 90
 MIN_INK_DARKNESS = 50
 TARGET_INK_DARKNESS = 200
@@ -23,11 +25,17 @@ MAX_WORKING_SCALE = 1.3
 OPPONENT_COLOR_MATRIX = np.array(
     [[-1, -1, -1, 765], [0, -4, 4, 0], [4, -2, -2, 0]], np.float32
 ) / np.float32(255)
+STYLE_SCALE = np.float32(3 / 255)
 
 
 def get_darkest_channel(image: Image) -> Image:
     blue, green, red = cv2.split(image)
     return cv2.min(cv2.min(blue, green), red)
+
+
+def find_dark_pixels(page: Image) -> Image:
+    is_dark: Image = get_darkest_channel(page) < 255 - MIN_STROKE_DARKNESS
+    return is_dark
 
 
 def resize_image(image: Image, scale: float) -> Image:
@@ -69,6 +77,7 @@ def enhance_contrast(page: Image) -> Image:
     return 255 - cv2.convertScaleAbs(255 - page, alpha=min(max(gain, 1), MAX_CONTRAST_GAIN))
 
 
-def encode_page(page: Image) -> Image:
-    """Return the network's three input channels on the last axis. White paper is 0."""
-    return cv2.transform(page.astype(np.float32), OPPONENT_COLOR_MATRIX)
+def encode_page(page: Image, styles: Image) -> Image:
+    """Return the network's input: three colour channels, then `styles`. White paper is 0."""
+    colors = cv2.transform(page.astype(np.float32), OPPONENT_COLOR_MATRIX)
+    return cv2.merge([colors, styles * STYLE_SCALE])

@@ -3,15 +3,16 @@
 import cv2
 import numpy as np
 
-from reblank.processing.erase.preprocessing import Image, get_darkest_channel
-from reblank.processing.erase.strokes import find_dark_pixels
+from reblank.processing.erase.preprocessing import Image, find_dark_pixels, get_darkest_channel
 
 GROWTH_KERNEL = np.ones((3, 3), np.uint8)
 FILL_KERNEL = np.ones((9, 9), np.uint8)
 # A predicted share of print below the first value is dropped; above the second it is kept whole.
 PRINT_SHARE_RANGE = (0.25, 0.62)
 # Darkness below the first value becomes white; above the second it is unchanged.
-PAPER_DARKNESS_RANGE = (22, 40)
+PAPER_DARKNESS_RANGE = (20, 38)
+# Rough paper, whose median is darker than white, raises that range by at most this much.
+MAX_GRAIN_DARKNESS = 12
 
 
 def create_erase_mask(page: Image, ink_logits: Image) -> Image:
@@ -46,6 +47,9 @@ def repaint_page(page: Image, restored: Image, mask: Image) -> Image:
 
 def whiten_paper(page: Image) -> Image:
     """Turn the paper's grain and faint show-through white."""
-    factors = np.interp(255 - np.arange(256), PAPER_DARKNESS_RANGE, (0, 255)).astype(np.uint8)
-    factor = cv2.cvtColor(cv2.LUT(get_darkest_channel(page), factors), cv2.COLOR_GRAY2BGR)
+    darkest = get_darkest_channel(page)
+    grain_darkness = min(255 - float(np.median(darkest[::8, ::8])), MAX_GRAIN_DARKNESS)
+    darkness = 255 - np.arange(256) - grain_darkness
+    factors = np.interp(darkness, PAPER_DARKNESS_RANGE, (0, 255)).astype(np.uint8)
+    factor = cv2.cvtColor(cv2.LUT(darkest, factors), cv2.COLOR_GRAY2BGR)
     return cv2.bitwise_not(cv2.multiply(cv2.bitwise_not(page), factor, scale=1 / 255))

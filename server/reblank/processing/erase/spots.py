@@ -5,15 +5,17 @@ from dataclasses import dataclass
 import cv2
 import numpy as np
 
-from reblank.processing.erase.preprocessing import Image
-from reblank.processing.erase.strokes import find_dark_pixels
+from reblank.processing.erase.preprocessing import Image, find_dark_pixels, get_darkest_channel
 
 MAX_SPOT_COUNT = 8
-DOUBTFUL_LOGIT = 2.0
-# Sizes are in pixels of the working page, whose characters are about 20 px high.
-WINDOW_SIZE_PX = 33
-SPOT_SIZE_PX = (140, 84)
-MIN_DOUBTFUL_PIXEL_COUNT = 26
+# The doubt of a pixel falls to about half at this logit.
+DOUBT_SCALE = 2.0
+FULL_DARKNESS = 150
+# Doubt is summed in cells of the working page, whose characters are about 20 px high.
+CELL_SIZE_PX = 4
+CHARACTER_SIZE_CELLS = (5, 5)
+SPOT_SIZE_CELLS = (50, 30)
+MIN_CHARACTER_DOUBT = 22
 
 
 @dataclass(frozen=True)
@@ -26,23 +28,40 @@ class Spot:
     height: float
 
 
-def find_spots(page: Image, ink_logits: Image) -> list[Spot]:
-    """Return up to `MAX_SPOT_COUNT` rectangles around doubtful strokes, most doubtful first."""
-    doubt = np.maximum(1 - np.abs(ink_logits) / DOUBTFUL_LOGIT, 0) * find_dark_pixels(page)
-    scores = cv2.boxFilter(
-        doubt, -1, (WINDOW_SIZE_PX, WINDOW_SIZE_PX), normalize=False, borderType=cv2.BORDER_CONSTANT
+def measure_character_doubt(page: Image, ink_logits: Image, print_share_logits: Image) -> Image:
+    """Return, for each cell, about how many pixels of a character there could be visibly wrong."""
+    rows, columns = np.nonzero(find_dark_pixels(page))
+    doubt = np.exp(-np.log(2) * (ink_logits[rows, columns] / DOUBT_SCALE) ** 2)
+    darkness = ((255 - get_darkest_channel(page)[rows, columns]) / FULL_DARKNESS).clip(max=1)
+    # Where print would be repainted anyway, erasing and keeping look the same.
+    ink_share = 1 / (1 + np.exp(print_share_logits[1, rows, columns].clip(-20, 20)))
+    row_count, column_count = (-(-length // CELL_SIZE_PX) for length in ink_logits.shape)
+    cells = rows // CELL_SIZE_PX * column_count + columns // CELL_SIZE_PX
+    sums = np.bincount(cells, doubt * darkness * ink_share, row_count * column_count)
+    grid = sums.reshape(row_count, column_count).astype(np.float32)
+    return cv2.boxFilter(
+        grid, -1, CHARACTER_SIZE_CELLS, normalize=False, borderType=cv2.BORDER_CONSTANT
     )
-    page_height, page_width = scores.shape
-    width, height = min(SPOT_SIZE_PX[0], page_width), min(SPOT_SIZE_PX[1], page_height)
+
+
+def find_spots(page: Image, ink_logits: Image, print_share_logits: Image) -> list[Spot]:
+    """Return up to `MAX_SPOT_COUNT` rectangles around doubtful strokes, most doubtful first."""
+    doubt = measure_character_doubt(page, ink_logits, print_share_logits)
+    doubt[doubt < MIN_CHARACTER_DOUBT] = 0
+    row_count, column_count = doubt.shape
+    width, height = min(SPOT_SIZE_CELLS[0], column_count), min(SPOT_SIZE_CELLS[1], row_count)
+    # A kernel that falls towards its edges centres a spot on the doubts that it covers.
+    kernels = [np.sqrt(np.hanning(length + 2)[1:-1]) for length in (width, height)]
     spots: list[Spot] = []
-    while len(spots) < MAX_SPOT_COUNT:
-        _, score, _, (center_x, center_y) = cv2.minMaxLoc(scores)
-        if score < MIN_DOUBTFUL_PIXEL_COUNT:
-            break
-        x = min(max(center_x - width // 2, 0), page_width - width)
-        y = min(max(center_y - height // 2, 0), page_height - height)
-        scores[y : y + height, x : x + width] = 0
+    while len(spots) < MAX_SPOT_COUNT and doubt.any():
+        scores = cv2.sepFilter2D(
+            doubt**2, -1, kernels[0], kernels[1], borderType=cv2.BORDER_CONSTANT
+        )
+        center_x, center_y = cv2.minMaxLoc(scores)[3]
+        x = min(max(center_x - width // 2, 0), column_count - width)
+        y = min(max(center_y - height // 2, 0), row_count - height)
+        doubt[y : y + height, x : x + width] = 0
         spots.append(
-            Spot(x / page_width, y / page_height, width / page_width, height / page_height)
+            Spot(x / column_count, y / row_count, width / column_count, height / row_count)
         )
     return spots

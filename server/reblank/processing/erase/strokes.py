@@ -1,22 +1,14 @@
-"""Refines the network's logits with evidence from whole strokes and from the page's colours."""
+"""Refines the network's logits with evidence from colours, neighbours and whole strokes."""
 
 import cv2
 import numpy as np
 
-from reblank.processing.erase.preprocessing import Image, get_darkest_channel
+from reblank.processing.erase.preprocessing import Image, find_dark_pixels
 
-MIN_STROKE_DARKNESS = 45
 MAX_LOGIT = 4.0
-STROKE_WEIGHT = 1.0
-# A shade of grey says less than a hue: bold print is as dark as a black pen.
-VIVID_COLOR_WEIGHT = 0.8
-GREY_COLOR_WEIGHT = 0.25
-MAX_COLOR_EVIDENCE = 3.0
-CONFIDENT_LOGIT = 2.0
-TYPICAL_INK_SHARE = 0.06
-PAGE_EVIDENCE_WEIGHT = 0.6
-PAGE_EVIDENCE_RANGE = (-1.2, 0.0)
-MAX_STROKE_LOGIT = 1.0
+STROKE_EVIDENCE_RANGE = (-1.0, 1.0)
+# A larger component, such as a picture or a table, says less about the ink that crosses it.
+MAX_STROKE_PIXEL_COUNT = 600
 NEIGHBOR_WEIGHT = 0.4
 NEIGHBOR_CELL_PX = 4
 NEIGHBOR_SIGMAS = (5, 2)
@@ -25,25 +17,16 @@ NEIGHBOR_SIGMAS = (5, 2)
 LEVEL_COUNT = 11
 TINT_STEP = 16
 MIN_VIVID_TINT = 45
+CONFIDENT_LOGIT = 2.0
 PRIOR_PIXEL_COUNT = 2000
-MIN_FREQUENCY = 3e-4
-MIN_VIVID_INK_FREQUENCY = 1e-2
-
-
-def find_dark_pixels(page: Image) -> Image:
-    is_dark: Image = get_darkest_channel(page) < 255 - MIN_STROKE_DARKNESS
-    return is_dark
-
-
-def measure_page_evidence(logits: Image) -> float:
-    """Return a bias towards print on a page that has hardly any confident handwriting."""
-    ink_share = (np.count_nonzero(logits > MAX_LOGIT) + 1) / (len(logits) + 1)
-    evidence = PAGE_EVIDENCE_WEIGHT * np.log(ink_share / TYPICAL_INK_SHARE)
-    return float(np.clip(evidence, *PAGE_EVIDENCE_RANGE))
+MIN_PRINT_FREQUENCY = 3e-4
+MIN_INK_FREQUENCY = 1e-2
+MAX_COLOR_EVIDENCE = 3.0
+COLOR_WEIGHT = 0.8
 
 
 def measure_color_evidence(page: Image, indices: Image, logits: Image) -> Image:
-    """Return the weighted log ratio of each pixel's colour among confident ink and print."""
+    """Return evidence of ink for the pixels of a vivid colour that the page's print lacks."""
     # The darkest neighbour gives the edge of a stroke the colour of its core.
     colors = cv2.erode(page, np.ones((3, 3), np.uint8)).reshape(-1, 3)[indices].astype(np.int32)
     blue, green, red = colors.T
@@ -60,14 +43,11 @@ def measure_color_evidence(page: Image, indices: Image, logits: Image) -> Image:
         frequencies: Image = counts[bins] / (counts.sum() + PRIOR_PIXEL_COUNT)
         return frequencies
 
-    # A vivid colour that the page's print does not use is most likely a pen's.
-    is_vivid = np.maximum(np.abs(red - green), np.abs(blue - green)) > MIN_VIVID_TINT
-    ink_floor = np.where(is_vivid, MIN_VIVID_INK_FREQUENCY, MIN_FREQUENCY)
-    ink_frequencies = get_frequencies(logits > CONFIDENT_LOGIT) + ink_floor
-    print_frequencies = get_frequencies(logits < -CONFIDENT_LOGIT) + MIN_FREQUENCY
+    ink_frequencies = get_frequencies(logits > CONFIDENT_LOGIT) + MIN_INK_FREQUENCY
+    print_frequencies = get_frequencies(logits < -CONFIDENT_LOGIT) + MIN_PRINT_FREQUENCY
     evidence = np.log(ink_frequencies / print_frequencies)
-    weights = np.where(is_vivid, VIVID_COLOR_WEIGHT, GREY_COLOR_WEIGHT)
-    return np.asarray(evidence.clip(-MAX_COLOR_EVIDENCE, MAX_COLOR_EVIDENCE) * weights)
+    is_vivid = np.maximum(np.abs(red - green), np.abs(blue - green)) > MIN_VIVID_TINT
+    return np.asarray(evidence.clip(-MAX_COLOR_EVIDENCE, MAX_COLOR_EVIDENCE) * is_vivid)
 
 
 def measure_neighbor_evidence(is_dark: Image, indices: Image, logits: Image) -> Image:
@@ -86,22 +66,26 @@ def measure_neighbor_evidence(is_dark: Image, indices: Image, logits: Image) -> 
     return np.asarray(spread(logits.clip(-MAX_LOGIT, MAX_LOGIT)) / spread(np.ones_like(logits)))
 
 
+def measure_stroke_evidence(is_dark: Image, indices: Image, logits: Image) -> Image:
+    """Return the mean logit of each pixel's connected stroke, so that it stays or goes whole.
+
+    Confident pixels outweigh this evidence, which keeps print that an answer touches.
+    """
+    labels: Image = cv2.connectedComponents(is_dark.view(np.uint8))[1].ravel()[indices]
+    pixel_counts = np.maximum(np.bincount(labels), 1)
+    means = np.bincount(labels, logits.clip(-MAX_LOGIT, MAX_LOGIT)) / pixel_counts
+    weights = np.minimum(MAX_STROKE_PIXEL_COUNT / pixel_counts, 1)
+    return np.asarray((means.clip(*STROKE_EVIDENCE_RANGE) * weights)[labels])
+
+
 def refine_ink_logits(page: Image, ink_logits: Image) -> Image:
     """Return logits whose sign decides each pixel of `page`."""
     is_dark = find_dark_pixels(page)
     indices = np.flatnonzero(is_dark)
     logits = ink_logits.ravel()[indices]
-    logits = logits + measure_color_evidence(page, indices, logits) + measure_page_evidence(logits)
-
+    logits += COLOR_WEIGHT * measure_color_evidence(page, indices, logits)
     logits += NEIGHBOR_WEIGHT * measure_neighbor_evidence(is_dark, indices, logits)
 
-    # A stroke pulls its doubtful pixels to its own side. Confident pixels outweigh that pull,
-    # which keeps print that an answer touches.
-    labels: Image = cv2.connectedComponents(is_dark.view(np.uint8))[1].ravel()[indices]
-    sums = np.bincount(labels, logits.clip(-MAX_LOGIT, MAX_LOGIT))
-    stroke_logits = sums / np.maximum(np.bincount(labels), 1)
     refined = ink_logits.copy()
-    refined.ravel()[indices] = logits + STROKE_WEIGHT * stroke_logits[labels].clip(
-        -MAX_STROKE_LOGIT, MAX_STROKE_LOGIT
-    )
+    refined.ravel()[indices] = logits + measure_stroke_evidence(is_dark, indices, logits)
     return refined

@@ -24,3 +24,17 @@ def test_answer_line_near_the_edge_is_no_border() -> None:
 
 def test_picture_that_reaches_the_edge_is_no_border() -> None:
     assert not find_borders(create_page(slice(0, 300), slice(300, 700))).any()
+
+
+def test_narrow_part_of_a_picture_at_the_edge_is_no_border() -> None:
+    page = create_page(slice(0, 300), slice(100, 700))
+    page[:30, 700:850] = 0
+
+    assert not find_borders(page).any()
+
+
+def test_picture_that_touches_a_strip_is_kept() -> None:
+    page = create_page(slice(0, 8), slice(0, 1000))
+    page[:300, 400:600] = 0
+
+    assert not find_borders(page)[:, 410:590].any()

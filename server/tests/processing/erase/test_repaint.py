@@ -37,3 +37,10 @@ def test_whitening_removes_grain_and_keeps_pale_color() -> None:
     page = np.array([[(240, 240, 240), (190, 250, 250)]], np.uint8)
 
     assert whiten_paper(page).tolist() == [[[255, 255, 255], [190, 250, 250]]]
+
+
+def test_whitening_removes_the_coarser_grain_of_rough_paper() -> None:
+    page = np.full((16, 16, 3), 245, np.uint8)
+    page[5, 5] = 226
+
+    assert whiten_paper(page).min() == 255

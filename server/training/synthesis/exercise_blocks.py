@@ -1,0 +1,93 @@
+"""Exercises in which print and handwriting look most alike. Each function fills `area`."""
+
+from dataclasses import replace
+
+import numpy as np
+
+from training.synthesis import fonts, marks, text
+from training.synthesis.geometry import Box, choose_weighted
+from training.synthesis.line import Line
+from training.synthesis.sheet import Sheet
+from training.synthesis.text_blocks import PROSE_PARTS, PartWeights, fill_lines, iterate_lines
+
+SHAPE_SYMBOLS = "★★●●◆◆▲■☆◇○△□◎"
+
+
+def add_pinyin_choices(sheet: Sheet, area: Box) -> None:
+    parts = {Line.add_pinyin_choice: 5, Line.add_pinyin: 3, Line.add_underlined_blank: 2}
+    fill_lines(sheet, area, parts | {Line.add_phrase: 6, Line.add_gap: 2})
+
+
+def add_corrections(sheet: Sheet, area: Box) -> None:
+    """Add questions whose lines end in neat handwriting on the print's own baseline."""
+    rng = sheet.rng
+    for line in iterate_lines(sheet, area):
+        right = area.x + area.width * rng.uniform(0.1, 0.65)
+        while line.x < right:
+            choose_weighted(rng, PROSE_PARTS | {Line.add_bracket_blank: 3})(line)
+        line.add_punctuation()
+        line.reserve_slot(line.em * rng.uniform(0.1, 1.5))
+        rng.choices((line.add_written_note, line.add_expression, line.add_phrase), (6, 1, 2))[0]()
+        if rng.random() < 0.4:
+            line.add_gap()
+            rng.choice((line.add_expression, line.add_phrase, line.add_quantity))()
+
+
+def add_true_or_false(sheet: Sheet, area: Box) -> None:
+    """Add statements, each with a pair of brackets far from any other print."""
+    rng = sheet.rng
+    bracket_x = area.right - sheet.em * rng.uniform(4, 10)
+    for index, line in enumerate(iterate_lines(sheet, area)):
+        line.add_text(rng.choice(("{}. ", "（{}）", "( {} ) ")).format(index + 1))
+        line.add_text(sheet.create_phrase(rng.randint(2, 6)))
+        line.add_punctuation()
+        line.x = max(line.x, bracket_x)
+        line.add_bracket_blank(rng.choice("✓✓××ABCD"), rng.uniform(1, 1.7))
+
+
+def add_shape_rows(sheet: Sheet, area: Box) -> None:
+    """Add spaced rows of solid and hollow shapes, which pupils circle and write beside."""
+    rng = sheet.rng
+    for line in iterate_lines(sheet, area):
+        color = rng.choice((line.style.color, tuple(value / 2 for value in line.style.color)))
+        style = replace(line.style, color=color).scale(rng.uniform(0.85, 1.3))
+        while line.x < area.right - line.em * 3:
+            box = line.add_text(rng.choice(SHAPE_SYMBOLS) * rng.randint(1, 3), style)
+            if rng.random() < 0.15:
+                marks.draw_circle(rng.choice(sheet.writers), box)
+            if rng.random() < 0.3:
+                answer = text.create_short_answer(rng, sheet.is_english)
+                sheet.pupil.write_text(answer, box.x, box.bottom + line.em * rng.uniform(0.5, 1.3))
+            rng.choice((line.add_gap, line.add_gap, line.add_gap, line.add_bracket_blank))()
+
+
+def add_underlined_passage(sheet: Sheet, area: Box) -> None:
+    """Add prose that a reader has underlined at length."""
+    rng = sheet.rng
+    writer = rng.choice((sheet.pupil, sheet.pupil, sheet.marker))
+    for line in iterate_lines(sheet, area):
+        while line.x < area.right - line.em * 3:
+            line.add_text(sheet.create_phrase(rng.randint(2, 6)))
+            line.add_punctuation()
+        if rng.random() < 0.7:
+            left, right = sorted(area.x + area.width * rng.random() for _ in range(2))
+            marks.draw_underline(
+                writer, Box(left, line.baseline - line.em * 0.85, right - left, line.em)
+            )
+
+
+def add_badges(sheet: Sheet, area: Box) -> None:
+    """Add framed labels and a column of display type, as in the heading of a workbook."""
+    rng = sheet.rng
+    style = replace(sheet.style, chinese_font=choose_weighted(rng, fonts.HEADING_FONTS))
+    for y in np.arange(area.y + sheet.em * 1.2, area.bottom, sheet.em * rng.uniform(1.1, 2)):
+        sheet.print_text(text.create_chinese(rng, 1)[0], area.x, float(y), style)
+    parts: PartWeights = {
+        Line.add_badge: 5,
+        Line.add_gap: 6,
+        Line.add_phrase: 3,
+        Line.add_bracket_blank: 1,
+    }
+    fill_lines(
+        sheet, area._replace(x=area.x + sheet.em * 3, width=area.width - sheet.em * 3), parts
+    )
