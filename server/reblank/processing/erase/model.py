@@ -18,6 +18,7 @@ COARSE_WEIGHT = 0.5
 PRINT_BIAS = 0.25
 VOTING_DARKNESS_RANGE = (8, 40)
 MIN_UPRIGHT_MARGIN = 5
+PROBE_SIZE_PX = 384
 
 
 @dataclass(frozen=True)
@@ -54,14 +55,23 @@ class Model:
         """Return the ink logits from a smaller copy, and the clockwise turns to upright."""
         small_page = resize_image(page, COARSE_SCALE)
         styles = create_unknown_styles(small_page)
-        runs = {0: self._run_network(small_page, styles, 0)}
-        votes = runs[0][1]
-        if measure_upright_margin(votes) < MIN_UPRIGHT_MARGIN:
-            # One run tells whether the lines are level, but not reliably which side is up.
-            turn_counts = (1, 3) if votes.argmax() % 2 else (2,)
-            runs |= {count: self._run_network(small_page, styles, count) for count in turn_counts}
-        turn_count = max(runs, key=lambda count: measure_upright_margin(runs[count][1]))
-        return cv2.resize(runs[turn_count][0][0], page.shape[1::-1]), turn_count
+        logits, votes = self._run_network(small_page, styles, 0)
+        turn_count = self._choose_turn_count(small_page, votes)
+        if turn_count:
+            logits, _ = self._run_network(small_page, styles, turn_count)
+        return cv2.resize(logits[0], page.shape[1::-1]), turn_count
+
+    def _choose_turn_count(self, page: Image, votes: Image) -> int:
+        """Try both ways up on the centre of `page`, since `votes` often confuse the two."""
+        if measure_upright_margin(votes) >= MIN_UPRIGHT_MARGIN:
+            return 0
+        top, left = (max(0, length - PROBE_SIZE_PX) // 2 for length in page.shape[:2])
+        probe = page[top : top + PROBE_SIZE_PX, left : left + PROBE_SIZE_PX]
+        styles = create_unknown_styles(probe)
+        return max(
+            (1, 3) if votes.argmax() % 2 else (0, 2),
+            key=lambda count: measure_upright_margin(self._run_network(probe, styles, count)[1]),
+        )
 
     def _run_network(self, page: Image, styles: Image, turn_count: int) -> tuple[Image, Image]:
         """Run on `page` turned clockwise `turn_count` times.
