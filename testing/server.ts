@@ -46,11 +46,11 @@ function waitForPort(apiProcess: ChildProcess): Promise<string> {
 
 /**
  * Runs the server's dev API, without a worker, for the tests of the calling file. It has a free
- * loopback port, and a database and an object store of its own.
+ * loopback port, and a database and an object store of its own. `settings` are environment variables.
  */
-export function startTestServer(): TestServer {
+export function startTestServer(settings: Record<string, string> = {}): TestServer {
   const server = { apiUrl: '' };
-  const env = { ...process.env, DATABASE_URL: createDatabaseUrl(), HOST: '127.0.0.1', PORT: '0' };
+  const env = { ...process.env, ...settings, DATABASE_URL: createDatabaseUrl(), HOST: '127.0.0.1', PORT: '0' };
   let objectDirectory: string;
   let apiProcess: ChildProcess | undefined;
 

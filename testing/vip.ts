@@ -13,6 +13,7 @@ export function makeVip(session: Session): void {
       createdAt: '2026-01-01T00:00:00.000Z',
       storageUsedBytes: 0,
       storageLimitBytes: 5 * 1024 ** 3,
+      rowLimitBytes: 1024 ** 3,
       ...account,
       vipUntil: '2999-01-01T00:00:00.000Z',
       vipPlan: 'year',

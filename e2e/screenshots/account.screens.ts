@@ -105,6 +105,9 @@ test('Me with sync problems', async ({ app, context }) => {
   await page.route(`${API_URL}/objects/*`, (route) => refuseRequest(route, 422, 'invalid_request'));
   await app.control('syncNow');
   await saveWhenVisible(app, 'Partly synced', 'me-partly-synced');
+  await page.route(`${API_URL}/sync`, (route) => refuseRequest(route, 413, 'row_limit_exceeded'));
+  await app.control('syncNow');
+  await saveWhenVisible(app, /1 GB of text/, 'me-row-limit');
   await page.route(`${API_URL}/sync*`, (route) => refuseRequest(route, 503, 'service_unavailable'));
   await app.control('syncNow');
   await saveWhenVisible(app, 'Sync failed', 'me-sync-failed');

@@ -25,6 +25,7 @@ class Settings(DatabaseSettings):
     processor_thread_count: PositiveInt = 2
     job_timeout_seconds: PositiveFloat = 60
     storage_limit_bytes: PositiveInt = 5 * 1024**3
+    row_limit_bytes: PositiveInt = 1024**3
 
     jobs_per_owner_per_hour: PositiveInt = 200
     jobs_per_address_per_hour: PositiveInt = 2000

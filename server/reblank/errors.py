@@ -42,6 +42,7 @@ class ErrorCode(StrEnum):
 
     HASH_MISMATCH = "hash_mismatch"
     STORAGE_LIMIT_EXCEEDED = "storage_limit_exceeded"
+    ROW_LIMIT_EXCEEDED = "row_limit_exceeded"
     MISSING_OBJECTS = "missing_objects"
 
     INVALID_RECEIPT = "invalid_receipt"

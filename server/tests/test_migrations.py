@@ -7,11 +7,13 @@ import pytest
 from alembic import command
 from sqlalchemy import func, select
 
+from reblank.account.models import User
 from reblank.app import Adapters, create_app
 from reblank.config import Settings
 from reblank.database import Base
 from reblank.migrate import create_alembic_config, upgrade_database
 from reblank.services import Services, create_services
+from reblank.sync.models import SyncRecord
 from tests.clients import create_user_client, get_json
 from tests.databases import create_temporary_database
 from tests.sync.helpers import pull_page
@@ -81,6 +83,13 @@ def test_sample_account_is_served_whole(sample_services: Services, adapters: Ada
     account = get_json(client.get("/account"))
     assert (account["vipPlan"], account["storageUsedBytes"]) == ("month", 11)
     assert pull_page(client) == expected_page
+
+
+def test_sample_account_counts_its_existing_rows(sample_services: Services) -> None:
+    with sample_services.create_session() as session:
+        expected_bytes = sum(record.size_bytes for record in session.scalars(select(SyncRecord)))
+
+        assert session.scalars(select(User.sync_bytes)).one() == expected_bytes
 
 
 def test_sample_library_is_served(sample_services: Services, adapters: Adapters) -> None:

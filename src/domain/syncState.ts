@@ -4,6 +4,8 @@ export type SyncFailure =
   | 'server'
   /** The account's storage limit stops an upload. */
   | 'storageFull'
+  /** The account's row limit stops everything but deletions. */
+  | 'rowLimit'
   /** The server refuses a row, or its image exists nowhere. */
   | 'refused'
   /** The device's storage cannot be written, as on a full disk. */

@@ -5,6 +5,7 @@ from reblank.services import get_services, get_session
 
 
 def describe_account(user: User) -> Account:
+    settings = get_services().settings
     return Account(
         id=user.id,
         phone=user.phone,
@@ -14,5 +15,6 @@ def describe_account(user: User) -> Account:
         vip_plan=user.vip_plan,
         in_trial=user.in_trial,
         storage_used_bytes=get_used_bytes(get_session(), user.id),
-        storage_limit_bytes=get_services().settings.storage_limit_bytes,
+        storage_limit_bytes=settings.storage_limit_bytes,
+        row_limit_bytes=settings.row_limit_bytes,
     )

@@ -32,3 +32,5 @@ class User(Base):
     # The version of the last synced row written, and the history that the versions belong to.
     sync_version: Mapped[int] = mapped_column(BigInteger, default=0)
     sync_epoch: Mapped[UUID] = mapped_column(default=uuid4)
+    # The sum of `SyncRecord.size_bytes` over the user's records.
+    sync_bytes: Mapped[int] = mapped_column(BigInteger, server_default="0")

@@ -14,3 +14,4 @@ class Account(ApiModel):
     in_trial: bool
     storage_used_bytes: int
     storage_limit_bytes: int
+    row_limit_bytes: int

@@ -1,6 +1,7 @@
 """Who is calling. A route declares `auth_required(token_auth)` and then calls these functions."""
 
 from collections.abc import Callable
+from dataclasses import dataclass
 from functools import wraps
 from typing import ParamSpec, TypeVar, cast
 from uuid import UUID
@@ -16,9 +17,9 @@ from reblank.services import get_services, get_session
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")
 
-USER_ID_QUERY = select(User.id).where(User.id == bindparam("user_id"))
-SHARED_LOCK_QUERY = USER_ID_QUERY.with_for_update(read=True)
-EXCLUSIVE_LOCK_QUERY = USER_ID_QUERY.with_for_update()
+USER_QUERY = select(User.id, User.sync_bytes).where(User.id == bindparam("user_id"))
+SHARED_LOCK_QUERY = USER_QUERY.with_for_update(read=True)
+EXCLUSIVE_LOCK_QUERY = USER_QUERY.with_for_update()
 
 token_auth = HTTPTokenAuth(description="A guest's or a user's session token.")
 
@@ -72,13 +73,20 @@ def load_current_user() -> User:
     return user
 
 
-def lock_current_user(*, shared: bool = False) -> UUID:
-    """Lock the signed-in user's row until the transaction ends, and return the user's id.
+@dataclass(frozen=True)
+class LockedUser:
+    id: UUID
+    sync_bytes: int
+
+
+def lock_current_user(*, shared: bool = False) -> LockedUser:
+    """Lock the signed-in user's row until the transaction ends.
 
     Either lock delays account deletion and purges. Shared locks do not exclude each other.
     """
-    user_id = require_user_id()
+    parameters = {"user_id": require_user_id()}
     query = SHARED_LOCK_QUERY if shared else EXCLUSIVE_LOCK_QUERY
-    if get_session().connection().scalar(query, {"user_id": user_id}) is None:
+    row = get_session().connection().execute(query, parameters).one_or_none()
+    if row is None:
         raise create_account_deleted_error()
-    return user_id
+    return LockedUser(row.id, row.sync_bytes)

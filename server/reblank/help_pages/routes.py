@@ -17,6 +17,7 @@ def render_page(page: str) -> str:
         language=language,
         support_email=settings.support_email,
         storage_limit_gigabytes=f"{settings.storage_limit_bytes / 1024**3:g}",
+        row_limit_gigabytes=f"{settings.row_limit_bytes / 1024**3:g}",
     )
 
 

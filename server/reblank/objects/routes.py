@@ -60,7 +60,7 @@ def put_object(key: str) -> str:
     if hashlib.sha256(content).hexdigest() != key:
         raise ApiError(422, ErrorCode.HASH_MISMATCH, "key is not the SHA-256 of the request body.")
     session = get_session()
-    store_object(get_services(), session, lock_current_user(shared=True), key, content)
+    store_object(get_services(), session, lock_current_user(shared=True).id, key, content)
     session.commit()
     return ""
 

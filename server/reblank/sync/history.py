@@ -17,7 +17,10 @@ from reblank.sync.models import SyncRecord
 RESERVE_VERSIONS_STATEMENT = (
     update(User)
     .where(User.id == bindparam("user_id"))
-    .values(sync_version=User.sync_version + bindparam("version_count"))
+    .values(
+        sync_version=User.sync_version + bindparam("version_count"),
+        sync_bytes=User.sync_bytes + bindparam("added_bytes"),
+    )
     .returning(User.sync_epoch, User.sync_version)
 )
 COLUMN_NAMES = SyncRecord.__table__.columns.keys()
@@ -45,14 +48,15 @@ def parse_cursor(user: User, text: str) -> Cursor | None:
 
 
 def append_records(
-    session: Session, user_id: UUID, records: list[SyncRecord]
+    session: Session, user_id: UUID, records: list[SyncRecord], added_bytes: int
 ) -> tuple[Cursor, Cursor]:
     """Store `records` as the user's next versions, and return the cursors before and after them.
 
+    `added_bytes` is their size minus that of the records that they replace.
     The records are not added to `session`, whose unit of work is slower than one upsert.
     """
     connection = session.connection()
-    parameters = {"user_id": user_id, "version_count": len(records)}
+    parameters = {"user_id": user_id, "version_count": len(records), "added_bytes": added_bytes}
     epoch, last_version = connection.execute(RESERVE_VERSIONS_STATEMENT, parameters).one()
     previous_version = last_version - len(records)
     for version, record in enumerate(records, start=previous_version + 1):

@@ -23,6 +23,9 @@ class SyncTable(StrEnum):
 
 # A row of these tables has the id of its page or mistake, and can be created again with that id.
 SHARED_ID_TABLES = {SyncTable.TOUCH_UPS, SyncTable.LAYOUTS}
+# Approximates a record's other columns and index entries. Stored in `users.sync_bytes`, so a
+# change needs a migration.
+RECORD_OVERHEAD_BYTES = 300
 
 
 class SyncRecord(Base):
@@ -47,3 +50,8 @@ class SyncRecord(Base):
     # The row that this row is purged with.
     parent_id: Mapped[UUID | None]
     object_hashes: Mapped[list[str]] = mapped_column(ARRAY(Text))
+
+    @property
+    def size_bytes(self) -> int:
+        """What the record counts towards the account's row limit."""
+        return RECORD_OVERHEAD_BYTES + len((self.content or "").encode())

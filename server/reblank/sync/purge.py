@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, select, update
+from sqlalchemy import ColumnElement, and_, delete, func, select, update
 from sqlalchemy.orm import Session
 
 from reblank.account.models import User
@@ -34,12 +34,14 @@ def purge_deleted_rows(services: Services) -> None:
 
 def purge_records(session: Session, user_id: UUID, condition: ColumnElement[bool]) -> list[UUID]:
     """Purge the records that match `condition`, and return the ids of those that can be parents."""
+    is_purged = and_(SyncRecord.user_id == user_id, condition)
     query = select(SyncRecord.table_name, SyncRecord.row_id, SyncRecord.updated_at)
     tombstones = [
         SyncRecord(user_id=user_id, object_hashes=[], **row._asdict())
-        for row in session.execute(query.where(SyncRecord.user_id == user_id, condition))
+        for row in session.execute(query.where(is_purged))
     ]
-    append_records(session, user_id, tombstones)
+    size_query = select(func.sum(func.octet_length(SyncRecord.content))).where(is_purged)
+    append_records(session, user_id, tombstones, added_bytes=-(session.scalar(size_query) or 0))
     return [record.row_id for record in tombstones if record.table_name not in SHARED_ID_TABLES]
 
 

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
+from reblank.auth.guards import LockedUser
 from reblank.clock import get_current_time
 from reblank.errors import ApiError, ErrorCode
 from reblank.objects.models import StoredObject
@@ -17,6 +18,8 @@ from reblank.sync.schemas import PushResponse, SyncRows
 
 MAX_CLOCK_SKEW = timedelta(minutes=5)
 TIMESTAMP_PRECISION = timedelta(milliseconds=1)
+# A deletion adds bytes if its row was created or edited since the last push, as on a full account.
+DELETION_LIMIT_FACTOR = 2
 
 RECORDS_QUERY = select(SyncRecord).where(
     SyncRecord.user_id == bindparam("user_id"), SyncRecord.row_id.in_(bindparam("row_ids"))
@@ -27,14 +30,16 @@ STORED_HASHES_QUERY = select(StoredObject.content_hash).where(
 )
 
 
-def push_changes(session: Session, user_id: UUID, rows: SyncRows) -> PushResponse:
+def push_changes(
+    session: Session, user: LockedUser, rows: SyncRows, limit_bytes: int
+) -> PushResponse:
     """Store the winning rows, and return the records that differ from what was pushed.
 
     The caller holds the exclusive lock on the user, and commits.
     """
     now = get_current_time()
     pushed_rows = list(rows.iterate_rows())
-    records = load_records(session, user_id, [row for _, row in pushed_rows])
+    records = load_records(session, user.id, [row for _, row in pushed_rows])
     purged_ids = {
         record.row_id
         for record in records.values()
@@ -42,6 +47,7 @@ def push_changes(session: Session, user_id: UUID, rows: SyncRows) -> PushRespons
     }
     winning_records = []
     differing_records = []
+    added_bytes = 0
 
     for table, row in pushed_rows:
         if row.id in purged_ids or row.get_parent_id() in purged_ids:
@@ -52,8 +58,9 @@ def push_changes(session: Session, user_id: UUID, rows: SyncRows) -> PushRespons
         updated_at = clamp_updated_at(row, content, record, now)
         if record is None or replaces_record(record, updated_at, row.deleted, content):
             first_deleted_at = record.deleted_at if record else None
+            replaced_bytes = record.size_bytes if record else 0
             record = SyncRecord(
-                user_id=user_id,
+                user_id=user.id,
                 table_name=table,
                 row_id=row.id,
                 updated_at=updated_at,
@@ -63,11 +70,14 @@ def push_changes(session: Session, user_id: UUID, rows: SyncRows) -> PushRespons
                 object_hashes=[value for value in row.get_image_hashes() if value],
             )
             winning_records.append(record)
+            added_bytes += record.size_bytes - replaced_bytes
         if (record.updated_at, record.content) != (row.updated_at, content):
             differing_records.append(record)
 
-    check_objects_exist(session, user_id, winning_records)
-    previous_cursor, cursor = append_records(session, user_id, winning_records)
+    # The limit comes first, so that a device uploads no images for rows that will be refused.
+    check_row_limit(user, winning_records, added_bytes, limit_bytes)
+    check_objects_exist(session, user.id, winning_records)
+    previous_cursor, cursor = append_records(session, user.id, winning_records, added_bytes)
     changes = describe_records(differing_records)
     return PushResponse(
         rows=changes.rows,
@@ -106,6 +116,17 @@ def replaces_record(record: SyncRecord, updated_at: datetime, deleted: bool, con
         return updated_at > record.updated_at
     stored_rank = (record.updated_at, record.deleted_at is not None, record.content)
     return (updated_at, deleted, content) > stored_rank
+
+
+def check_row_limit(
+    user: LockedUser, records: list[SyncRecord], added_bytes: int, limit_bytes: int
+) -> None:
+    """Raise 413 if `records` would grow the user's rows past `limit_bytes`."""
+    if all(record.deleted_at for record in records):
+        limit_bytes *= DELETION_LIMIT_FACTOR
+    if added_bytes > 0 and user.sync_bytes + added_bytes > limit_bytes:
+        message = f"The account's rows would exceed the limit of {limit_bytes} bytes."
+        raise ApiError(413, ErrorCode.ROW_LIMIT_EXCEEDED, message)
 
 
 def check_objects_exist(session: Session, user_id: UUID, records: list[SyncRecord]) -> None:

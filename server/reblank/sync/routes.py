@@ -8,7 +8,7 @@ from reblank.auth.guards import (
     token_auth,
 )
 from reblank.request_size import limit_request_size
-from reblank.services import get_session
+from reblank.services import get_services, get_session
 from reblank.sync.pull import pull_changes
 from reblank.sync.push import push_changes
 from reblank.sync.schemas import PullQuery, PullResponse, PushRequest, PushResponse
@@ -38,8 +38,12 @@ def push_rows(body: PushRequest) -> PushResponse:
 
     The response holds the server's version of each row that was not stored as sent, because it
     lost to another version, had a future `updatedAt` or was purged. Repeating a push is safe.
+
+    A push that would take the account's rows past `rowLimitBytes` gets 413 `row_limit_exceeded`.
+    Deletions are still accepted in a push of their own.
     """
     session = get_session()
-    changes = push_changes(session, lock_current_user(), body.rows)
+    limit_bytes = get_services().settings.row_limit_bytes
+    changes = push_changes(session, lock_current_user(), body.rows, limit_bytes)
     session.commit()
     return changes

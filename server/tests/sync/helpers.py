@@ -4,10 +4,16 @@ from typing import Any
 from uuid import uuid4
 
 from flask.testing import FlaskClient
+from sqlalchemy import update
+from sqlalchemy.orm import Session
 from werkzeug.test import TestResponse
 
 from reblank.clock import get_current_time
+from reblank.objects.models import StoredObject
 from reblank.schemas import format_timestamp
+from reblank.services import Services
+from reblank.sync.models import SyncRecord
+from reblank.sync.purge import purge_deleted_rows, purge_unreferenced_objects
 from tests.clients import get_json
 
 Row = dict[str, Any]
@@ -97,3 +103,15 @@ def pull_page(client: FlaskClient, since: str = "") -> Any:
 def pull_rows(client: FlaskClient, table: str, since: str = "") -> list[Row]:
     rows: list[Row] = pull_page(client, since)["rows"][table]
     return rows
+
+
+def purge_after(services: Services, days: int) -> None:
+    age = timedelta(days=days)
+    with Session(services.engine) as session:
+        session.execute(update(SyncRecord).values(deleted_at=SyncRecord.deleted_at - age))
+        session.execute(
+            update(StoredObject).values(unreferenced_since=StoredObject.unreferenced_since - age)
+        )
+        session.commit()
+    purge_deleted_rows(services)
+    purge_unreferenced_objects(services)

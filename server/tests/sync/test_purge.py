@@ -1,15 +1,9 @@
-from datetime import timedelta
 from unittest.mock import Mock
 
 import pytest
 from flask.testing import FlaskClient
-from sqlalchemy import update
-from sqlalchemy.orm import Session
 
-from reblank.objects.models import StoredObject
 from reblank.services import Services
-from reblank.sync.models import SyncRecord
-from reblank.sync.purge import purge_deleted_rows, purge_unreferenced_objects
 from tests.sync.helpers import (
     EARLIER,
     IMAGE_HASH,
@@ -17,6 +11,7 @@ from tests.sync.helpers import (
     create_row,
     pull_page,
     pull_rows,
+    purge_after,
     push_rows,
     put_object,
     put_rows,
@@ -24,18 +19,6 @@ from tests.sync.helpers import (
 from tests.tasks import run_pending_tasks, run_retries
 
 PAGE_ID = "11111111-1111-4111-8111-111111111111"
-
-
-def purge_after(services: Services, days: int) -> None:
-    age = timedelta(days=days)
-    with Session(services.engine) as session:
-        session.execute(update(SyncRecord).values(deleted_at=SyncRecord.deleted_at - age))
-        session.execute(
-            update(StoredObject).values(unreferenced_since=StoredObject.unreferenced_since - age)
-        )
-        session.commit()
-    purge_deleted_rows(services)
-    purge_unreferenced_objects(services)
 
 
 def has_image(client: FlaskClient) -> bool:

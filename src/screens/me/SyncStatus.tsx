@@ -46,7 +46,8 @@ function useSyncSummary(): SyncSummary {
   const shownFailure = isExpired ? 'unauthorized' : syncState === 'error' && failure;
   if (shownFailure) {
     const isPause = shownFailure === 'offline' || shownFailure === 'unauthorized';
-    const limit = formatByteCount(account.storageLimitBytes);
+    const limit = formatByteCount(
+ shownFailure === 'rowLimit' ? account.rowLimitBytes : account.storageLimitBytes);
     return {
       icon: isPause ? 'cloud-off' : 'alert-circle',
       tone: isPause ? 'warning' : 'danger',

@@ -15,7 +15,7 @@ const MAX_BATCH_CHARACTER_COUNT = 1_000_000;
 export interface PushResult {
   pushedCount: number;
   /** Why some rows stayed dirty although the server was reachable. */
-  failure: 'storageFull' | 'refused' | null;
+  failure: 'storageFull' | 'rowLimit' | 'refused' | null;
 }
 
 function splitIntoBatches(dirtyRows: DirtyRow[]): DirtyRow[][] {
@@ -45,6 +45,10 @@ function isContentRefused(error: unknown): error is ApiError {
   return error instanceof ApiError && [413, 422].includes(error.status);
 }
 
+function isRowLimitExceeded(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'row_limit_exceeded';
+}
+
 /**
  * Pushes the dirty rows. The server names the images that it lacks, so an interrupted upload
  * resumes where it stopped. A row that cannot be pushed stays dirty and blocks no other row.
@@ -66,6 +70,7 @@ export async function pushChanges(
 
   function isBlocked(row: SyncRow): boolean {
     if (row.deleted) return false;
+    if (result.failure === 'rowLimit') return true;
     const namesBlockedImage = Object.entries(row).some(
       ([key, value]) => key.endsWith('Hash') && blockedHashes.has(value as string),
     );
@@ -108,6 +113,10 @@ export async function pushChanges(
       const newHashes = getMissingHashes(error).filter((hash) => !attemptedHashes.has(hash));
       if (newHashes.length > 0) {
         await transferImages(newHashes, uploadImage, reportUploadCount);
+        await pushBatch(batch);
+      } else if (isRowLimitExceeded(error) && result.failure !== 'rowLimit') {
+        // From here on only deletions are pushed, which a full account still accepts.
+        result.failure = 'rowLimit';
         await pushBatch(batch);
       } else if (isContentRefused(error)) {
         await isolateRefusedRows(batch, error);

@@ -35,7 +35,7 @@
   </details>
   <details>
     <summary>How much can I store?</summary>
-    <p>An account holds {{ storage_limit_gigabytes }}&nbsp;GB. When it is full, new scans stay on your phone. A deleted paper frees its space after about five weeks.</p>
+    <p>An account holds {{ storage_limit_gigabytes }}&nbsp;GB of pictures, and {{ row_limit_gigabytes }}&nbsp;GB of text, touch-ups and practice history. When either is full, new work stays on your phone. A deleted paper frees its space after about five weeks.</p>
   </details>
   <details>
     <summary>How do I delete my data?</summary>

@@ -27,7 +27,7 @@
 </section>
 <section>
   <h2>Limits and availability</h2>
-  <p>An account can store up to {{ storage_limit_gigabytes }}&nbsp;GB. We limit automated or excessive use, and the service may sometimes be unavailable. Export a copy of anything you cannot afford to lose.</p>
+  <p>An account can store up to {{ storage_limit_gigabytes }}&nbsp;GB of pictures and {{ row_limit_gigabytes }}&nbsp;GB of other data. We limit automated or excessive use, and the service may sometimes be unavailable. Export a copy of anything you cannot afford to lose.</p>
 </section>
 <section>
   <h2>Ending and changes</h2>

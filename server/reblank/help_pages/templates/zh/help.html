@@ -35,7 +35,7 @@
   </details>
   <details>
     <summary>云端能存多少？</summary>
-    <p>每个账号可存 {{ storage_limit_gigabytes }}&nbsp;GB。存满后，新扫描的内容只保存在本机。删除的试卷约五周后释放空间。</p>
+    <p>每个账号可存 {{ storage_limit_gigabytes }}&nbsp;GB 图片，以及 {{ row_limit_gigabytes }}&nbsp;GB 文字、修补和练习记录。任一项存满后，新内容只保存在本机。删除的试卷约五周后释放空间。</p>
   </details>
   <details>
     <summary>怎样删除我的数据？</summary>

@@ -27,7 +27,7 @@
 </section>
 <section>
   <h2>限额与可用性</h2>
-  <p>每个账号最多可存储 {{ storage_limit_gigabytes }}&nbsp;GB。我们会限制自动化或过量的使用，服务偶尔也可能中断。重要内容请导出备份。</p>
+  <p>每个账号最多可存储 {{ storage_limit_gigabytes }}&nbsp;GB 图片和 {{ row_limit_gigabytes }}&nbsp;GB 其他数据。我们会限制自动化或过量的使用，服务偶尔也可能中断。重要内容请导出备份。</p>
 </section>
 <section>
   <h2>终止与变更</h2>
