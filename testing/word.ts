@@ -83,6 +83,8 @@ export async function seedWordPaper(
 /** Adds layout results and the export route to `FakeJobServer`. */
 export class FakeWordServer extends FakeJobServer {
   exportedPages: LayoutDocument[] = [];
+  /** If set, the response to an export. */
+  exportRefusal: Response | null = null;
 
   constructor() {
     super();
@@ -95,6 +97,7 @@ export class FakeWordServer extends FakeJobServer {
       if (/\/(auth|jobs|objects)\b/.test(request.url)) return respondToJobRequest(input);
       // Sync and billing stay offline.
       if (!request.url.endsWith('/word/export')) throw new TypeError('fetch failed');
+      if (this.exportRefusal) return this.exportRefusal;
       this.exportedPages = (await request.json()).pages;
       return new Response('docx');
     });

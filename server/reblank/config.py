@@ -29,6 +29,7 @@ class Settings(DatabaseSettings):
 
     jobs_per_owner_per_hour: PositiveInt = 200
     jobs_per_address_per_hour: PositiveInt = 2000
+    word_exports_per_user_per_hour: PositiveInt = 300
     guests_per_address_per_hour: PositiveInt = 200
     codes_per_recipient_per_hour: PositiveInt = 5
     codes_per_address_per_hour: PositiveInt = 60

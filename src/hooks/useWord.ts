@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { ApiError } from '@/api/apiError';
 import type { LayoutDocument } from '@/api/word';
 import { WordExportError } from '@/services/word/docxExport';
 import { findLayout, listWordPages, type WordPage } from '@/services/word/wordPages';
@@ -19,6 +20,9 @@ export function useLayout(pageId: string): UseQueryResult<LayoutDocument | null>
 export function useWordErrorMessage(): (error: unknown) => string | undefined {
   const { t } = useTranslation('word');
   return (error) => {
+    if (error instanceof ApiError && error.status === 429) {
+      return t('export.rateLimited', { count: Math.ceil((error.retryAfterSeconds ?? 60) / 60) });
+    }
     if (!(error instanceof WordExportError)) return undefined;
     if (error.pageNumber === null) return t('export.noText');
     return t('export.pageFailed', { number: error.pageNumber });

@@ -1,10 +1,12 @@
 from typing import Any
 
 from flask.testing import FlaskClient
+from sqlalchemy.orm import Session
 from werkzeug.test import TestResponse
 
 from dev.fake_layout import create_fake_layout
-from tests.clients import get_error
+from reblank.config import Settings
+from tests.clients import get_error, grant_vip
 from tests.processing.word.documents import create_layout, create_paragraph, list_docx_texts
 
 
@@ -32,6 +34,30 @@ def test_free_user_is_refused(user_client: FlaskClient) -> None:
 
 def test_request_without_a_token_is_refused(client: FlaskClient) -> None:
     assert get_error(export_pages(client, create_page())) == (401, "unauthorized")
+
+
+def test_export_past_the_hourly_limit_is_refused(
+    vip_client: FlaskClient, settings: Settings
+) -> None:
+    settings.word_exports_per_user_per_hour = 1
+    assert export_pages(vip_client, create_page()).status_code == 200
+    assert get_error(export_pages(vip_client, create_page())) == (429, "rate_limited")
+
+
+def test_hourly_limit_applies_before_the_body_is_validated(
+    vip_client: FlaskClient, settings: Settings
+) -> None:
+    settings.word_exports_per_user_per_hour = 1
+    assert [export_pages(vip_client).status_code for _ in range(2)] == [422, 429]
+
+
+def test_each_account_has_its_own_hourly_limit(
+    vip_client: FlaskClient, user_client: FlaskClient, session: Session, settings: Settings
+) -> None:
+    settings.word_exports_per_user_per_hour = 1
+    grant_vip(session, user_client)
+    export_pages(vip_client, create_page())
+    assert export_pages(user_client, create_page()).status_code == 200
 
 
 def test_more_than_40_pages_are_refused(vip_client: FlaskClient) -> None:

@@ -65,6 +65,8 @@ export const word = defineTranslations({
       button: 'Export .docx',
       noText: 'No text was found in this paper.',
       pageFailed: 'Page {{number}} couldn’t be converted. Please try again.',
+      rateLimited_one: 'That’s a lot of Word files in one hour. Try again in {{count}} minute.',
+      rateLimited_other: 'That’s a lot of Word files in one hour. Try again in {{count}} minutes.',
     },
   },
   zh: {
@@ -130,6 +132,7 @@ export const word = defineTranslations({
       button: '导出 .docx',
       noText: '这份试卷中没有识别到文字。',
       pageFailed: '第 {{number}} 页没有转换成功，请重试。',
+      rateLimited_other: '一小时内导出的 Word 文件较多，请 {{count}} 分钟后再试。',
     },
   },
 });

@@ -113,6 +113,15 @@ test('an export includes an edit that was made just before it', async () => {
   await waitFor(() => expect(server.exportedPages.map(listTexts)).toEqual([['New']]));
 });
 
+test('an export past the hourly limit says how long to wait', async () => {
+  const headers = { 'Retry-After': '610' };
+  server.exportRefusal = Response.json({ code: 'rate_limited' }, { status: 429, headers });
+  await openEditor(LAYOUT);
+  await pressControl('Export .docx');
+  await pressControl('Share Word file');
+  expect(await screen.findByText(/Word files in one hour.* in 11 minutes/)).toBeOnTheScreen();
+});
+
 test('a conversion started offline says that the pages are safe', async () => {
   server.isReachable = false;
   await openEditor(null);
