@@ -14,16 +14,27 @@ export const HANDWRITING_POINT = { x: 60, y: 41 };
 const PRINT = { x: 31, y: 40, width: 20, height: 3 };
 const HANDWRITING = { x: 71, y: 70, width: 20, height: 3 };
 
-export function createMarkedPage(): Required<Pick<SeedPage, 'original' | 'processed'>> {
+type ErasedPage = Required<Pick<SeedPage, 'original' | 'processed'>>;
+
+export function createMarkedPage(): ErasedPage {
   return {
     original: createTestImage([PRINT, HANDWRITING], '#e8e0d0'),
     processed: createTestImage([PRINT]),
   };
 }
 
+/**
+ * For tests that read no pixels. Cutting a mistake whitens its page, which without a GPU takes over
+ * a second on a marked page.
+ */
+export function createSmallPage(): ErasedPage {
+  const image = createTestImage([], 'white', { width: 21, height: 30 });
+  return { original: image, processed: image };
+}
+
 /** Seeds mistakes that have their blanks, and returns their ids. */
 export async function seedNotebook(workspace: Workspace, seeds: SeedMistake[]): Promise<string[]> {
-  return (await seedMistakes({ workspace }, createMarkedPage(), seeds)).mistakeIds;
+  return (await seedMistakes({ workspace }, createSmallPage(), seeds)).mistakeIds;
 }
 
 export async function seedMistake(workspace: Workspace, seed: SeedMistake = {}): Promise<string> {
@@ -35,7 +46,7 @@ export async function seedPendingMistake(
   workspace: Workspace,
   seed: SeedMistake = {},
 ): Promise<string> {
-  const page = { original: createMarkedPage().original };
+  const page = { original: createSmallPage().original };
   return (await seedMistakes({ workspace }, page, [seed])).mistakeIds[0]!;
 }
 

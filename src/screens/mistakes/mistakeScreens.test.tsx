@@ -8,7 +8,7 @@ import { listTags } from '@/services/mistakes/tags';
 import { copyMistakes, listMistakes } from '@dev/controls/mistakeControls';
 import { seedPaper } from '@dev/controls/pageControls';
 import {
-  createMarkedPage,
+  createSmallPage,
   getMistake,
   seedMistake,
   seedNotebook,
@@ -48,7 +48,7 @@ async function selectAll(expectedCount: number): Promise<void> {
 
 describe('Question Crop', () => {
   async function renderWithBox(): Promise<void> {
-    const { paperId } = await seedPaper({ workspace }, {}, [createMarkedPage()]);
+    const { paperId } = await seedPaper({ workspace }, {}, [createSmallPage()]);
     renderApp(session, 'QuestionCrop', { paperId });
     await layOutMeasuredAreas();
     await pressLabel('Add a box');

@@ -16,7 +16,6 @@ import {
   getMistake,
   HANDWRITING_POINT,
   PRINT_POINT,
-  seedMistake,
   seedPendingMistake,
   TEST_REGION,
 } from '@testing/mistakes';
@@ -74,10 +73,10 @@ async function finishErasing(id: string): Promise<void> {
 
 describe('from a paper', () => {
   test('the two crops show the same region with and without handwriting', async () => {
-    const mistake = await getMistake(
-      workspace,
-      await seedMistake(workspace, { region: TEST_REGION }),
-    );
+    const { mistakeIds } = await seedMistakes({ workspace }, createMarkedPage(), [
+      { region: TEST_REGION },
+    ]);
+    const mistake = await getMistake(workspace, mistakeIds[0]!);
     expect(mistake).toMatchObject({ width: 100, height: 60 });
     expect(await detectInk(mistake.originalHash)).toEqual({ print: true, handwriting: true });
     expect(await detectInk(mistake.blankHash)).toEqual({ print: true, handwriting: false });

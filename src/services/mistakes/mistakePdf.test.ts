@@ -4,8 +4,14 @@ import { saveStrokes } from '@/database/touchUpRepository';
 import { getBlankLayers } from '@/domain/mistake';
 import type { Workspace } from '@/services/workspace';
 
-import { copyMistakes, listMistakes } from '@dev/controls/mistakeControls';
-import { getMistake, seedMistake, seedNotebook, seedPendingMistake } from '@testing/mistakes';
+import { copyMistakes, listMistakes, seedMistakes } from '@dev/controls/mistakeControls';
+import {
+  createMarkedPage,
+  getMistake,
+  seedMistake,
+  seedNotebook,
+  seedPendingMistake,
+} from '@testing/mistakes';
 import { openTestSession } from '@testing/session';
 import { readFinalImage } from '../pages/finalImage';
 import { getPrintedWidth } from './mistakeHtml';
@@ -52,7 +58,7 @@ test('questions are printed in batches of 20', async () => {
 });
 
 test('a question is printed from its blank with its touch-ups', async () => {
-  const id = await seedMistake(workspace);
+  const id = (await seedMistakes({ workspace }, createMarkedPage(), [{}])).mistakeIds[0]!;
   const { originalHash } = await getMistake(workspace, id);
   const stroke = { tool: 'erase' as const, width: 0.5, points: [{ x: 0.1, y: 0.1 }] };
   await workspace.database.write((transaction) =>

@@ -2,7 +2,7 @@ import { EMPTY_FILTER, TAG_COLORS } from '@/domain/mistake';
 import type { Workspace } from '@/services/workspace';
 
 import { listMistakes, seedMistakes } from '@dev/controls/mistakeControls';
-import { createMarkedPage, getMistake, seedMistake, seedNotebook } from '@testing/mistakes';
+import { createSmallPage, getMistake, seedMistake, seedNotebook } from '@testing/mistakes';
 import { openTestSession } from '@testing/session';
 import { deletePapers } from '../papers/papers';
 import {
@@ -108,14 +108,14 @@ describe('mistakes', () => {
   });
 
   test('a mistake has no source once its paper is deleted', async () => {
-    const { paperId, mistakeIds } = await seedMistakes({ workspace }, createMarkedPage(), [{}]);
+    const { paperId, mistakeIds } = await seedMistakes({ workspace }, createSmallPage(), [{}]);
     await deletePapers(workspace, [paperId]);
     expect(await findSourcePaper(workspace, mistakeIds[0]!)).toBeNull();
   });
 
   test("a paper's summary names each tag of its own mistakes once", async () => {
     await seedMistake(workspace, { tagNames: ['Other paper'] });
-    const { paperId } = await seedMistakes({ workspace }, createMarkedPage(), [
+    const { paperId } = await seedMistakes({ workspace }, createSmallPage(), [
       { tagNames: ['A'] },
       { tagNames: ['A'] },
     ]);
