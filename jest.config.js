@@ -36,9 +36,9 @@ module.exports = {
   testTimeout: 60_000,
   // On two cores the default is one worker, which leaves a core idle.
   maxWorkers: Math.max(2, availableParallelism() - 1),
-  // Rules and services run once; screens and components run under both presets.
+  // Rules and services run once; screens and components run under both presets, unless named for one.
   projects: [
-    createProject('ios', ['**/*.test.ts', '**/*.test.tsx']),
+    createProject('ios', ['**/*.test.ts', '**/*.test.tsx', '!**/*.android.test.tsx']),
     createProject('android', ['**/*.test.tsx']),
   ],
 };

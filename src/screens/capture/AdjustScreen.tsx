@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -65,7 +64,7 @@ function Adjust({ navigation, sheets, confirmation }: AdjustProps) {
     if (panel === 'tools') navigation.goBack();
     else setPanel('tools');
   }
-  useAndroidBackButton(goBack, useIsFocused());
+  useAndroidBackButton(goBack);
 
   function editSheet(edit: EditSheet): void {
     runDraftAction((storage) => editDraftSheet(storage, sheet.id, edit));

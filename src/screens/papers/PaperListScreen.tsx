@@ -49,7 +49,7 @@ export function PaperListScreen({ navigation, route }: ScreenProps<'PaperList'>)
     if (initialSelection) navigation.goBack();
     else setSelection(undefined);
   }
-  useAndroidBackButton(endSelection, isSelecting && isFocused);
+  useAndroidBackButton(endSelection, isSelecting);
 
   function togglePaper(paperId: string) {
     const toggled = new Set(selection);

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -46,7 +46,6 @@ interface PaperEditorProps {
 export function PaperEditor({ paper, wordPages, wordPage, onPageChange }: PaperEditorProps) {
   const { t } = useTranslation('word');
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const { page, status } = wordPage;
   const editor = useLayoutEditor();
   const layoutQuery = useLayout(page.id);
@@ -80,7 +79,7 @@ export function PaperEditor({ paper, wordPages, wordPage, onPageChange }: PaperE
     if (edit && edit.pageId !== page.id) showPage(edit.pageId);
   }
 
-  useAndroidBackButton(() => setIsConvertingAgain(false), isConvertingAgain && isFocused);
+  useAndroidBackButton(() => setIsConvertingAgain(false), isConvertingAgain);
 
   function askToConvertAgain(): void {
     clearSelection();

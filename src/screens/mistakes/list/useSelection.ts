@@ -1,5 +1,5 @@
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useLayoutEffect, useState } from 'react';
 
 import { useAndroidBackButton } from '@/components/ui';
@@ -32,12 +32,11 @@ export interface Selection {
 /** While `isActive`, hides the tab bar and calls `exit` on Android's back button. */
 function useSelectionNavigation(isActive: boolean, exit: () => void): void {
   const navigation = useNavigation<BottomTabNavigationProp<TabParamList>>();
-  const isFocused = useIsFocused();
   useLayoutEffect(() => {
     navigation.setOptions({ tabBarStyle: { display: isActive ? 'none' : 'flex' } });
   }, [isActive, navigation]);
 
-  useAndroidBackButton(exit, isActive && isFocused);
+  useAndroidBackButton(exit, isActive);
 }
 
 export function useSelection(filter: MistakeFilter): Selection {
