@@ -1,6 +1,10 @@
+import type { Route } from '@playwright/test';
+
+import { createPhoneNumber } from '../support/account';
+import { API_URL } from '../support/addresses';
 import { expect, SAMPLE_PAGE, test, type App } from '../support/app';
 import { setFakeProcessor } from '../support/processor';
-import { saveScreenshots } from '../support/screenshots';
+import { saveScreenshots, saveWhenVisible } from '../support/screenshots';
 import { grantVip } from '../support/vip';
 
 async function seedPapers(app: App): Promise<void> {
@@ -97,6 +101,25 @@ test('paper detail and export', async ({ app }) => {
   await saveScreenshots(app, 'paper-detail-pending');
   await app.getButton('Export').click();
   await saveScreenshots(app, 'export-unfinished');
+});
+
+test('papers that are not synced', async ({ app }) => {
+  await app.launch();
+  await app.control('seedPaper', { title: 'Cells and Tissues', subject: 'biology' }, [SAMPLE_PAGE]);
+  await app.control('signInWithTestCode', createPhoneNumber());
+  await expect(app.getText(/Synced just now/)).toBeVisible();
+
+  const heldRequests: Route[] = [];
+  await app.page.route(`${API_URL}/sync*`, (route) => void heldRequests.push(route));
+  await app.control('seedPaper', { title: '九年级化学月考', subject: 'chemistry' }, [SAMPLE_PAGE]);
+  await app.control('seedPaper', {}, [SAMPLE_PAGE]);
+  await saveWhenVisible(app, 'Not synced', 'papers-syncing');
+
+  await app.page.route(`${API_URL}/sync*`, (route) => route.abort());
+  for (const route of heldRequests) await route.abort();
+  await saveWhenVisible(app, /Offline, saved/, 'papers-unsynced');
+  await app.getText('Math Mid-term Exam').click();
+  await saveWhenVisible(app, 'Rename', 'paper-detail-unsynced');
 });
 
 test('export for a VIP', async ({ app }) => {

@@ -6,6 +6,7 @@ import type { Subject } from '@/domain/subject';
 
 import type { Executor } from './database';
 import { folders, layouts, pages, papers, touchUps } from './schema';
+import { matchEditedPaper } from './sync/unsyncedRows';
 
 const PREVIEWS_PER_FOLDER = 2;
 
@@ -22,6 +23,8 @@ export interface Paper {
   thumbnailHash: string | null;
   unfinishedPageCount: number;
   failedPageCount: number;
+  /** The server lacks a change to the paper, its pages, their touch-ups or their layouts. */
+  hasLocalChanges: boolean;
 }
 
 export interface PaperFilter {
@@ -69,6 +72,7 @@ function selectPapers(
       thumbnailHash: selectThumbnailHash(papers.id).as('thumbnail_hash'),
       unfinishedPageCount: countPagesOfPaper(sql`${pages.status} <> 'done'`).as('unfinished_count'),
       failedPageCount: countPagesOfPaper(sql`${pages.status} = 'failed'`).as('failed_count'),
+      hasLocalChanges: sql`${matchEditedPaper(executor)}`.mapWith(Boolean).as('has_local_changes'),
     })
     .from(papers)
     .leftJoin(folders, isFolderOfPaper)

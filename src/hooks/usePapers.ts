@@ -24,10 +24,16 @@ import {
   type PaperUpdate,
 } from '@/services/papers/papers';
 
+import { useAccount } from './useAccount';
 import { useLocalMutation, useLocalQuery } from './useLocalQuery';
 
 export function usePaper(paperId: string): UseQueryResult<Paper | null> {
   return useLocalQuery(['paper', paperId], (workspace) => findPaper(workspace, paperId));
+}
+
+/** False for a guest, whose papers are all local by choice. */
+export function useIsPaperUnsynced(paper: Paper): boolean {
+  return useAccount() !== null && paper.hasLocalChanges;
 }
 
 /** Keeps the previous result while a new filter or limit loads. */

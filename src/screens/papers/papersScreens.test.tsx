@@ -2,13 +2,17 @@ import { seedPaper } from '@dev/controls/pageControls';
 import { seedFolder } from '@dev/controls/paperControls';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { pressControl } from '@testing/controls';
+import { pressControl, waitForTask } from '@testing/controls';
 import { createTestImage } from '@testing/images';
 import { layOutMeasuredAreas, renderApp } from '@testing/renderApp';
 import { openTestSession, type TestSession } from '@testing/session';
+import { makeVip } from '@testing/vip';
 import { captureRef } from 'react-native-view-shot';
 
 import type { NewPaper } from '@/database/paperWriter';
+import { setRowsDirty, SYNC_TABLE_NAMES } from '@/database/sync/syncRows';
+import { saveStrokes } from '@/database/touchUpRepository';
+import { listPages } from '@/services/pages/pages';
 import { findPaper } from '@/services/papers/papers';
 
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
@@ -49,6 +53,46 @@ describe('Papers tab', () => {
     await pressControl('Create');
     expect(await screen.findByText('That name is already in use.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Folder name')).toHaveDisplayValue('ＴＥＳＴＳ');
+  });
+});
+
+describe('the Not synced badge', () => {
+  async function addSyncedPaper(): Promise<string> {
+    const paperId = await addPaper();
+    await device.workspace.database.write(async (transaction) => {
+      for (const name of SYNC_TABLE_NAMES) await setRowsDirty(transaction, name, false);
+    });
+    return paperId;
+  }
+
+  test('marks only the paper that the server lacks', async () => {
+    makeVip(device.session);
+    await addSyncedPaper();
+    await addPaper({ title: 'Optics' });
+    renderApp(device.session, 'Tabs');
+    expect(await screen.findByRole('button', { name: /Optics/ })).toHaveTextContent(/Not synced/);
+    expect(screen.getByRole('button', { name: /Algebra/ })).not.toHaveTextContent(/Not synced/);
+  });
+
+  test('appears in Paper Detail when a page is touched up', async () => {
+    makeVip(device.session);
+    const paperId = await addSyncedPaper();
+    const { id, originalHash } = (await listPages(device.workspace, paperId))[0]!;
+    renderApp(device.session, 'PaperDetail', { paperId });
+    await screen.findByText('Rename');
+    await waitForTask(
+      device.workspace.database.write((transaction) =>
+        saveStrokes(transaction, id, originalHash, []),
+      ),
+    );
+    expect(await screen.findByText('Not synced')).toBeOnTheScreen();
+  });
+
+  test('is not shown to a guest', async () => {
+    await addPaper();
+    renderApp(device.session, 'Tabs');
+    await screen.findByText('Algebra');
+    expect(screen.queryByText('Not synced')).toBeNull();
   });
 });
 

@@ -12,9 +12,12 @@ import {
   Text,
   Touchable,
 } from '@/components/ui';
+import { useIsPaperUnsynced } from '@/hooks/usePapers';
 import { formatDate } from '@/i18n/formatDate';
 import type { Paper } from '@/services/papers/papers';
 import { radii, useScreenMargin } from '@/theme';
+
+import { UnsyncedBadge } from './UnsyncedBadge';
 
 const PADDING = 14;
 
@@ -33,6 +36,7 @@ export function PaperRow({ paper, isFirst, isLast, selected, ...pressProps }: Pa
   const { t } = useTranslation('common');
   const screenMargin = useScreenMargin();
   const isUnfinished = paper.unfinishedPageCount > 0;
+  const isUnsynced = useIsPaperUnsynced(paper);
   const date = formatDate(paper.createdAt);
   const topRadius = isFirst ? radii.card : 0;
   const bottomRadius = isLast ? radii.card : 0;
@@ -72,8 +76,11 @@ export function PaperRow({ paper, isFirst, isLast, selected, ...pressProps }: Pa
             {isUnfinished && (
               <JobStatusBadge status={paper.failedPageCount > 0 ? 'failed' : 'pending'} />
             )}
+            {isUnsynced && <UnsyncedBadge />}
             <Text variant="caption" color="textMuted">
-              {isUnfinished ? date : `${t('pageCount', { count: paper.pageCount })} · ${date}`}
+              {isUnfinished || isUnsynced
+                ? date
+                : `${t('pageCount', { count: paper.pageCount })} · ${date}`}
             </Text>
           </Row>
         </Column>

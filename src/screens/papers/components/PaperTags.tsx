@@ -4,13 +4,17 @@ import { ScrollView } from 'react-native';
 import { TagBadge } from '@/components/mistakes/TagBadge';
 import { Badge, SubjectBadge } from '@/components/ui';
 import { usePaperMistakeSummary } from '@/hooks/useMistakes';
+import { useIsPaperUnsynced } from '@/hooks/usePapers';
 import type { Paper } from '@/services/papers/papers';
 import { useScreenMargin } from '@/theme';
 
-/** A paper's subject, its folder, and the count and tags of the mistakes saved from it. */
+import { UnsyncedBadge } from './UnsyncedBadge';
+
+/** A paper's subject, sync state and folder, and the count and tags of its mistakes. */
 export function PaperTags({ paper }: { paper: Paper }) {
   const { t } = useTranslation('papers');
   const screenMargin = useScreenMargin();
+  const isUnsynced = useIsPaperUnsynced(paper);
   const { count = 0, tags = [] } = usePaperMistakeSummary(paper.id).data ?? {};
   return (
     <ScrollView
@@ -20,6 +24,7 @@ export function PaperTags({ paper }: { paper: Paper }) {
       contentContainerStyle={{ gap: 6, alignItems: 'center', paddingLeft: screenMargin }}
     >
       <SubjectBadge subject={paper.subject} />
+      {isUnsynced && <UnsyncedBadge />}
       <Badge
         icon={paper.folderId ? 'folder' : 'inbox'}
         label={paper.folderName ?? t('folder.unfiled')}
