@@ -33,9 +33,10 @@ def test_page_links_to_the_support_address(client: FlaskClient) -> None:
 @pytest.mark.parametrize(
     "url", ["/help?lang=en", "/help?lang=zh", "/terms?lang=en", "/terms?lang=zh"]
 )
+@pytest.mark.parametrize("setting_name", ["storage_limit_bytes", "row_limit_bytes"])
 def test_page_states_the_configured_storage_limit(
-    client: FlaskClient, settings: Settings, url: str
+    client: FlaskClient, settings: Settings, url: str, setting_name: str
 ) -> None:
-    settings.storage_limit_bytes = 2 * 1024**3
+    setattr(settings, setting_name, 2 * 1024**3)
 
     assert "2&nbsp;GB" in client.get(url).text

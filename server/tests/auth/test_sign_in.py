@@ -52,6 +52,7 @@ def test_first_sign_in_creates_a_free_account(app: APIFlask) -> None:
         "inTrial": False,
         "storageUsedBytes": 0,
         "storageLimitBytes": 5_368_709_120,
+        "rowLimitBytes": 1_073_741_824,
     }
 
 
