@@ -1,9 +1,9 @@
 from apiflask import APIBlueprint
 
 from reblank.account.deletion import delete_user
-from reblank.account.description import describe_account
+from reblank.account.description import load_account
 from reblank.account.schemas import Account
-from reblank.auth.guards import load_current_user, lock_current_user, token_auth
+from reblank.auth.guards import load_current_user, lock_current_user, require_user_id, token_auth
 from reblank.services import get_session
 
 blueprint = APIBlueprint("account", __name__)
@@ -14,7 +14,7 @@ blueprint = APIBlueprint("account", __name__)
 @blueprint.output(Account)
 def get_account() -> Account:
     """Get the account, its VIP entitlement and its storage use."""
-    return describe_account(load_current_user())
+    return load_account(require_user_id())
 
 
 @blueprint.delete("/account")

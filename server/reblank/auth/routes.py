@@ -5,7 +5,7 @@ from flask import current_app
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
-from reblank.account.description import describe_account
+from reblank.account.description import load_account
 from reblank.account.models import User
 from reblank.auth.codes import CODE_LIFETIME, issue_code, redeem_code
 from reblank.auth.guards import get_caller, token_auth
@@ -90,7 +90,7 @@ def verify_code(body: CodeVerification) -> UserSession:
     # Lets the user sign in on a second device without waiting.
     reset_rate_limit(get_resend_key(recipient))
     session.commit()
-    return UserSession(token=token, account=describe_account(user))
+    return UserSession(token=token, account=load_account(user.id))
 
 
 @blueprint.post("/sign-out")

@@ -3,9 +3,9 @@ from collections.abc import Mapping
 from apiflask import APIBlueprint
 from flask import Response, current_app
 
-from reblank.account.description import describe_account
+from reblank.account.description import load_account
 from reblank.account.schemas import Account
-from reblank.auth.guards import load_current_user, require_user_id, token_auth
+from reblank.auth.guards import require_user_id, token_auth
 from reblank.billing.app_store import AppStoreVerifier
 from reblank.billing.refresh import refresh_user_subscriptions
 from reblank.billing.schemas import AppStoreNotification, PurchaseReceipt
@@ -48,7 +48,7 @@ def submit_purchase(purchase: PurchaseReceipt) -> Account:
         raise ApiError(
             409, ErrorCode.PURCHASE_OF_OTHER_ACCOUNT, "The purchase belongs to another account."
         )
-    return describe_account(load_current_user())
+    return load_account(user_id)
 
 
 @blueprint.post("/refresh")
@@ -60,7 +60,7 @@ def refresh_entitlement() -> Account:
     If a store is unavailable, the last known entitlement is returned.
     """
     refresh_user_subscriptions(get_session(), get_store_verifiers(), require_user_id())
-    return describe_account(load_current_user())
+    return load_account(require_user_id())
 
 
 @blueprint.post("/apple-notifications")

@@ -9,8 +9,8 @@ from reblank.auth.guards import get_caller, lock_current_user, require_user_id, 
 from reblank.errors import ApiError, ErrorCode
 from reblank.jobs.images import detect_media_type
 from reblank.jobs.models import JOBS_PREFIX, Job
-from reblank.objects.models import CONTENT_HASH_PATTERN, StoredObject
-from reblank.objects.storage import get_object_key, store_object
+from reblank.objects.models import CONTENT_HASH_PATTERN
+from reblank.objects.storage import get_object_key, has_object, store_object
 from reblank.openapi import describe_binary_request, describe_binary_response
 from reblank.request_size import check_content_size, limit_request_size
 from reblank.services import get_services, get_session
@@ -67,12 +67,11 @@ def put_object(key: str) -> str:
 
 def find_owned_store_key(key: str) -> str | None:
     """Return where `key` is stored, or None unless the caller owns it."""
-    session = get_session()
     owner_id = get_caller().owner_id
     if re.fullmatch(CONTENT_HASH_PATTERN, key):
-        return get_object_key(owner_id, key) if session.get(StoredObject, (owner_id, key)) else None
+        return get_object_key(owner_id, key) if has_object(get_services(), owner_id, key) else None
     if match := JOB_KEY_PATTERN.fullmatch(key):
-        job = session.get(Job, UUID(match[1]))
+        job = get_session().get(Job, UUID(match[1]))
         if job and job.owner_id == owner_id and key in (job.result_key, job.layout_key):
             return key
     return None

@@ -133,6 +133,8 @@ def check_objects_exist(session: Session, user_id: UUID, records: list[SyncRecor
     """Raise 409 if a live record names an object that the user has not uploaded."""
     live_records = [record for record in records if record.deleted_at is None]
     hashes = {value for record in live_records for value in record.object_hashes}
+    if not hashes:
+        return
     parameters = {"user_id": user_id, "hashes": list(hashes)}
     stored_hashes = session.connection().scalars(STORED_HASHES_QUERY, parameters)
     if missing_hashes := sorted(hashes.difference(stored_hashes)):
