@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '@/api/apiError';
 import type { LayoutDocument } from '@/api/word';
-import { WordExportError } from '@/services/word/docxExport';
+import { ConversionPausedError, WordExportError } from '@/services/word/docxExport';
 import { findLayout, listWordPages, type WordPage } from '@/services/word/wordPages';
 
 import { useLocalQuery } from './useLocalQuery';
@@ -23,6 +23,8 @@ export function useWordErrorMessage(): (error: unknown) => string | undefined {
     if (error instanceof ApiError && error.status === 429) {
       return t('export.rateLimited', { count: Math.ceil((error.retryAfterSeconds ?? 60) / 60) });
     }
+    if (error instanceof ApiError && error.status === 401) return t('export.paused.unauthorized');
+    if (error instanceof ConversionPausedError) return t(`export.paused.${error.reason}`);
     if (!(error instanceof WordExportError)) return undefined;
     if (error.pageNumber === null) return t('export.noText');
     return t('export.pageFailed', { number: error.pageNumber });

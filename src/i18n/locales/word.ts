@@ -65,6 +65,11 @@ export const word = defineTranslations({
       button: 'Export .docx',
       noText: 'No text was found in this paper.',
       pageFailed: 'Page {{number}} couldn’t be converted. Please try again.',
+      paused: {
+        rateLimited:
+          'That’s a lot of pages in one hour. Converting carries on by itself, so export again later.',
+        unauthorized: 'Your sign-in has expired. Sign in again on the Me tab, then export.',
+      },
       rateLimited_one: 'That’s a lot of Word files in one hour. Try again in {{count}} minute.',
       rateLimited_other: 'That’s a lot of Word files in one hour. Try again in {{count}} minutes.',
     },
@@ -132,6 +137,10 @@ export const word = defineTranslations({
       button: '导出 .docx',
       noText: '这份试卷中没有识别到文字。',
       pageFailed: '第 {{number}} 页没有转换成功，请重试。',
+      paused: {
+        rateLimited: '一小时内提交的页面较多。转换会自动继续，请稍后再导出。',
+        unauthorized: '登录已过期，请在“我的”页重新登录后再导出。',
+      },
       rateLimited_other: '一小时内导出的 Word 文件较多，请 {{count}} 分钟后再试。',
     },
   },

@@ -122,6 +122,14 @@ test('an export past the hourly limit says how long to wait', async () => {
   expect(await screen.findByText(/Word files in one hour.* in 11 minutes/)).toBeOnTheScreen();
 });
 
+test('an export with an expired session asks to sign in again', async () => {
+  server.exportRefusal = Response.json({ code: 'unauthorized' }, { status: 401 });
+  await openEditor(LAYOUT);
+  await pressControl('Export .docx');
+  await pressControl('Share Word file');
+  expect(await screen.findByText(/^Your sign-in has expired/)).toBeOnTheScreen();
+});
+
 test('a conversion started offline says that the pages are safe', async () => {
   server.isReachable = false;
   await openEditor(null);

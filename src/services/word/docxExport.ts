@@ -25,6 +25,14 @@ export class WordExportError extends Error {
   }
 }
 
+/** The job queue cannot convert the remaining pages for now. It continues by itself later. */
+export class ConversionPausedError extends Error {
+  constructor(readonly reason: 'rateLimited' | 'unauthorized') {
+    super(`The job queue is paused with reason=${reason}`);
+    this.name = 'ConversionPausedError';
+  }
+}
+
 function isUnfinished({ status }: WordPage): boolean {
   return status === 'pending' || status === 'processing';
 }
@@ -57,7 +65,11 @@ async function waitForConversions(
     await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
     const { pauseReason } = workspace.jobs.store.getState();
     if (pauseReason === 'offline') throw new NetworkError('The job queue is offline');
-    if (pauseReason === 'unauthorized') throw new Error('The job queue has no valid token');
+    // A page that is already submitted finishes despite the rate limit.
+    const hasPendingPage = wordPages.some(({ status }) => status === 'pending');
+    if (pauseReason === 'unauthorized' || (pauseReason === 'rateLimited' && hasPendingPage)) {
+      throw new ConversionPausedError(pauseReason);
+    }
   }
 }
 

@@ -152,7 +152,16 @@ test('an export does not wait for a conversion while offline', async () => {
 
 test('an export does not wait for a conversion with an expired session', async () => {
   server.refuseNextSubmission(401, 'unauthorized');
-  await expect((await createPaper([null])).build()).rejects.toThrow('no valid token');
+  await expect((await createPaper([null])).build()).rejects.toMatchObject({
+    reason: 'unauthorized',
+  });
+});
+
+test('an export does not wait for the hourly limit of pages to end', async () => {
+  server.refuseNextSubmission(429, 'rate_limited', 3000);
+  await expect((await createPaper([null])).build()).rejects.toMatchObject({
+    reason: 'rateLimited',
+  });
 });
 
 test('a cancelled export stops waiting', async () => {
