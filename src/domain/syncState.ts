@@ -32,6 +32,13 @@ export const INITIAL_SYNC_PROGRESS: SyncProgress = {
   lastSyncedAt: null,
 };
 
+/** True once the device has the account's rows. A pass can refuse a push only after its pull. */
+export function hasPulledRows({ lastSyncedAt, failure }: SyncProgress): boolean {
+  const isPushRefused =
+    failure === 'storageFull' || failure === 'rowLimit' || failure === 'refused';
+  return lastSyncedAt !== null || isPushRefused;
+}
+
 export type SyncState = 'local' | 'uploading' | 'synced' | 'error';
 
 /** `synced` means that the server has acknowledged every row, and therefore has its images. */

@@ -96,6 +96,13 @@ describe('the Mistakes tab', () => {
     expect(await screen.findByLabelText('Scan in Mistake mode')).toBeOnTheScreen();
   });
 
+  test('is empty, not failed, when a full account refused its first push', async () => {
+    makeVip(session);
+    session.store.getState().sync.store.setState({ failure: 'storageFull' });
+    renderTab();
+    expect(await screen.findByLabelText('Scan in Mistake mode')).toBeOnTheScreen();
+  });
+
   test('clears a filter that matches nothing', async () => {
     await seedMistake(workspace);
     renderTab();
