@@ -1,10 +1,9 @@
 import { readPagePdf, type PdfPage } from '../testing/pagePdf';
 import { createPhoneNumber, signInByPhone } from './support/account';
 import { expect, SAMPLE_PAGE, test, type App } from './support/app';
-import { countInkPixels } from './support/pixels';
+import { countInkPixels, WATERMARK_CORNER } from './support/pixels';
 
 const WHOLE_PAGE = { x: 0, y: 0, width: 1, height: 0.95 };
-const WATERMARK_CORNER = { x: 0.7, y: 0.958, width: 0.3, height: 0.04 };
 
 async function openExportSheet(app: App): Promise<void> {
   await app.control('seedPaper', { title: 'Algebra' }, [SAMPLE_PAGE, SAMPLE_PAGE]);

@@ -8,11 +8,10 @@ import {
 } from './support/account';
 import { expect, SAMPLE_PAGE, test } from './support/app';
 import { chooseFilter, chooseTerm, openLibraryTab } from './support/library';
-import { countInkPixels } from './support/pixels';
+import { countInkPixels, WATERMARK_CORNER } from './support/pixels';
 import { grantVip } from './support/vip';
 
 const TRIAL_BUTTON = 'Start 7-day free trial';
-const WATERMARK_CORNER = { x: 0.7, y: 0.958, width: 0.3, height: 0.04 };
 
 test('acceptance 08: the monthly plan lifts the limit, unlocks HD and shows a badge', async ({
   app,

@@ -4,6 +4,8 @@ import type { Rectangle } from '@/domain/geometry';
 
 const MAX_INK_LUMINANCE = 170;
 
+export const WATERMARK_CORNER = { x: 0.7, y: 0.958, width: 0.3, height: 0.04 };
+
 /** Counts the dark pixels in `regions`, given as fractions of the image. */
 export async function countInkPixels(image: Uint8Array, regions: Rectangle[]): Promise<number> {
   const { data, info } = await sharp(image).greyscale().raw().toBuffer({ resolveWithObject: true });

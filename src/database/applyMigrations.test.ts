@@ -2,12 +2,11 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { createMemorySqlite } from '@testing/memorySqlite';
-import { getTableName, is } from 'drizzle-orm';
-import { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { getTableName } from 'drizzle-orm';
 
 import { openDatabase } from './database';
 import { listPages } from './pageRepository';
-import * as schema from './schema';
+import { TABLES } from './tables';
 
 const SAMPLE_DIRECTORY = path.join(__dirname, '../../testing/databases');
 const SAMPLE_PAPER_ID = '00000000-0000-4000-8000-000000000002';
@@ -32,7 +31,7 @@ describe.each(readdirSync(SAMPLE_DIRECTORY))('the sample %s', (fileName) => {
     }
 
     const { reader } = await openDatabase(connection);
-    for (const table of Object.values(schema).filter((value) => is(value, SQLiteTable))) {
+    for (const table of TABLES) {
       const rows = await reader.select().from(table);
       expect(rows).toHaveLength(Number(expectedCounts.get(getTableName(table)) ?? 0));
     }

@@ -1,11 +1,11 @@
-import { getAxisTicks, tallyAttemptsByDay } from './practiceChart';
+import { getAxisTicks, countAttemptsByDay } from './practiceChart';
 
 test('attempts on either side of local midnight fall on different days', () => {
   const attempts = [
     { correct: true, at: new Date(2027, 0, 4, 23, 59).toISOString() },
     { correct: false, at: new Date(2027, 0, 5, 0, 0).toISOString() },
   ];
-  expect(tallyAttemptsByDay(attempts, new Date(2027, 0, 4), 3)).toEqual([
+  expect(countAttemptsByDay(attempts, new Date(2027, 0, 4), 3)).toEqual([
     { date: new Date(2027, 0, 4), rightCount: 1, wrongCount: 0 },
     { date: new Date(2027, 0, 5), rightCount: 0, wrongCount: 1 },
     { date: new Date(2027, 0, 6), rightCount: 0, wrongCount: 0 },

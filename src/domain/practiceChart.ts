@@ -8,7 +8,7 @@ export interface DayTally {
 }
 
 /** Counts `attempts` for each of the `dayCount` local days that begin at `start`. */
-export function tallyAttemptsByDay(
+export function countAttemptsByDay(
   attempts: readonly { correct: boolean; at: string }[],
   start: Date,
   dayCount: number,

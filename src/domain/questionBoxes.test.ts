@@ -45,7 +45,7 @@ test('undo restores a deleted box with its answer', () => {
 test('undo of a move keeps the text typed after it', () => {
   const { boxes } = applyActions(
     ADD,
-    { type: 'place', id: 1, region: { ...REGION, x: 0 } },
+    { type: 'setRegion', id: 1, region: { ...REGION, x: 0 } },
     { type: 'edit', id: 1, changes: { note: 'Sign' } },
     UNDO,
   );

@@ -1,10 +1,10 @@
 import type { Rectangle } from './geometry';
 import type { MistakeDetails } from './mistake';
-import { constrainRegion, isRegionLargeEnough, type PlacedBox } from './questionRegion';
+import { constrainRegion, isRegionLargeEnough, type RegionBox } from './questionRegion';
 import type { Subject } from './subject';
 
 /** A marked question that is not saved yet. */
-export interface QuestionBox extends PlacedBox {
+export interface QuestionBox extends RegionBox {
   pageIndex: number;
   details: MistakeDetails;
 }
@@ -23,7 +23,7 @@ export interface QuestionBoxState {
 
 export type QuestionBoxAction =
   | { type: 'add'; region: Rectangle }
-  | { type: 'place'; id: number; region: Rectangle }
+  | { type: 'setRegion'; id: number; region: Rectangle }
   | { type: 'edit'; id: number; changes: Partial<MistakeDetails> }
   | { type: 'delete'; id: number }
   | { type: 'select'; id: number | null }
@@ -76,7 +76,7 @@ export function reduceQuestionBoxes(
   switch (action.type) {
     case 'add':
       return addBox(state, action.region);
-    case 'place': {
+    case 'setRegion': {
       const region = constrainRegion(action.region);
       const boxes = state.boxes.map((box) => (box.id === action.id ? { ...box, region } : box));
       return replaceBoxes(state, boxes, action.id);

@@ -10,15 +10,15 @@ import {
   suggestRegion,
 } from './questionRegion';
 
-const REACH = { width: 0.0625, height: 0.0625 };
+const HIT_SLOP = { width: 0.0625, height: 0.0625 };
 const BOX = { id: 7, region: { x: 0.25, y: 0.25, width: 0.5, height: 0.25 } };
 
-function drag(start: Point, end: Point, selectedId: number | null = BOX.id): Rectangle {
-  return getDraggedRegion(beginRegionDrag([BOX], selectedId, start, REACH), end);
+function dragRegion(start: Point, end: Point, selectedId: number | null = BOX.id): Rectangle {
+  return getDraggedRegion(beginRegionDrag([BOX], selectedId, start, HIT_SLOP), end);
 }
 
 test('a drag up and to the left draws a box of positive size', () => {
-  expect(drag({ x: 0.75, y: 0.875 }, { x: 0.25, y: 0.625 })).toEqual({
+  expect(dragRegion({ x: 0.75, y: 0.875 }, { x: 0.25, y: 0.625 })).toEqual({
     x: 0.25,
     y: 0.625,
     width: 0.5,
@@ -27,7 +27,7 @@ test('a drag up and to the left draws a box of positive size', () => {
 });
 
 test('a box drawn past the edges is clamped to the page', () => {
-  expect(drag({ x: -0.5, y: 0.75 }, { x: 2, y: 3 })).toEqual({
+  expect(dragRegion({ x: -0.5, y: 0.75 }, { x: 2, y: 3 })).toEqual({
     x: 0,
     y: 0.75,
     width: 1,
@@ -36,29 +36,29 @@ test('a box drawn past the edges is clamped to the page', () => {
 });
 
 test('a box drawn entirely off the page is too small to keep', () => {
-  expect(isRegionLargeEnough(drag({ x: -0.5, y: 0.1 }, { x: -0.1, y: 0.9 }))).toBe(false);
+  expect(isRegionLargeEnough(dragRegion({ x: -0.5, y: 0.1 }, { x: -0.1, y: 0.9 }))).toBe(false);
 });
 
 test('a box moved past the edge stops there and keeps its size', () => {
-  expect(drag({ x: 0.5, y: 0.375 }, { x: 3, y: 0.375 })).toEqual({ ...BOX.region, x: 0.5 });
+  expect(dragRegion({ x: 0.5, y: 0.375 }, { x: 3, y: 0.375 })).toEqual({ ...BOX.region, x: 0.5 });
 });
 
 test('a corner grabbed off centre does not jump to the finger', () => {
-  expect(drag({ x: 0.78125, y: 0.53125 }, { x: 0.90625, y: 0.53125 })).toEqual({
+  expect(dragRegion({ x: 0.78125, y: 0.53125 }, { x: 0.90625, y: 0.53125 })).toEqual({
     ...BOX.region,
     width: 0.625,
   });
 });
 
 test('a corner of an unselected box moves the box', () => {
-  expect(drag({ x: 0.25, y: 0.25 }, { x: 0.125, y: 0.25 }, null)).toEqual({
+  expect(dragRegion({ x: 0.25, y: 0.25 }, { x: 0.125, y: 0.25 }, null)).toEqual({
     ...BOX.region,
     x: 0.125,
   });
 });
 
 test('a box resized to a point keeps the minimum size', () => {
-  expect(drag({ x: 0.75, y: 0.5 }, { x: 0.25, y: 0.25 })).toEqual({
+  expect(dragRegion({ x: 0.75, y: 0.5 }, { x: 0.25, y: 0.25 })).toEqual({
     x: 0.25,
     y: 0.25,
     width: 0.04,
@@ -84,7 +84,7 @@ test('every drag gives a region on the page', () => {
   const point = fc.record({ x: coordinate, y: coordinate });
   fc.assert(
     fc.property(point, point, (start, end) => {
-      const { x, y, width, height } = drag(start, end);
+      const { x, y, width, height } = dragRegion(start, end);
       expect(Math.min(x, y, width, height)).toBeGreaterThanOrEqual(0);
       expect(Math.max(x + width, y + height)).toBeLessThanOrEqual(1 + 1e-9);
     }),

@@ -10,7 +10,7 @@ export type RegionDrag =
   | { type: 'resize'; boxId: number; anchor: Point; offset: Point }
   | { type: 'move'; boxId: number; region: Rectangle; start: Point };
 
-export interface PlacedBox {
+export interface RegionBox {
   id: number;
   region: Rectangle;
 }
@@ -39,7 +39,7 @@ function spanRegion(first: Point, second: Point): Rectangle {
 }
 
 /** Returns the smallest box that contains `point`, so that a box inside another can be reached. */
-export function findBoxAt(boxes: readonly PlacedBox[], point: Point): PlacedBox | undefined {
+export function findBoxAt(boxes: readonly RegionBox[], point: Point): RegionBox | undefined {
   'worklet';
   return boxes
     .filter(
@@ -49,7 +49,7 @@ export function findBoxAt(boxes: readonly PlacedBox[], point: Point): PlacedBox 
     .sort((a, b) => a.region.width * a.region.height - b.region.width * b.region.height)[0];
 }
 
-function beginResize({ id, region }: PlacedBox, point: Point, hitSlop: Size): RegionDrag | null {
+function beginResize({ id, region }: RegionBox, point: Point, hitSlop: Size): RegionDrag | null {
   'worklet';
   const right = region.x + region.width;
   const bottom = region.y + region.height;
@@ -69,7 +69,7 @@ function beginResize({ id, region }: PlacedBox, point: Point, hitSlop: Size): Re
  * resizes that box, inside a box it moves the box, and elsewhere it draws a new one.
  */
 export function beginRegionDrag(
-  boxes: readonly PlacedBox[],
+  boxes: readonly RegionBox[],
   selectedId: number | null,
   point: Point,
   hitSlop: Size,

@@ -1,6 +1,6 @@
 import { clamp, type Point, type Rectangle, type Size } from './geometry';
 
-export const MAX_ZOOM = 8;
+const MAX_ZOOM = 8;
 const OVERSCROLL = 60;
 
 /** A page inside its container, in points. `page` is its size at scale 1. */

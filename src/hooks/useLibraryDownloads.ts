@@ -42,11 +42,11 @@ export function useLibraryDownloads(): LibraryDownloads {
   const attempts = useStore(attemptsStore);
   const { data: paperIds } = useLocalQuery(['libraryDownloads'], listDownloads);
 
-  function open(paperId: string): void {
+  function openPaper(paperId: string): void {
     navigation.navigate('PaperDetail', { paperId });
   }
 
-  async function download(paper: LibraryPaper): Promise<void> {
+  async function downloadPaper(paper: LibraryPaper): Promise<void> {
     if (attemptsStore.getState()[paper.id]?.status === 'active') return;
     const controller = new AbortController();
     const setAttempt = (state?: DownloadState) => attemptsStore.setState({ [paper.id]: state });
@@ -61,7 +61,7 @@ export function useLibraryDownloads(): LibraryDownloads {
       setAttempt(undefined);
       showToast({
         message: t('download.saved', { folder: t('folderName') }),
-        action: { label: t('download.open'), onPress: () => open(paperId) },
+        action: { label: t('download.open'), onPress: () => openPaper(paperId) },
       });
     } catch (error) {
       const failure = getDownloadFailure(error);
@@ -76,7 +76,7 @@ export function useLibraryDownloads(): LibraryDownloads {
       const paperId = paperIds?.[id];
       return paperId ? { status: 'done', paperId } : (attempts[id] ?? { status: 'idle' });
     },
-    start: useVipGate(useSignInGate(download)),
-    open,
+    start: useVipGate(useSignInGate(downloadPaper)),
+    open: openPaper,
   };
 }

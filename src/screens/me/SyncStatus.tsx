@@ -12,8 +12,7 @@ import {
   useSyncState,
 } from '@/hooks/useAccount';
 import { formatSyncTime } from '@/i18n/formatSyncTime';
-import type { Tone } from '@/theme';
-import { useIsCompactWidth } from '@/theme';
+import { useIsCompactWidth, type Tone } from '@/theme';
 
 interface SyncSummary {
   icon: IconName;
@@ -47,7 +46,8 @@ function useSyncSummary(): SyncSummary {
   if (shownFailure) {
     const isPause = shownFailure === 'offline' || shownFailure === 'unauthorized';
     const limit = formatByteCount(
- shownFailure === 'rowLimit' ? account.rowLimitBytes : account.storageLimitBytes);
+      shownFailure === 'rowLimit' ? account.rowLimitBytes : account.storageLimitBytes,
+    );
     return {
       icon: isPause ? 'cloud-off' : 'alert-circle',
       tone: isPause ? 'warning' : 'danger',

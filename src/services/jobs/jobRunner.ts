@@ -77,7 +77,7 @@ export function createJobRunner(storage: Storage, allConsumers: JobConsumer[]): 
     });
   }
 
-  async function submit(job: Job): Promise<StepOutcome> {
+  async function submitPendingJob(job: Job): Promise<StepOutcome> {
     if (await deleteIfUnused(job)) return { type: 'ended' };
     const image = await images.openBlob(job.imageHash);
     const { id } = await submitJob(api, job.kind, image, job.idempotencyKey);
@@ -85,7 +85,7 @@ export function createJobRunner(storage: Storage, allConsumers: JobConsumer[]): 
     return { type: 'running' };
   }
 
-  async function poll(job: Job, remoteId: string): Promise<StepOutcome> {
+  async function pollRemoteJob(job: Job, remoteId: string): Promise<StepOutcome> {
     const remoteJob = await getJob(api, remoteId);
     if (remoteJob.state === 'failed') return failJob(job, getRemoteFailure(remoteJob));
     if (!remoteJob.resultKey) return { type: 'running' };
@@ -120,7 +120,7 @@ export function createJobRunner(storage: Storage, allConsumers: JobConsumer[]): 
   return {
     async advance(job) {
       try {
-        return await (job.remoteId ? poll(job, job.remoteId) : submit(job));
+        return await (job.remoteId ? pollRemoteJob(job, job.remoteId) : submitPendingJob(job));
       } catch (error) {
         return handleError(job, error);
       }

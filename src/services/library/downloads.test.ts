@@ -26,12 +26,12 @@ beforeEach(async () => {
 
 afterEach(() => jest.restoreAllMocks());
 
-function download(libraryPaper = paper): Promise<string> {
+function downloadPaper(libraryPaper = paper): Promise<string> {
   return downloadLibraryPaper(device.workspace, libraryPaper);
 }
 
 test('a download is a Paper in the Downloaded folder', async () => {
-  expect(await findPaper(device.workspace, await download())).toMatchObject({
+  expect(await findPaper(device.workspace, await downloadPaper())).toMatchObject({
     title: 'Algebra',
     subject: 'math',
     mode: 'download',
@@ -40,7 +40,7 @@ test('a download is a Paper in the Downloaded folder', async () => {
 });
 
 test('its pages are finished and in order', async () => {
-  expect(await listPages(device.workspace, await download())).toMatchObject([
+  expect(await listPages(device.workspace, await downloadPaper())).toMatchObject([
     { status: 'done', width: 280, height: 2800 },
     { status: 'done', width: 140, height: 2800 },
   ]);
@@ -49,7 +49,7 @@ test('its pages are finished and in order', async () => {
 test('a Downloaded folder in the other language is reused', async () => {
   await seedFolder(device, '已下载');
 
-  expect(await findPaper(device.workspace, await download())).toMatchObject({
+  expect(await findPaper(device.workspace, await downloadPaper())).toMatchObject({
     folderName: '已下载',
   });
 });
@@ -63,23 +63,23 @@ test('progress is reported for each page', async () => {
 });
 
 test('a second download returns the first without a request', async () => {
-  const firstPaperId = await download();
+  const firstPaperId = await downloadPaper();
   failRequests(/library/);
 
-  expect(await download()).toBe(firstPaperId);
+  expect(await downloadPaper()).toBe(firstPaperId);
 });
 
 test('two simultaneous downloads create one Paper', async () => {
-  const [firstPaperId, secondPaperId] = await Promise.all([download(), download()]);
+  const [firstPaperId, secondPaperId] = await Promise.all([downloadPaper(), downloadPaper()]);
 
   expect(secondPaperId).toBe(firstPaperId);
 });
 
 test('a deleted download can be downloaded again', async () => {
-  const firstPaperId = await download();
+  const firstPaperId = await downloadPaper();
   await deletePapers(device.workspace, [firstPaperId]);
 
-  expect(await download()).not.toBe(firstPaperId);
+  expect(await downloadPaper()).not.toBe(firstPaperId);
 });
 
 test('a cancelled download creates no Paper', async () => {
@@ -93,25 +93,25 @@ test('a cancelled download creates no Paper', async () => {
 test('a connection lost after the first page creates no Paper', async () => {
   failRequests(/pages\/1$/);
 
-  expect(await download().catch(getDownloadFailure)).toBe('offline');
+  expect(await downloadPaper().catch(getDownloadFailure)).toBe('offline');
   expect(await listDownloads(device.workspace)).toEqual({});
 });
 
 test('a full disk is named as the cause', async () => {
   device.platform.documents.isFull = true;
 
-  expect(await download().catch(getDownloadFailure)).toBe('diskFull');
+  expect(await downloadPaper().catch(getDownloadFailure)).toBe('diskFull');
 });
 
 test('a removed paper is named as the cause', async () => {
   const removedPaper = await addLibraryPaper(server.apiUrl);
   await removeLibraryPaper(server.apiUrl, removedPaper.id);
 
-  expect(await download(removedPaper).catch(getDownloadFailure)).toBe('removed');
+  expect(await downloadPaper(removedPaper).catch(getDownloadFailure)).toBe('removed');
 });
 
 test('the server refuses a user who is not VIP', async () => {
   device = await openTestSession(createTestPlatform(server.apiUrl));
 
-  expect(await download().catch(getDownloadFailure)).toBe('vipEnded');
+  expect(await downloadPaper().catch(getDownloadFailure)).toBe('vipEnded');
 });

@@ -24,7 +24,7 @@ beforeEach(async () => {
 });
 
 /** `results` has a letter for each attempt, oldest first: R for right, W for wrong. */
-async function practise(id: string, results: string, now = EVENING): Promise<void> {
+async function recordAttempts(id: string, results: string, now = EVENING): Promise<void> {
   for (const result of results) await recordAttempt(workspace, id, result === 'R', now);
 }
 
@@ -41,7 +41,7 @@ describe('mastery', () => {
     ['RRWRR', 'practising', 2],
   ])('the attempts "%s" give %s with a streak of %i', async (results, mastery, streak) => {
     const id = await seedMistake(workspace);
-    await practise(id, results);
+    await recordAttempts(id, results);
     const mistake = await getMistake(workspace, id);
     expect([getMastery(mistake), mistake.correctStreak]).toEqual([mastery, streak]);
   });
@@ -60,21 +60,21 @@ describe('mastery', () => {
 
   test('undoing a wrong attempt restores the streak', async () => {
     const id = await seedMistake(workspace);
-    await practise(id, 'RR');
+    await recordAttempts(id, 'RR');
     await undoAttempt(workspace, (await recordAttempt(workspace, id, false)).attemptId);
     expect((await getMistake(workspace, id)).correctStreak).toBe(2);
   });
 
   test('an attempt made after the clock moved back is still the latest', async () => {
     const id = await seedMistake(workspace);
-    await practise(id, 'R');
-    await practise(id, 'W', new Date(2026, 0, 1));
+    await recordAttempts(id, 'R');
+    await recordAttempts(id, 'W', new Date(2026, 0, 1));
     expect((await getMistake(workspace, id)).correctStreak).toBe(0);
   });
 
   test('an earlier attempt that arrives from another device adds to the streak', async () => {
     const id = await seedMistake(workspace);
-    await practise(id, 'RR');
+    await recordAttempts(id, 'RR');
     const attempt = { id: 'remote', correct: true, at: '2027-01-01T00:00:00.000Z' };
     await workspace.database.write((transaction) => insertAttempt(transaction, id, attempt));
     expect(getMastery(await getMistake(workspace, id))).toBe('mastered');
@@ -101,7 +101,7 @@ describe('schedule', () => {
     ['RRRRR', new Date(2027, 1, 3)],
   ])('the attempts "%s" on 4 January make a mistake due from %s', async (results, dueDate) => {
     const id = await seedMistake(workspace);
-    await practise(id, results);
+    await recordAttempts(id, results);
     expect(getDueDate(await getMistake(workspace, id), EVENING)).toEqual(dueDate);
     expect(await listDueMistakeIds(workspace, new Date(dueDate.getTime() - 1))).toEqual([]);
     expect(await listDueMistakeIds(workspace, dueDate)).toEqual([id]);
@@ -115,7 +115,7 @@ describe('schedule', () => {
 
   test('a mistake attempted twice today counts as done once', async () => {
     const [id] = await seedNotebook(workspace, [{}, {}, {}]);
-    await practise(id!, 'WR');
+    await recordAttempts(id!, 'WR');
     expect(await getDueSummary(workspace, EVENING)).toEqual({ dueCount: 2, doneCount: 1 });
   });
 });
@@ -123,16 +123,16 @@ describe('schedule', () => {
 describe('progress', () => {
   test('a mistake mastered before the period is not newly mastered by a review', async () => {
     const [earlyId, recentId] = await seedNotebook(workspace, [{}, {}]);
-    await practise(earlyId!, 'RRR', new Date(2026, 11, 1));
-    await practise(recentId!, 'RR', new Date(2026, 11, 1));
-    await practise(earlyId!, 'R');
-    await practise(recentId!, 'R');
+    await recordAttempts(earlyId!, 'RRR', new Date(2026, 11, 1));
+    await recordAttempts(recentId!, 'RR', new Date(2026, 11, 1));
+    await recordAttempts(earlyId!, 'R');
+    await recordAttempts(recentId!, 'R');
     expect((await getProgress(workspace, 7, EVENING)).newlyMasteredCount).toBe(1);
   });
 
   test('mastery is counted for each subject', async () => {
     const [, id] = await seedNotebook(workspace, [{ subject: 'english' }, {}, {}]);
-    await practise(id!, 'RRR');
+    await recordAttempts(id!, 'RRR');
     expect((await getProgress(workspace, 7, EVENING)).subjects).toEqual([
       { subject: 'math', count: 2, masteredCount: 1 },
       { subject: 'english', count: 1, masteredCount: 0 },
@@ -141,8 +141,8 @@ describe('progress', () => {
 
   test('the attempts of a deleted mistake are not charted', async () => {
     const [keptId, deletedId] = await seedNotebook(workspace, [{}, {}]);
-    await practise(keptId!, 'R');
-    await practise(deletedId!, 'RW');
+    await recordAttempts(keptId!, 'R');
+    await recordAttempts(deletedId!, 'RW');
     await deleteMistakes(workspace, [deletedId!]);
     expect((await getProgress(workspace, 7, EVENING)).days.at(-1)).toMatchObject({
       rightCount: 1,

@@ -6,7 +6,7 @@ import * as attemptRepository from '@/database/attemptRepository';
 import * as mistakeRepository from '@/database/mistakeRepository';
 import { MASTERY_STREAK } from '@/domain/mastery';
 import { EMPTY_FILTER, MASTERED_FILTER } from '@/domain/mistake';
-import { tallyAttemptsByDay, type DayTally } from '@/domain/practiceChart';
+import { countAttemptsByDay, type DayTally } from '@/domain/practiceChart';
 
 import type { Storage } from '../storage';
 import { sortBySubject } from './mistakes';
@@ -88,7 +88,7 @@ export async function getProgress(
   const totals = await mistakeRepository.countMistakesBySubject(reader, EMPTY_FILTER);
   const mastered = await mistakeRepository.countMistakesBySubject(reader, MASTERED_FILTER);
   return {
-    days: tallyAttemptsByDay(attempts, start, dayCount),
+    days: countAttemptsByDay(attempts, start, dayCount),
     newlyMasteredCount: await mistakeRepository.countMistakesMasteredSince(reader, start),
     subjects: sortBySubject(totals).map((total) => ({
       ...total,

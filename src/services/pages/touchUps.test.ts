@@ -10,7 +10,7 @@ import { savePageTouchUp } from './touchUps';
 
 const STROKE: Stroke = { tool: 'erase', width: 0.3, points: [{ x: 0.5, y: 0.5 }] };
 
-async function createMarkedPage() {
+async function seedMarkedPage() {
   const { workspace } = await openTestSession();
   const marked = createTestImage([{ x: 95, y: 138, width: 20, height: 20 }]);
   const { pageIds } = await seedPaper({ workspace }, {}, [{ original: marked, processed: marked }]);
@@ -26,21 +26,21 @@ async function createMarkedPage() {
 }
 
 test('the thumbnail shows the saved strokes', async () => {
-  const { workspace, pageId, layers } = await createMarkedPage();
+  const { workspace, pageId, layers } = await seedMarkedPage();
   await savePageTouchUp(workspace, pageId, layers, []);
   const thumbnail = await workspace.images.read((await findPage(workspace, pageId))!.thumbnailHash);
   expect(getBrightness(thumbnail, { x: 105, y: 148 })).toBe(255);
 });
 
 test('a retake clears the strokes', async () => {
-  const { workspace, pageId, layers, retakePage } = await createMarkedPage();
+  const { workspace, pageId, layers, retakePage } = await seedMarkedPage();
   await savePageTouchUp(workspace, pageId, layers, []);
   await retakePage();
   expect((await findPage(workspace, pageId))!.strokes).toEqual([]);
 });
 
 test('strokes drawn before a retake leave the new page unchanged', async () => {
-  const { workspace, pageId, layers, retakePage } = await createMarkedPage();
+  const { workspace, pageId, layers, retakePage } = await seedMarkedPage();
   const { thumbnailHash } = await retakePage();
   await savePageTouchUp(workspace, pageId, layers, []);
   expect(await findPage(workspace, pageId)).toMatchObject({ thumbnailHash, strokes: [] });

@@ -6,7 +6,7 @@ import type { Zoom } from '@/components/page/useZoom';
 import { Badge, Column, Text } from '@/components/ui';
 import type { Rectangle, Size } from '@/domain/geometry';
 import type { QuestionBoxAction } from '@/domain/questionBoxes';
-import { REGION_STEPS, stepRegion, type PlacedBox, type RegionStep } from '@/domain/questionRegion';
+import { REGION_STEPS, stepRegion, type RegionBox, type RegionStep } from '@/domain/questionRegion';
 import type { Viewport } from '@/domain/viewport';
 import { AppThemeProvider } from '@/theme';
 
@@ -55,7 +55,7 @@ function Outline({ isSelected }: { isSelected: boolean }) {
 interface BoxOutlineProps {
   zoom: Zoom;
   preview: SharedValue<DragPreview | null>;
-  box: PlacedBox;
+  box: RegionBox;
   number: number;
   isSelected: boolean;
   dispatch: (action: QuestionBoxAction) => void;
@@ -76,7 +76,7 @@ export function BoxOutline({ zoom, preview, box, number, isSelected, dispatch }:
   function runAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
     const step = STEPS.find((name) => name === actionName);
     dispatch(
-      step ? { type: 'place', id, region: stepRegion(region, step) } : { type: 'select', id },
+      step ? { type: 'setRegion', id, region: stepRegion(region, step) } : { type: 'select', id },
     );
   }
 

@@ -11,7 +11,7 @@ import {
   findBoxAt,
   getDraggedRegion,
   isRegionLargeEnough,
-  type PlacedBox,
+  type RegionBox,
   type RegionDrag,
 } from '@/domain/questionRegion';
 import { convertToPagePoint } from '@/domain/viewport';
@@ -34,7 +34,7 @@ export interface BoxGesture {
 /** One finger draws, moves, resizes and selects boxes on the UI thread. A second one cancels. */
 export function useBoxGesture(
   { viewport, frame: { page } }: Zoom,
-  boxes: PlacedBox[],
+  boxes: RegionBox[],
   selectedId: number | null,
   dispatch: (action: QuestionBoxAction) => void,
 ): BoxGesture {
@@ -50,9 +50,9 @@ export function useBoxGesture(
     .minDistance(MIN_DRAG_DISTANCE)
     .onBegin((event) => {
       const radius = MIN_TOUCH_SIZE / 2 / viewport.get().scale;
-      const hitTolerance = { width: radius / page.width, height: radius / page.height };
+      const hitSlop = { width: radius / page.width, height: radius / page.height };
       const point = convertToPagePoint(event, viewport.get(), page);
-      drag.set(beginRegionDrag(boxes, selectedId, point, hitTolerance));
+      drag.set(beginRegionDrag(boxes, selectedId, point, hitSlop));
     })
     .onUpdate((event) => {
       const activeDrag = drag.get();
@@ -73,7 +73,7 @@ export function useBoxGesture(
       }
       const { boxId, region } = result;
       const action: QuestionBoxAction =
-        boxId === null ? { type: 'add', region } : { type: 'place', id: boxId, region };
+        boxId === null ? { type: 'add', region } : { type: 'setRegion', id: boxId, region };
       scheduleOnRN(dispatch, action);
     });
 
