@@ -50,7 +50,13 @@ function waitForPort(apiProcess: ChildProcess): Promise<string> {
  */
 export function startTestServer(settings: Record<string, string> = {}): TestServer {
   const server = { apiUrl: '' };
-  const env = { ...process.env, ...settings, DATABASE_URL: createDatabaseUrl(), HOST: '127.0.0.1', PORT: '0' };
+  const env = {
+    ...process.env,
+    ...settings,
+    DATABASE_URL: createDatabaseUrl(),
+    HOST: '127.0.0.1',
+    PORT: '0',
+  };
   let objectDirectory: string;
   let apiProcess: ChildProcess | undefined;
 

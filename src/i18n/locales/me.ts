@@ -151,7 +151,8 @@ export const me = defineTranslations({
         },
         rowLimit: {
           title: '云空间已满',
-          advice: '账号最多可存 {{limit}} 文字、修补和练习记录，新内容和修改只保存在本机。删除的试卷 30 天后释放空间。',
+          advice:
+            '账号最多可存 {{limit}} 文字、修补和练习记录，新内容和修改只保存在本机。删除的试卷 30 天后释放空间。',
         },
         refused: { title: '部分未同步', advice: '有内容无法上传，仍保存在本机。其余内容已同步。' },
         device: { title: '同步失败', advice: '本机无法保存更改。请清理存储空间后再同步。' },
