@@ -23,6 +23,7 @@ UNKNOWN_STYLE_SHARES = {"small": 0.7, "large": 0.14}
 SPARSE_PAGE_SHARE = 0.3
 # These crops hold an error of the served model, since most of a tile is easy.
 HARD_CROP_SHARE = 0.3
+QUARTER_TURN_WEIGHTS = (91, 3, 3, 3)
 HARD_POINT_COUNT = 64
 ERROR_CELL_SIZE_PX = 8
 
@@ -72,10 +73,9 @@ def jitter_colors(rng: Random, encoded: Array) -> Array:
     return encoded @ matrix.astype(np.float32)
 
 
-def stack_images(images: list[Array]) -> Tensor:
-    return torch.from_numpy(np.stack([np.atleast_3d(image) for image in images])).permute(
-        0, 3, 1, 2
-    )
+def stack_images(images: list[Array], turn_counts: list[int]) -> Tensor:
+    turned = map(np.rot90, map(np.atleast_3d, images), turn_counts)
+    return torch.from_numpy(np.ascontiguousarray(list(turned))).permute(0, 3, 1, 2)
 
 
 class BatchSampler:
@@ -115,12 +115,17 @@ class BatchSampler:
         difficulties = [example.difficulty for example in self.examples]
         examples = self.rng.choices(self.examples, difficulties, k=self.batch_size)
         crops = [(example, self.choose_window(example)) for example in examples]
-        is_ink, print_share, ink_weight, share_weight = (
-            stack_images([getattr(example.tile, name)[window] for example, window in crops]) / 255
-            for name in ("is_ink", "print_share", "ink_weight", "share_weight")
+        turn_counts = self.rng.choices(range(4), QUARTER_TURN_WEIGHTS, k=self.batch_size)
+
+        def stack_labels(name: str) -> Tensor:
+            images = [getattr(example.tile, name)[window] for example, window in crops]
+            return stack_images(images, turn_counts) / 255
+
+        return Batch(
+            page=stack_images([self.encode_crop(*crop) for crop in crops], turn_counts),
+            is_ink=stack_labels("is_ink"),
+            print_share=stack_labels("print_share"),
+            ink_weight=stack_labels("ink_weight"),
+            share_weight=stack_labels("share_weight"),
+            quarter_turn_count=torch.tensor(turn_counts),
         )
-        page = stack_images([self.encode_crop(*crop) for crop in crops])
-        turn_counts = torch.tensor(
-            [example.tile.conditions.quarter_turn_count for example in examples]
-        )
-        return Batch(page, is_ink, print_share, ink_weight, share_weight, turn_counts)

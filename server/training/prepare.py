@@ -13,9 +13,11 @@ import pypdfium2
 from fontTools.ttLib import TTFont
 from PIL import Image
 
+from reblank.processing.erase.preprocessing import resize_image
 from training.paths import ASSET_DIRECTORY, CLIP_ART_DIRECTORY, SOURCE_DIRECTORY
 from training.prepare_glyphs import FONT_DIRECTORY, build_glyph_sets
 from training.prepare_words import build_word_sets
+from training.synthesis.geometry import Array
 
 WORD_COUNT = 12_000
 HANDWRITTEN_CHARACTER_COUNT = 1800
@@ -27,6 +29,8 @@ CLIP_ART_CATEGORIES = (
     "office", "people", "plants", "recreation", "science", "tools", "transportation",
 )  # fmt: skip
 EXAM_RENDER_SCALE = 3.4
+DIAGRAM_SIZE_PX = 2000
+RULED_LENGTH_PX = 600
 FONT_MEMBER_PATTERN = re.compile(
     r"package/files/(.+-(?:latin|chinese-simplified|emoji))-400-normal.woff"
 )
@@ -89,17 +93,35 @@ def read_textbook_figures() -> list[bytes]:
     return [path.read_bytes() for path in paths]
 
 
+def extract_ink(luminance: Array) -> Array:
+    """Return the coverage of the ink on a photographed page."""
+    paper = cv2.blur(cv2.dilate(luminance, np.ones((25, 25), np.uint8)), (25, 25))
+    darkness = 1 - luminance / paper.clip(1)
+    coverage = (darkness - 0.14) / max(float(np.percentile(darkness, 99.3)) - 0.14, 0.2)
+    return np.array(coverage.clip(0, 1) * 255, np.uint8)
+
+
 def extract_cursive_ink() -> list[bytes]:
-    """Return the ink coverage of each photographed page, without its margins."""
     pages = []
     for path in sorted((SOURCE_DIRECTORY / "cursive_pages").glob("*.jpg")):
         luminance = np.asarray(cv2.imread(str(path), cv2.IMREAD_GRAYSCALE))[350:-450, 350:-350]
-        paper = cv2.blur(cv2.dilate(luminance, np.ones((25, 25), np.uint8)), (25, 25))
-        darkness = 1 - luminance / paper
-        coverage = (darkness - 0.14) / (np.percentile(darkness, 99.3) - 0.14)
-        pages.append(
-            cv2.imencode(".png", np.array(coverage.clip(0, 1) * 255, np.uint8))[1].tobytes()
+        pages.append(cv2.imencode(".png", extract_ink(luminance))[1].tobytes())
+    return pages
+
+
+def extract_diagram_ink() -> list[bytes]:
+    """Return the diagrams that were drawn without a ruler, since ruled lines look printed."""
+    pages = []
+    for path in sorted((SOURCE_DIRECTORY / "drawn_diagrams").iterdir()):
+        luminance = np.asarray(cv2.imread(str(path), cv2.IMREAD_GRAYSCALE))
+        ink = extract_ink(resize_image(luminance, DIAGRAM_SIZE_PX / max(luminance.shape)))
+        ink = ink[60:-60, 60:-60]
+        ruled_lines = cv2.HoughLinesP(
+            (ink > 100).view(np.uint8), 1, np.pi / 720, RULED_LENGTH_PX, None, RULED_LENGTH_PX, 3
         )
+        if len(np.asarray(ruled_lines)) == 0:
+            x, y, width, height = cv2.boundingRect((ink > 160).view(np.uint8))
+            pages.append(cv2.imencode(".png", ink[y : y + height, x : x + width])[1].tobytes())
     return pages
 
 
@@ -117,6 +139,7 @@ def main() -> None:
     save_asset("clip_art", load_clip_art())
     save_asset("textbook_figures", read_textbook_figures())
     save_asset("words", build_word_sets())
+    save_asset("diagram_ink", extract_diagram_ink())
     save_asset("cursive_ink", extract_cursive_ink())
 
 

@@ -21,7 +21,7 @@ VALIDATION_SET_PATH = ASSET_DIRECTORY / "validation.pickle"
 TILES_PER_KIND = 6
 # Serving scales a page to about this text size.
 PLAIN_CONDITIONS: dict[str, Any] = {
-    "text_size_px": 24, "is_answered": True,
+    "text_size_px": 23, "is_answered": True,
     "is_defocused": False, "is_slanted": False, "has_show_through": False, "quarter_turn_count": 0,
 }  # fmt: skip
 HARD_CONDITIONS: dict[str, dict[str, Any]] = {

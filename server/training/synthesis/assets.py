@@ -2,6 +2,7 @@
 
 import pickle
 from functools import cache
+from itertools import chain
 from random import Random
 from typing import Any, NamedTuple
 
@@ -24,6 +25,13 @@ class Word(NamedTuple):
 @cache
 def load_asset(name: str) -> Any:
     return pickle.loads((ASSET_DIRECTORY / f"{name}.pickle").read_bytes())
+
+
+@cache
+def load_numerals() -> list[Word]:
+    """Return every writer's words that hold a digit, since one writer has too few."""
+    words = chain.from_iterable(load_asset("words"))
+    return [word for word in words if any(character.isdigit() for character in word.text)]
 
 
 @cache

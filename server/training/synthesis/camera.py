@@ -12,22 +12,25 @@ from training.synthesis.sheet import Sheet
 
 @dataclass(frozen=True)
 class Conditions:
+    """`is_downscaled` stands for a large photo, whose blur and JPEG blocks vanish on scaling."""
+
     text_size_px: float
     is_answered: bool
+    is_downscaled: bool
     is_defocused: bool
     is_slanted: bool
     has_show_through: bool
-    quarter_turn_count: int
+    quarter_turn_count: int = 0
 
     @classmethod
     def choose(cls, rng: Random) -> "Conditions":
         return cls(
-            text_size_px=rng.triangular(14, 31, 23),
+            text_size_px=rng.triangular(14.5, 31, 22.5),
             is_answered=rng.random() < 0.92,
-            is_defocused=rng.random() < 0.25,
+            is_downscaled=rng.random() < 0.6,
+            is_defocused=rng.random() < 0.2,
             is_slanted=rng.random() < 0.3,
             has_show_through=rng.random() < 0.3,
-            quarter_turn_count=rng.choices(range(4), (91, 3, 3, 3))[0],
         )
 
 
@@ -52,7 +55,7 @@ def create_warp(rng: Random, shape: tuple[int, int], is_slanted: bool) -> Array:
     moved += np.array([(rng.gauss(0, spread), rng.gauss(0, spread)) for _ in corners], np.float32)
     if is_slanted:  # A page seen from an angle is sheared and foreshortened.
         shear = np.array(
-            [[rng.gauss(1, 0.06), 0], [rng.gauss(0, 0.1), rng.gauss(0.97, 0.08)]], np.float32
+            [[rng.gauss(1, 0.08), 0], [rng.gauss(0, 0.14), rng.gauss(0.97, 0.1)]], np.float32
         )
         moved = (moved - moved.mean(axis=0)) @ shear + moved.mean(axis=0)
     grid = np.dstack(np.meshgrid(np.arange(width, dtype="f4"), np.arange(height, dtype="f4")))
@@ -95,28 +98,38 @@ def create_creases(rng: Random, shape: tuple[int, int]) -> Array:
     )
 
 
-def apply_lens(rng: Random, layers: list[Array], is_defocused: bool) -> list[Array]:
-    sigma = rng.uniform(0.15, 0.65)
-    sharp_layers = [cv2.GaussianBlur(layer, (0, 0), sigma) for layer in layers]
-    if not is_defocused:
-        return sharp_layers
-    sigma_x, sigma_y = rng.uniform(0.6, 1.7), rng.uniform(0.6, 1.7)
+def apply_lens(rng: Random, layers: list[Array], conditions: Conditions) -> list[Array]:
+    if not conditions.is_downscaled:
+        sigma = rng.uniform(0.15, 0.65)
+        layers = [cv2.GaussianBlur(layer, (0, 0), sigma) for layer in layers]
+    if not conditions.is_defocused:
+        return layers
+    sigma_x, sigma_y = rng.triangular(0.5, 2.1, 0.9), rng.triangular(0.5, 2.1, 0.9)
     share = (create_noise(rng, layers[0].shape[:2], 350) * 0.55 + 0.55).clip(0, 1)
     return [
         cv2.blendLinear(
             cv2.GaussianBlur(layer, (0, 0), sigma_x, sigmaY=sigma_y), layer, share, 1 - share
         )
-        for layer in sharp_layers
+        for layer in layers
     ]
 
 
-def develop_photo(rng: Random, answered_layer: Array) -> Array:
+def apply_copier(rng: Random, layers: list[Array]) -> list[Array]:
+    """Make dark strokes solid and bold, and leave only the edges of pale ones."""
+    gain, sharpening = rng.uniform(1.5, 3), rng.choice((0, rng.uniform(0.5, 2.5)))
+    threshold = 0.94 - sharpening * rng.uniform(0, 0.1)
+    layers = [layer + (layer - cv2.blur(layer, (3, 3))) * sharpening for layer in layers]
+    return [1 - ((threshold - layer) * gain).clip(0, 1) for layer in layers]
+
+
+def develop_photo(rng: Random, answered_layer: Array, is_downscaled: bool) -> Array:
     """Apply sharpening, lighting, sensor noise, colour bleeding and JPEG compression."""
     shape = answered_layer.shape[:2]
     image: Array = answered_layer
     if rng.random() < 0.5:
-        blurred = cv2.GaussianBlur(image, (0, 0), rng.uniform(0.8, 2))
-        amount = rng.uniform(0.2, 1.1)
+        strength = 0.6 if is_downscaled else 1
+        blurred = cv2.GaussianBlur(image, (0, 0), rng.uniform(0.8, 2) * strength)
+        amount = rng.uniform(0.2, 1.1) * strength
         image = cv2.addWeighted(image, 1 + amount, blurred, -amount, 0)
     if rng.random() < 0.25:  # A scanner clips the paper to white.
         image = image * rng.uniform(255, 275)
@@ -124,16 +137,20 @@ def develop_photo(rng: Random, answered_layer: Array) -> Array:
         lighting = 1 + create_noise(rng, shape, 250) * rng.uniform(0, 0.07)
         lighting += create_noise(rng, shape, rng.uniform(1, 2.5)) * rng.triangular(0, 0.028, 0)
         if rng.random() < 0.3:  # The fibres of newsprint.
-            fibres = cv2.resize(create_noise(rng, (shape[0] // 3, shape[1]), 1.3), shape[::-1])
-            lighting += fibres * rng.uniform(0.01, 0.03)
+            fibre_shape = (shape[0] // rng.randint(1, 4), shape[1] // rng.randint(1, 2))
+            fibres = cv2.resize(create_noise(rng, fibre_shape, 1.1), shape[::-1])
+            lighting += fibres * rng.uniform(0.01, 0.04)
         brightness = rng.uniform(130, 235)
         tint = np.diag([brightness * rng.gauss(1, 0.035) for _ in range(3)])
         image = cv2.multiply(cv2.transform(image, tint), cv2.merge([lighting] * 3))
         image = image + create_noise(rng, image.shape, 5) * rng.uniform(0, 1.6)
+    photo = np.array(image.clip(0, 255), np.uint8)
+    if is_downscaled:
+        return photo
     options = [cv2.IMWRITE_JPEG_QUALITY, round(rng.triangular(45, 100, 95))]
-    if rng.random() < 0.6:
+    if rng.random() < 0.35:
         options += [cv2.IMWRITE_JPEG_SAMPLING_FACTOR, cv2.IMWRITE_JPEG_SAMPLING_FACTOR_444]
-    _, jpeg = cv2.imencode(".jpg", np.array(image.clip(0, 255), np.uint8), options)
+    _, jpeg = cv2.imencode(".jpg", photo, options)
     return np.asarray(cv2.imdecode(jpeg, cv2.IMREAD_COLOR))
 
 
@@ -145,7 +162,7 @@ def apply_printer(rng: Random, darkness: Array) -> Array:
         darkness = cv2.addWeighted(
             morph(darkness, np.ones((2, 2), np.uint8)), share, darkness, 1 - share, 0
         )
-    if rng.random() < 0.25:
+    if rng.random() < 0.2:
         offsets = create_noise(rng, (*darkness.shape[:2], 2), rng.uniform(2, 4)) * rng.triangular(
             0.2, 1.1, 0.3
         )
@@ -157,9 +174,10 @@ def photograph_sheet(rng: Random, sheet: Sheet, conditions: Conditions) -> Photo
     scale = conditions.text_size_px / sheet.em
     height, width = (round(length * scale) for length in sheet.image.shape[:2])
     warp = create_warp(rng, (height, width), conditions.is_slanted) / np.float32(scale)
+    sigma = (rng.uniform(0.17, 0.3) if conditions.is_downscaled else 0.36) / scale
 
     def project(darkness: Array) -> Array:
-        smoothed = cv2.GaussianBlur(darkness, (3, 3), 0.36 / scale)
+        smoothed = cv2.GaussianBlur(darkness, (3, 3), sigma)
         return cv2.remap(smoothed, warp, None, cv2.INTER_LINEAR) * np.float32(1 / 255)
 
     def create_density(variation: float, grain: float) -> Array:
@@ -187,15 +205,16 @@ def photograph_sheet(rng: Random, sheet: Sheet, conditions: Conditions) -> Photo
     if rng.random() < 0.2:
         ink_layer *= create_creases(rng, (height, width))
     layers = [print_layer, ink_layer, print_layer * ink_layer]
-    layers = apply_lens(rng, layers, conditions.is_defocused)
-    if rng.random() < 0.08:  # A copier's contrast curve, which makes every stroke solid and bold.
-        gain, sharpening = rng.uniform(1.5, 3), rng.choice((0, rng.uniform(0.5, 2)))
-        layers = [layer + (layer - cv2.blur(layer, (3, 3))) * sharpening for layer in layers]
-        layers = [1 - ((0.94 - layer) * gain).clip(0, 1) for layer in layers]
+    layers = apply_lens(rng, layers, conditions)
+    if rng.random() < 0.08:
+        layers = apply_copier(rng, layers)
+    elif rng.random() < 0.3:  # A phone's tone curve, which darkens thin strokes.
+        strength = rng.uniform(0.1, 0.7)
+        layers = [layer * (layer * strength + (1 - strength)) for layer in layers]
     if rng.random() < 0.2:  # A camera that dulls colours, or a greyscale scan.
         saturation = rng.choice((0, 0.5, 0.7))
         matrix = np.eye(3) * saturation + (1 - saturation) / 3
         layers = [cv2.transform(layer, matrix) for layer in layers]
-    layers = [develop_photo(rng, layers[2]), *layers]
+    layers = [develop_photo(rng, layers[2], conditions.is_downscaled), *layers]
     turn_count = conditions.quarter_turn_count
     return Photograph(*(np.ascontiguousarray(np.rot90(layer, turn_count)) for layer in layers))

@@ -1,4 +1,4 @@
-"""Figures, tables and writing grids. Each `add_` function fills `area` of the sheet."""
+"""Geometric figures, graphs and diagrams, with what pupils add to them."""
 
 from collections.abc import Callable
 from dataclasses import replace
@@ -15,6 +15,7 @@ from training.synthesis.geometry import (
 )
 from training.synthesis.marks import draw_hatching
 from training.synthesis.sheet import Sheet, mix_with_white
+from training.synthesis.sparse_blocks import SCRATCH_MARKS
 from training.synthesis.text_blocks import add_brackets, add_prose
 
 FigureWeights = dict[Callable[[Sheet, Box], None], float]
@@ -104,6 +105,23 @@ def print_solid(sheet: Sheet, box: Box) -> None:
         sheet.print_line([front[1], back[1]])
         sheet.print_line([back[0], back[3], back[2], back[3], front[3]], dash_length=7)
     print_label(sheet, box.map_points((0.35, 1 + sheet.em / box.height)))
+
+
+def print_cube_stack(sheet: Sheet, box: Box) -> None:
+    """Print cubes in a corner, whose three edges stick out as loose lines."""
+    rng = sheet.rng
+    size, width = box.height / rng.uniform(4, 5.5), rng.randint(1, 2)
+    corner, depth = box.map_points((0.3, 0.75)), np.array([-0.4, 0.35]) * size
+    for offset in ((0, -box.height * 0.75), (box.width * 0.7, 0), depth * rng.uniform(2.5, 4)):
+        sheet.print_line([corner, corner + offset], width=width)
+    for column_index in range(rng.randint(1, 3)):
+        for row_index in range(rng.randint(1, 3 - column_index)):
+            x, y = corner + np.array([column_index, -row_index - 1]) * size
+            back = Box(x, y, size, size).get_outline()
+            front = back + depth
+            for face in ([*back[:2], *front[1::-1]], [*back[1:3], *front[2:0:-1]], front[:4]):
+                sheet.print_fill(face, mix_with_white(sheet.color, rng.choice((0, 0, 0, 0.3))))
+                sheet.print_line([*face, face[0]], width=width)
 
 
 def print_graph(sheet: Sheet, box: Box) -> None:
@@ -206,6 +224,9 @@ def annotate_figure(sheet: Sheet, box: Box) -> None:
     rng, writer = sheet.rng, sheet.pupil
     if rng.random() < 0.04:
         draw_hatching(writer, box.grow(-min(box[2:]) * rng.uniform(0.1, 0.35)))
+    if rng.random() < 0.25:
+        x, y = box.map_points((rng.uniform(-0.1, 0.9), rng.uniform(-0.1, 0.8)))
+        choose_weighted(rng, SCRATCH_MARKS)(writer, Box(x, y, sheet.em * 2.5, sheet.em * 2))
     for _ in range(rng.choice((0, 0, 1, 2, 4))):
         points = box.map_points([(rng.random(), rng.random()) for _ in range(rng.randint(2, 3))])
         if rng.random() < 0.68:
@@ -223,9 +244,13 @@ def fill_with_figures(sheet: Sheet, area: Box, weights: FigureWeights) -> None:
         rng.choice((add_prose, add_brackets))(sheet, text_area)
         x = text_area.right + sheet.em * 2
     while x < area.right - sheet.em * 3:
-        height = max(sheet.em * 2, (area.height - sheet.em * 1.5) * rng.uniform(0.6, 1))
+        height = max(sheet.em * 2, (area.height - sheet.em * 1.5) * rng.uniform(0.5, 1))
         box = Box(x, area.y + sheet.em * 0.6, height * rng.uniform(0.9, 1.6), height)
         choose_weighted(rng, weights)(sheet, box)
+        if rng.random() < 0.35:
+            caption = rng.choice((*"①②③④⑤甲乙ABC", "(1)", "(2)", "图 1"))
+            style = sheet.style.scale(rng.uniform(0.6, 1))
+            sheet.print_text(caption, box.center[0], box.bottom + sheet.em * 0.9, style)
         annotate_figure(sheet, box)
         x = box.right + sheet.em * rng.uniform(0.8, 2)
 
@@ -234,6 +259,7 @@ def add_figures(sheet: Sheet, area: Box) -> None:
     weights: FigureWeights = {
         print_polygon: 4.5,
         print_solid: 2,
+        print_cube_stack: 1.2,
         print_graph: 3,
         print_squares: 2,
         print_diagram: 2,
@@ -241,60 +267,3 @@ def add_figures(sheet: Sheet, area: Box) -> None:
         print_plot_on_grid: 1.2,
     }
     fill_with_figures(sheet, area, weights)
-
-
-def add_table(sheet: Sheet, area: Box) -> None:
-    rng = sheet.rng
-    width, height = sheet.em * rng.uniform(2.2, 7), sheet.em * rng.uniform(1.3, 2.3)
-    color = sheet.choose_line_color()
-    header_fill = mix_with_white(sheet.accent_color, rng.choice((0, 0, 0.2, 0.35)))
-    for row_index, y in enumerate(np.arange(area.y + 8, area.bottom - height, height)):
-        for column_index, x in enumerate(np.arange(area.x, area.right - width, width)):
-            cell = Box(x, y, width, height)
-            if row_index == 0:
-                sheet.print_fill(cell.get_outline(), header_fill)
-            sheet.print_line(cell.get_outline(), color)
-            if row_index == 0 or column_index == 0 or rng.random() < 0.3:
-                content = rng.choice(
-                    (
-                        sheet.create_phrase(1),
-                        text.create_number(rng),
-                        rng.choice("甲乙丙一二三ABC□△○"),
-                    )
-                )
-                baseline = cell.center[1] + sheet.em * 0.35
-                sheet.print_text(content, cell.center[0], baseline, is_centered=True)
-            else:
-                sheet.write_answer(text.create_short_answer(rng, sheet.is_english), cell)
-
-
-def add_writing_grid(sheet: Sheet, area: Box) -> None:
-    """Add squares with guide lines under pinyin, holding written or model characters."""
-    rng = sheet.rng
-    size = sheet.em * rng.uniform(1.4, 2.4)
-    color, layout = sheet.choose_line_color(), rng.choice(("cross", "cross", "plain", "brackets"))
-    for y in np.arange(area.y + sheet.em * 1.2, area.bottom - size * 0.7, size + sheet.em * 1.4):
-        x = area.x
-        while x < area.right - size:
-            cell = Box(x, y, size, size)
-            pinyin_style = sheet.style.scale(0.8)
-            sheet.print_text(
-                text.create_pinyin(rng), cell.center[0], y - 9, pinyin_style, is_centered=True
-            )
-            if layout == "brackets":
-                sheet.print_text("(", x - 6, cell.center[1] + 12)
-                sheet.print_text(")", cell.right - 6, cell.center[1] + 12)
-            else:
-                sheet.print_line(cell.get_outline(), color)
-            if layout == "cross":
-                for guide in ([(0, 0.5), (1, 0.5)], [(0.5, 0), (0.5, 1)]):
-                    sheet.print_line(cell.map_points(guide), color, 1, dash_length=4)
-            character = text.create_chinese(rng, 1)[0]
-            if rng.random() < 0.15:
-                style = replace(sheet.style, chinese_font="gkai00mp.ttf", size=size * 0.8)
-                sheet.print_text(character, cell.center[0], y + size * 0.8, style, is_centered=True)
-            else:
-                sheet.write_answer(
-                    character, cell, size * rng.uniform(0.5, 0.7) / sheet.pupil.height
-                )
-            x += size + sheet.em * (0.7 if layout == "brackets" or rng.random() < 0.3 else 0)

@@ -11,17 +11,23 @@ from PIL import Image, ImageDraw, ImageFont
 from training.paths import ASSET_DIRECTORY
 from training.synthesis.geometry import Array
 
-FONT_DIRECTORIES = (Path("/usr/share/fonts"), Path("/usr/share/texmf/fonts"), ASSET_DIRECTORY)
+FONT_DIRECTORIES = (
+    Path("/usr/share/fonts"),
+    Path("/usr/share/texmf/fonts"),
+    Path("/usr/share/texlive/texmf-dist/fonts/opentype"),
+    ASSET_DIRECTORY,
+)
 FALLBACK_FONTS = ("NotoSerifCJK-Regular.ttc", "DejaVuSans.ttf")
 
 # File names with their sampling weights.
 SONG_AND_HEI_FONTS = {
     "NotoSerifCJK-Regular.ttc": 4, "gbsn00lp.ttf": 4, "uming.ttc": 2.5,
     "NotoSansCJK-Regular.ttc": 1.5, "NotoSerifCJK-Bold.ttc": 0.6, "wqy-microhei.ttc": 0.6,
+    "FandolSong-Regular.otf": 3, "FandolFang-Regular.otf": 1.2, "FandolHei-Regular.otf": 0.6,
 }  # fmt: skip
 KAI_FONTS = {
     "gkai00mp.ttf": 3, "ukai.ttc": 1.5, "TW-Kai-98_1.ttf": 3, "LXGWWenKai-Regular.ttf": 0.6,
-    "LXGWWenKai-Light.ttf": 0.6,
+    "LXGWWenKai-Light.ttf": 0.6, "FandolKai-Regular.otf": 3,
 }  # fmt: skip
 HEADING_FONTS = {
     "NotoSansCJK-Bold.ttc": 4, "NotoSerifCJK-Bold.ttc": 3, "NotoSansCJK-Regular.ttc": 2,
@@ -39,6 +45,7 @@ LATIN_FONTS = {
     "Carlito-Regular.ttf": 1.5, "Carlito-Italic.ttf": 0.7, "Carlito-Bold.ttf": 0.5,
     "TW-Kai-98_1.ttf": 0.7, "LXGWWenKai-Regular.ttf": 0.6, "LXGWWenKai-Light.ttf": 0.4,
     "NotoSansCJK-Regular.ttc": 0.6, "varela-round-latin.ttf": 1, "abeezee-latin.ttf": 0.5,
+    "FandolSong-Regular.otf": 1.2, "FandolKai-Regular.otf": 1, "FandolFang-Regular.otf": 0.5,
 }  # fmt: skip
 PINYIN_FONTS = (
     "texgyreadventor-regular.otf", "gbsn00lp.ttf", "NotoSansCJK-Regular.ttc", "DejaVuSans.ttf",

@@ -5,7 +5,9 @@ from random import Random
 from training.synthesis import (
     exercise_blocks,
     figure_blocks,
+    grid_blocks,
     marks,
+    mixed_blocks,
     picture_blocks,
     sparse_blocks,
     text,
@@ -15,13 +17,13 @@ from training.synthesis.geometry import Box, choose_weighted
 from training.synthesis.sheet import Sheet
 
 SHEET_SIZE_PX = 1024
-TALL_BLOCK_KINDS = {"figures", "line_art", "pictures", "paintings"}
+TALL_BLOCK_KINDS = {"figures", "line_art", "pictures", "paintings", "grid_drawings"}
 
 # Each kind of block with the function that adds it and its sampling weight.
 BLOCKS = {
     "brackets": (text_blocks.add_brackets, 4.4),
     "answer_lines": (text_blocks.add_answer_lines, 2.1),
-    "boxes_and_circles": (text_blocks.add_boxes_and_circles, 1.5),
+    "boxes_and_circles": (text_blocks.add_boxes_and_circles, 1.9),
     "sums": (text_blocks.add_sums, 2.4),
     "options": (text_blocks.add_options, 1.4),
     "prose": (text_blocks.add_prose, 1.2),
@@ -30,22 +32,27 @@ BLOCKS = {
     "working": (text_blocks.add_working, 3.4),
     "ruled_lines": (text_blocks.add_ruled_lines, 1.2),
     "cursive": (text_blocks.add_photographed_cursive, 0.3),
+    "drawn_diagrams": (text_blocks.add_photographed_diagram, 0.6),
     "typeset_exam": (text_blocks.add_typeset_exam, 1.6),
     "headings": (text_blocks.add_heading, 0.9),
     "tinted_fills": (text_blocks.add_tinted_panel, 0.7),
-    "pinyin": (exercise_blocks.add_pinyin_choices, 0.8),
+    "pinyin": (exercise_blocks.add_pinyin_choices, 1.3),
+    "reading_passage": (exercise_blocks.add_reading_passage, 1.0),
     "corrections": (exercise_blocks.add_corrections, 2.0),
     "true_or_false": (exercise_blocks.add_true_or_false, 0.9),
     "shape_rows": (exercise_blocks.add_shape_rows, 0.5),
-    "underlined": (exercise_blocks.add_underlined_passage, 1.0),
-    "badges": (exercise_blocks.add_badges, 0.3),
-    "paintings": (picture_blocks.add_painting, 0.8),
+    "underlined": (exercise_blocks.add_underlined_passage, 1.2),
+    "badges": (exercise_blocks.add_badges, 0.5),
+    "long_rules": (exercise_blocks.add_long_rules, 1.0),
+    "paintings": (picture_blocks.add_painting, 1.4),
+    "mixed": (mixed_blocks.add_mixed_runs, 8.0),
+    "grid_drawings": (grid_blocks.add_grid_drawings, 0.8),
     "scattered": (sparse_blocks.add_scattered_items, 3.0),
-    "figures": (figure_blocks.add_figures, 2.7),
-    "line_art": (picture_blocks.add_line_art, 1.9),
-    "pictures": (picture_blocks.add_pictures, 0.9),
-    "tables": (figure_blocks.add_table, 1.0),
-    "writing_grids": (figure_blocks.add_writing_grid, 0.9),
+    "figures": (figure_blocks.add_figures, 2.4),
+    "line_art": (picture_blocks.add_line_art, 1.7),
+    "pictures": (picture_blocks.add_pictures, 0.6),
+    "tables": (grid_blocks.add_table, 1.0),
+    "writing_grids": (grid_blocks.add_writing_grid, 0.9),
 }
 
 
@@ -113,7 +120,7 @@ def create_sheet(rng: Random, block_kind: str | None = None) -> Sheet:
     left = rng.uniform(0, 2.5) * sheet.em
     while y < SHEET_SIZE_PX - sheet.em * 2:
         kind = block_kind or choose_weighted(rng, weights)
-        line_count = rng.randint(2, 6 if kind in TALL_BLOCK_KINDS else 4)
+        line_count = rng.randint(3, 7) if kind in TALL_BLOCK_KINDS else rng.randint(2, 4)
         area = Box(left, y, SHEET_SIZE_PX - left, sheet.line_pitch * line_count + sheet.em / 2)
         add_block, _ = BLOCKS[kind]
         add_block(sheet, area)

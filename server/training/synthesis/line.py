@@ -5,7 +5,7 @@ from dataclasses import replace
 from training.synthesis import text
 from training.synthesis.geometry import Box, choose_weighted
 from training.synthesis.marks import draw_slash, draw_strike, draw_tick
-from training.synthesis.sheet import Sheet, TextStyle
+from training.synthesis.sheet import Sheet, TextStyle, mix_with_white, render_text
 
 VARIABLE_NAMES = (*"xyabfvtkdlFPθφαλ", "ABC")
 BRACKET_WEIGHTS = {("(", ")"): 6, ("（", "）"): 5, ("[", "]"): 0.3}
@@ -50,6 +50,19 @@ class Line:
         outline = frame.get_ellipse() if len(label) < 3 else frame.get_rounded_outline()
         sheet.print_line(outline, color, rng.randint(1, 3))
         self.reserve_slot(self.em * 0.4)
+
+    def add_tinted_label(self) -> None:
+        """Add a word on a pale band, which resembles a highlighter's stroke."""
+        rng, sheet = self.rng, self.sheet
+        label = sheet.create_phrase(rng.randint(1, 2))
+        _, width = render_text(label, self.style)
+        band = Box(self.x, self.baseline - self.em * 0.85, width, self.em)
+        band = band.grow(self.em * rng.uniform(0.05, 0.35))
+        color = rng.choice((sheet.accent_color, (180, 40, 230), (220, 160, 20)))
+        outline = rng.choice((band.get_outline, band.get_rounded_outline))()
+        sheet.print_fill(outline, mix_with_white(color, rng.uniform(0.2, 0.65)))
+        self.add_text(label)
+        self.reserve_slot(self.em * 0.5)
 
     def add_phrase(self) -> None:
         rng = self.rng

@@ -2,6 +2,7 @@
 
 import numpy as np
 
+from training.synthesis import text
 from training.synthesis.geometry import Box, draw_polyline, interpolate_spline, warp_points
 from training.synthesis.pen import SUPERSAMPLING
 from training.synthesis.writer import Writer
@@ -110,7 +111,7 @@ def draw_divider(writer: Writer, box: Box) -> None:
     """Draw a long, nearly straight line that separates pieces of working."""
     rng = writer.rng
     offset = np.array([rng.gauss(0, 0.05), 1], np.float32)[:: rng.choice((1, -1))] * rng.uniform(
-        3, 12
+        2, 18
     )
     writer.draw_freehand(offset * [[-writer.em], [writer.em]] / 2 + box.center, rng.uniform(0.4, 1))
 
@@ -132,8 +133,41 @@ def draw_star(writer: Writer, box: Box) -> None:
 
 def draw_score(writer: Writer, box: Box) -> None:
     rng = writer.rng
-    text = rng.choice((f"−{rng.randint(1, 9)}", str(rng.randint(60, 100)), "A", "?", "优", "B+"))
-    writer.write_text(text, box.right, box.bottom + writer.em, scale=rng.uniform(1.2, 3.2))
+    score = rng.choice((f"−{rng.randint(1, 9)}", str(rng.randint(60, 100)), "A", "?", "优", "B+"))
+    writer.write_text(score, box.right, box.bottom + writer.em, scale=rng.uniform(1.2, 3.2))
+
+
+def write_correct_answer(writer: Writer, box: Box) -> None:
+    rng = writer.rng
+    x = rng.choice((box.x - writer.em * rng.uniform(2, 4), box.right + writer.em * rng.random()))
+    answer = rng.choice((rng.choice("①②③④⑤⑥ABCD"), text.create_short_answer(rng, False)))
+    baseline = box.bottom + writer.em * rng.gauss(0, 0.5)
+    writer.write_text(answer, x, baseline, scale=rng.uniform(0.9, 1.4))
+
+
+def draw_brace(writer: Writer, box: Box) -> None:
+    points = [(1, 0), (0.5, 0.1), (0.5, 0.42), (0, 0.5), (0, 0.5), (0.5, 0.58), (0.5, 0.9), (1, 1)]
+    bounds = Box(box.x - writer.em, box.y, writer.em * 0.7, writer.em * writer.rng.uniform(2, 6))
+    writer.draw_freehand(interpolate_spline(bounds.map_points(points)))
+
+
+def draw_small_shape(writer: Writer, box: Box) -> None:
+    """Draw a character-sized parallelogram, trapezium or triangle after `box`."""
+    rng = writer.rng
+    left, right = rng.choice(((0, 1), (0.3, 1.3), (0.25, 0.75), (0.5, 0.5)))
+    bounds = Box(box.right + writer.em / 2, box.y, writer.em * rng.uniform(1, 2), writer.em)
+    writer.draw_freehand(bounds.map_points([(left, 0), (0, 1), (1, 1), (right, 0), (left, 0.05)]))
+
+
+def draw_loops(writer: Writer, box: Box) -> None:
+    """Draw the flat, overlapping loops that hide a mistake."""
+    rng = writer.rng
+    bounds = Box(box.x, box.y, writer.em * rng.uniform(1, 2.5), writer.em * rng.uniform(0.4, 1.1))
+    loops = bounds.get_ellipse(rng.random(), rng.uniform(2.5, 6)) - bounds.center
+    loops *= np.linspace(1, rng.uniform(0.2, 0.9), len(loops))[:, None]
+    loops[:, 1] += loops[:, 0] * rng.gauss(-0.2, 0.2)
+    drift = np.linspace((0, 0), (rng.gauss(0, 10), rng.gauss(0, 7)), len(loops))
+    writer.draw_freehand(loops + drift + bounds.center, 1.5)
 
 
 def draw_highlight(writer: Writer, box: Box) -> None:
@@ -145,10 +179,16 @@ def draw_highlight(writer: Writer, box: Box) -> None:
 
 
 # Marks with their sampling weights, by what they are drawn on.
-ANSWER_MARKS = {draw_tick: 7, draw_cross: 1.6, draw_circle: 1, draw_strike: 1, draw_score: 1}
-CORRECTION_MARKS = {draw_scribble: 2, draw_strike: 2, draw_circle: 0.6, draw_cross: 0.4}
+ANSWER_MARKS = {
+    draw_tick: 7, draw_cross: 1.6, draw_circle: 1, draw_strike: 1, draw_score: 1,
+    write_correct_answer: 2.5,
+}  # fmt: skip
+CORRECTION_MARKS = {
+    draw_scribble: 2, draw_strike: 2, draw_circle: 0.6, draw_cross: 0.4, draw_loops: 0.5,
+}  # fmt: skip
 PRINT_MARKS = {
     draw_underline: 4, draw_circle: 2.5, draw_strike: 1.6, draw_tick: 1.6, draw_cross: 0.8,
     draw_connector: 1.3, draw_frame: 0.5, draw_star: 0.25, draw_scribble: 0.25,
-    draw_divider: 0.7, draw_slash: 1.2, draw_dot: 1,
+    draw_divider: 0.7, draw_slash: 1.8, draw_dot: 1, draw_brace: 0.4,
+    draw_small_shape: 0.4,
 }  # fmt: skip

@@ -22,12 +22,13 @@ def choose_pen_color(rng: Random, pen_type: str, print_color: Color) -> Color:
         return tuple(value + (255 - value) * dilution for value in rng.choice(colors))
     if pen_type == "red":
         green = rng.uniform(15, 150)
-        return green + rng.uniform(-10, 50), green, rng.uniform(max(135, green + 70), 255)
+        blue_tint = rng.uniform(-10, rng.choice((50, 50, 100)))  # From orange-red to pink.
+        return green + blue_tint, green, rng.uniform(max(135, green + 70), 255)
     if pen_type == "blue":
         red = rng.uniform(10, 110)
         return red + rng.uniform(45, 140), red + rng.uniform(-10, 45), red
-    grey = rng.uniform(60, 185) if pen_type == "pencil" else rng.uniform(0, 50)
-    return grey + rng.uniform(-3, 9), grey, grey + rng.uniform(-3, 4)
+    grey = rng.uniform(60, 200) if pen_type == "pencil" else rng.uniform(0, 50)
+    return grey + rng.triangular(-6, 20, 2), grey, grey + rng.triangular(-5, 10, 0)
 
 
 class Pen:

@@ -6,7 +6,14 @@ import numpy as np
 from training.synthesis import fonts, text
 from training.synthesis.assets import choose_image, crop_randomly
 from training.synthesis.figure_blocks import FigureWeights, fill_with_figures, print_diagram
-from training.synthesis.geometry import Array, Box, create_noise, interpolate_spline
+from training.synthesis.geometry import (
+    Array,
+    Box,
+    Color,
+    create_noise,
+    create_rotation,
+    interpolate_spline,
+)
 from training.synthesis.sheet import Sheet, mix_with_white
 
 EMOJI_FONT = "noto-emoji-emoji.ttf"
@@ -68,6 +75,22 @@ def print_large_outline(sheet: Sheet, box: Box) -> None:
             points = cv2.blur(contour[:, 0].astype(np.float32), (1, 9))[::3]
             points = points[: int(len(points) * min(1, rng.uniform(0.3, 1.5)))]
             sheet.print_line(points * scale + (box.x, box.y), width=width)
+
+
+def print_symmetric_drawing(sheet: Sheet, box: Box) -> None:
+    """Print a body with mirrored open curves, like the limbs in an illustration."""
+    rng = sheet.rng
+    width = rng.choice((1, 2, 2, 3))
+    body = Box(box.x + box.width * 0.3, box.y, box.width * 0.4, box.height * 0.6)
+    outline = body.get_ellipse()
+    sheet.print_line(outline, width=width)
+    rng.choice((print_line_art, print_clip_art))(sheet, body.grow(-min(body[2:]) * 0.2))
+    for _ in range(rng.randint(2, 4)):
+        steps = [(rng.gauss(0.08, 0.1), rng.gauss(0.15, 0.1)) for _ in range(rng.randint(1, 3))]
+        start = outline[rng.randrange(9)]
+        curve = interpolate_spline(start + np.cumsum([(0, 0), *steps], axis=0) * box.height, 8)
+        sheet.print_line(curve, width=width)
+        sheet.print_line(curve * (-1, 1) + (2 * body.center[0], 0), width=width)
 
 
 def print_textbook_figure(sheet: Sheet, box: Box) -> None:
@@ -138,6 +161,7 @@ def add_line_art(sheet: Sheet, area: Box) -> None:
         print_line_art: 3,
         print_outline_emoji: 1.5,
         print_large_outline: 2,
+        print_symmetric_drawing: 1.8,
         print_textbook_figure: 3.5,
         print_contour_drawing: 1.6,
         print_ornament: 1,
@@ -150,10 +174,17 @@ def add_pictures(sheet: Sheet, area: Box) -> None:
     fill_with_figures(sheet, area, {print_clip_art: 3, print_photograph: 1.5})
 
 
+def print_branch(sheet: Sheet, start: Array, offset: Array, color: Color, depth: int) -> None:
+    sheet.print_line([start, start + offset], color, max(1, depth - 1))
+    for _ in range(sheet.rng.randint(2, 3) if depth else 0):
+        turned = offset @ create_rotation(sheet.rng.gauss(0, 35)) * sheet.rng.uniform(0.5, 0.8)
+        print_branch(sheet, start + offset * sheet.rng.uniform(0.5, 1), turned, color, depth - 1)
+
+
 def add_painting(sheet: Sheet, area: Box) -> None:
     """Add a soft, pale illustration with a caption and notes written across it."""
     rng = sheet.rng
-    strength, is_grey = rng.uniform(0.3, 0.9), rng.random() < 0.3
+    strength, is_grey = rng.uniform(0.25, 0.75), rng.random() < 0.2
     for _ in range(rng.randint(4, 9)):
         size = area.height * rng.uniform(0.5, 1)
         subject = load_clip_art(sheet, Box(0, 0, size * 1.5, size))
@@ -167,13 +198,16 @@ def add_painting(sheet: Sheet, area: Box) -> None:
         sheet.print_picture(
             picture, area.x + area.width * rng.uniform(-0.1, 0.9), area.bottom - size
         )
-    for baseline in np.arange(area.y + sheet.em, area.bottom, sheet.em * rng.uniform(1.5, 2.5)):
-        x = area.x + area.width * rng.uniform(0, 0.6)
-        if rng.random() < 0.3:
+    for _ in range(rng.choice((0, 6))):
+        root, trunk = area.map_points((rng.random(), 1)), np.array([0, -area.height * 0.45])
+        color = mix_with_white(rng.choice((sheet.accent_color, (50, 70, 90))), strength * 0.7)
+        print_branch(sheet, root, trunk, color, 4)
+    for baseline in np.arange(area.y + sheet.em, area.bottom, sheet.em * rng.uniform(1.2, 2)):
+        x = area.x + area.width * rng.uniform(0, 0.5)
+        if rng.random() < 0.25:
             sheet.print_text(
                 sheet.create_phrase(6), x, baseline, sheet.style.scale(rng.uniform(0.6, 1.1))
             )
         else:
-            rng.choice(sheet.writers).write_text(
-                text.create_working_line(rng, sheet.is_english), x, baseline
-            )
+            note = text.create_working_line(rng, sheet.is_english) + text.create_chinese(rng, 2)
+            rng.choice((sheet.marker, *sheet.writers)).write_text(note, x, baseline)

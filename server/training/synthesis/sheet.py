@@ -1,6 +1,7 @@
 """A sheet of paper: its print layer and the people who write on it."""
 
 from dataclasses import dataclass, replace
+from itertools import product
 from random import Random
 
 import cv2
@@ -18,7 +19,7 @@ from training.synthesis.geometry import (
 )
 from training.synthesis.writer import Writer
 
-PUPIL_PEN_WEIGHTS = {"pencil": 27, "black": 40, "print_tone": 18, "blue": 10, "red": 5}
+PUPIL_PEN_WEIGHTS = {"pencil": 27, "black": 40, "print_tone": 18, "blue": 10, "red": 8}
 MARKER_PEN_WEIGHTS = {"red": 70, "blue": 8, "black": 11, "pencil": 11}
 CORRECTOR_PEN_WEIGHTS = {"pencil": 30, "print_tone": 25, "black": 20, "red": 15, "blue": 10}
 ACCENT_COLORS = (
@@ -77,7 +78,7 @@ class Sheet:
         self.is_english = rng.random() < 0.2
         self.is_traditional = rng.random() < 0.12
         grey = rng.triangular(0, 135, 25)
-        self.color = (grey,) * 3
+        self.color: Color = (grey + rng.triangular(0, 10, 0), grey, grey + rng.triangular(0, 8, 0))
         # Most papers are printed in black alone.
         accent_color = rng.choice(ACCENT_COLORS)
         self.accent_color = (
@@ -98,6 +99,8 @@ class Sheet:
         self.italic_font = choose_weighted(rng, fonts.ITALIC_FONTS)
         self.pinyin_font = rng.choice((self.style.latin_font, *fonts.PINYIN_FONTS))
         self.line_width = rng.choice((1, 1, 1, 2, 2, 3))
+        # OpenCV has no width between its thinnest two, so a thin line is doubled at this offset.
+        self.line_spread = max(0, rng.uniform(-0.6, 1.2))
         self.line_pitch = em * rng.uniform(1.15 if self.is_english else 1.35, 2.4)
         self.answer_probability = rng.choice((0.6, 0.9, 1, 1))
         self.pupil = self.create_writer(choose_weighted(rng, PUPIL_PEN_WEIGHTS))
@@ -175,8 +178,10 @@ class Sheet:
         if dash_length:
             samples = resample_stroke(points, dash_length / 2)
             segments = [samples[index : index + 3] for index in range(0, len(samples) - 1, 4)]
-        for segment in segments:
-            draw_polyline(self.image, segment, color or self.color, width or self.line_width)
+        width, spread = width or self.line_width, self.line_spread
+        offsets = [(0, 0), (spread, 0), (0, spread)] if width == 1 and spread else [(0, 0)]
+        for segment, offset in product(segments, offsets):
+            draw_polyline(self.image, np.add(segment, offset), color or self.color, width)
 
     def print_fill(self, points: ArrayLike, color: Color) -> None:
         cv2.fillPoly(self.image, [np.array(points, np.int32)], color, cv2.LINE_AA)
@@ -192,11 +197,14 @@ class Sheet:
             box = writer.write_fraction(
                 answer[0], answer[1:], slot.center[0] - self.em / 2, baseline
             )
+        elif len(answer) > 1 and scale == 1 and rng.random() < 0.2:  # It runs over the slot's end.
+            box = writer.write_text(answer, slot.x + self.em * rng.uniform(-0.3, 0.7), baseline)
         else:
             box = writer.write_text(
                 answer, slot.x, baseline, scale=scale, centered_width=slot.width
             )
-        if rng.random() < 0.05:
+        if rng.random() < 0.06:
             correction = text.create_short_answer(rng, self.is_english)[: len(answer)]
+            writer = rng.choice(self.writers)
             writer.write_text(correction, slot.x, baseline, scale=scale, centered_width=slot.width)
         self.answer_boxes.append(box)

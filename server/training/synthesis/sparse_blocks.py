@@ -30,11 +30,11 @@ def write_equation_start(writer: Writer, box: Box) -> None:
 def draw_shading(writer: Writer, box: Box) -> None:
     """Draw the dense back-and-forth strokes that hide a mistake."""
     rng = writer.rng
-    count = rng.randint(8, 24)
+    count = rng.randint(4, 24)
     points = [
         (index % 2 + rng.gauss(0, 0.15), rng.gauss(index / count, 0.1)) for index in range(count)
     ]
-    bounds = box._replace(height=writer.em * rng.uniform(0.4, 1.3))
+    bounds = box._replace(height=writer.em * rng.uniform(0.15, 1.3))
     stroke = interpolate_spline(bounds.map_points(points))
     stroke[:, 1] += (stroke[:, 0] - box.x) * rng.gauss(-0.1, 0.2)
     writer.draw_freehand(stroke)
@@ -77,9 +77,11 @@ def write_sideways_note(writer: Writer, box: Box) -> None:
 
 
 SCRATCH_MARKS = {
-    write_large_answer: 6, write_equation_start: 1.6, draw_shading: 1.2, draw_sketch: 1.8,
-    marks.draw_cross: 1, marks.draw_tick: 1, marks.draw_score: 0.6, marks.draw_divider: 0.7,
+    write_large_answer: 6, write_equation_start: 1.6, draw_shading: 1.6, draw_sketch: 1.8,
+    marks.draw_cross: 1, marks.draw_tick: 1, marks.draw_score: 0.6, marks.draw_divider: 1.6,
     marks.draw_hatching: 0.2, draw_enclosure: 1.3, write_sideways_note: 1.3,
+    marks.draw_loops: 0.8, marks.write_correct_answer: 1.5, marks.draw_connector: 0.8,
+    marks.draw_brace: 0.3, marks.draw_small_shape: 0.8,
 }  # fmt: skip
 
 
@@ -91,6 +93,17 @@ def print_column_sum(sheet: Sheet, box: Box) -> None:
     y = box.y + sheet.em * 2.35
     sheet.print_line([(box.x, y), (box.x + sheet.em * 3.5, y)])
     sheet.write_answer(text.create_number(rng), Box(box.x, y + 6, sheet.em * 3.5, sheet.em))
+
+
+def print_braced_expression(sheet: Sheet, box: Box) -> None:
+    rng = sheet.rng
+    row = sheet.print_text(text.create_expression(rng, 3), box.x, box.y + sheet.em)
+    bounds = Box(row.x, row.bottom + 2, row.width, sheet.em * rng.uniform(0.4, 0.7))
+    half = np.array([(0, 0), (0.01, 0.35), (0.03, 0.5), (0.47, 0.5), (0.49, 0.65), (0.5, 1)])
+    for points in (half, half * (-1, 1) + (1, 0)):
+        sheet.print_line(bounds.map_points(points), width=rng.randint(1, 2))
+    label, style = text.create_number(rng) + rng.choice(text.UNITS), sheet.style.scale(0.75)
+    sheet.print_text(label, row.center[0], bounds.bottom + style.size, style, is_centered=True)
 
 
 def print_fragment(sheet: Sheet, box: Box) -> None:
@@ -118,6 +131,9 @@ def print_fragment(sheet: Sheet, box: Box) -> None:
         choose_weighted(rng, PROSE_PARTS | {Line.add_expression: 6})(line)
 
 
+PRINTED_ITEMS = {print_fragment: 6, print_column_sum: 0.6, print_braced_expression: 0.7}
+
+
 def add_scattered_items(sheet: Sheet, area: Box) -> None:
     rng = sheet.rng
     x = area.x
@@ -129,5 +145,5 @@ def add_scattered_items(sheet: Sheet, area: Box) -> None:
             writer = sheet.pupil if rng.random() < 0.8 else sheet.marker
             choose_weighted(rng, SCRATCH_MARKS)(writer, box)
         else:
-            choose_weighted(rng, {print_fragment: 6, print_column_sum: 0.6})(sheet, box)
+            choose_weighted(rng, PRINTED_ITEMS)(sheet, box)
         x = box.right + sheet.em * rng.uniform(0, 2)

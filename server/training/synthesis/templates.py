@@ -92,13 +92,21 @@ TEMPLATES = {
     "<": ("62 05 05 68", "51 06 06 67"),
     ">": ("02 65 65 08", "12 64 64 09"),
     "✓": ("05 29 29 54 90", "04 18 29 55 91"),
+    "√": ("06 15 15 29 29 40 40 90",),
+    "→": ("05 95|72 95 95 78", "05 94 94 72|94 77"),
+    "“": ("10 02|30 22",),
     "∠": ("52 09 09 79",),
     "△": ("32 09 09 79 79 32",),
     "∵": ("03 04|53 54|27 38",),
     "∴": ("32 33|07 08|57 68",),
 }
-CIRCLE = "51 22 05 28 69 96 93 61 31"
-CIRCLED_DIGITS = dict(zip("①②③④", "1234", strict=True))
+CIRCLES = (
+    "51 22 05 28 69 96 93 61 31",
+    "60 21 04 17 49 88 95 81 40",
+    "40 12 05 18 49 77 83 61 30 12",
+    "50 11 05 18 59 88 94 81 50",
+)
+CIRCLED_DIGITS = dict(zip("①②③④⑤⑥", "123456", strict=True))
 
 
 @cache
@@ -116,10 +124,10 @@ def has_template(character: str) -> bool:
 def create_template_glyph(rng: Random, character: str, variant_index: int) -> Glyph:
     if character in CIRCLED_DIGITS:
         digit = create_template_glyph(rng, CIRCLED_DIGITS[character], variant_index)
-        circle = interpolate_spline(parse_template(CIRCLE)[0]) * 1.35 + np.array(
-            [0, 0.15], np.float32
-        )
-        return [circle, *(stroke * 0.7 + np.array([0.48, -0.12], np.float32) for stroke in digit)]
+        circle = interpolate_spline(parse_template(rng.choice(CIRCLES))[0])
+        size = rng.uniform(1.2, 1.8)
+        offset = np.array([size / 2 - 0.2, 0.4 - size / 2], np.float32)
+        return [circle * size, *(stroke * 0.75 + offset for stroke in digit)]
     variants = TEMPLATES[character]
     strokes = parse_template(variants[variant_index % len(variants)])
     return [

@@ -75,7 +75,8 @@ def create_short_answer(rng: Random, is_english: bool) -> str:
     answers = {
         create_number(rng): 5,
         rng.choice("ABCD"): 2,
-        rng.choice("✓×<>=①②③④"): 1.3,
+        rng.choice("✓×<>="): 0.8,
+        rng.choice("①②③④⑤⑥"): 0.8,
         create_english(rng, 1): 9 if is_english else 0.4,
         create_chinese(rng, rng.randint(1, 2)): 0 if is_english else 3.2,
         create_number(rng) + rng.choice(WRITTEN_UNITS): 0.9,
@@ -96,6 +97,8 @@ def create_working_line(rng: Random, is_english: bool) -> str:
         "=".join(create_number(rng) + rng.choice(WRITTEN_UNITS) for _ in range(2)): 0.8,
         f"{rng.choice('FPvayE')}={''.join(rng.sample('kmgvxtF2+−', 3))}": 0.5,
         f"{equation}({rng.choice(WRITTEN_UNITS)})": 1.8,
+        f"{rng.choice('=(√')}{rng.choice('√x(')}{create_number(rng)}{rng.choice('+−→')}x)": 0.5,
+        f"{create_chinese(rng, 1)}{rng.choice('“→−')}{create_chinese(rng, 2)}": 0.7,
         equation + rng.choice(WRITTEN_UNITS): 1,
         f"={create_expression(rng, rng.randint(1, 3))}": 2.5,
         f"{conclusion}{create_number(rng)}{rng.choice(UNITS)}。": 2,

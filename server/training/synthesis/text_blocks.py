@@ -10,6 +10,7 @@ from training.synthesis import fonts, text
 from training.synthesis.assets import choose_image, crop_randomly
 from training.synthesis.geometry import Box, choose_weighted
 from training.synthesis.line import Line
+from training.synthesis.marks import draw_slash
 from training.synthesis.pen import SUPERSAMPLING
 from training.synthesis.sheet import WHITE, Sheet, TextStyle, mix_with_white
 
@@ -94,13 +95,17 @@ def add_boxes_and_circles(sheet: Sheet, area: Box) -> None:
 def add_sums(sheet: Sheet, area: Box) -> None:
     rng = sheet.rng
     column_width = sheet.em * rng.uniform(7, 11)
+    slash_count = 2 if rng.random() < 0.12 else 0
     is_numbered = rng.random() < 0.15
     operators = str.maketrans("+−=", "＋－＝") if rng.random() < 0.4 else {}
     for line in iterate_lines(sheet, area):
         for x in np.arange(area.x, area.right - sheet.em * 4, column_width):
             line.x = max(line.x, float(x))
             expression = text.create_expression(rng, 2) + rng.choice("======≈")
-            line.add_text(rng.choice("①②⑤⑧⑫⑰⑳") * is_numbered + expression.translate(operators))
+            label = rng.choice("①②⑤⑧⑫⑰⑳") * is_numbered
+            box = line.add_text(label + expression.translate(operators))
+            for _ in range(slash_count):
+                draw_slash(sheet.pupil, box)
             answer = text.create_number(rng)
             width = (
                 sheet.pupil.height * (0.55 + sheet.pupil.gap) * len(answer)
@@ -206,11 +211,21 @@ def add_ruled_lines(sheet: Sheet, area: Box) -> None:
             line.x = writer.write_text(content, line.x + sheet.em / 2, baseline).right
 
 
-def add_photographed_cursive(sheet: Sheet, area: Box) -> None:
-    scale = sheet.em * SUPERSAMPLING / sheet.rng.uniform(40, 65)
+def paste_photographed_ink(sheet: Sheet, area: Box, asset_name: str, em_px: float) -> None:
+    """Fill `area` with a crop of a photo, in which `em_px` pixels stand for the sheet's em."""
+    scale = sheet.em * SUPERSAMPLING / em_px
     width, height = (length * SUPERSAMPLING / scale for length in area[2:])
-    ink = crop_randomly(sheet.rng, choose_image(sheet.rng, "cursive_ink"), width, height)
+    ink = crop_randomly(sheet.rng, choose_image(sheet.rng, asset_name), width, height)
     sheet.pupil.pen.paste_ink(cv2.resize(ink, None, fx=scale, fy=scale), area.x, area.y)
+
+
+def add_photographed_diagram(sheet: Sheet, area: Box) -> None:
+    paste_photographed_ink(sheet, area, "diagram_ink", sheet.rng.uniform(28, 50))
+    add_prose(sheet, area._replace(width=area.width * sheet.rng.uniform(0.2, 0.6)))
+
+
+def add_photographed_cursive(sheet: Sheet, area: Box) -> None:
+    paste_photographed_ink(sheet, area, "cursive_ink", sheet.rng.uniform(40, 65))
     for line in iterate_lines(sheet, area, pitch=sheet.line_pitch * sheet.rng.choice((1, 3))):
         sheet.print_line([(area.x, line.baseline), (area.right, line.baseline)])
 

@@ -1,12 +1,13 @@
 """A simulated person with one pen and one style of handwriting."""
 
+from copy import copy
 from random import Random
 
 import cv2
 import numpy as np
 from numpy.typing import ArrayLike
 
-from training.synthesis.assets import WORD_HEIGHT_PX, Word, load_asset
+from training.synthesis.assets import WORD_HEIGHT_PX, Word, load_asset, load_numerals
 from training.synthesis.geometry import (
     Box,
     Color,
@@ -32,10 +33,21 @@ class Writer:
         self.rng = rng
         self.em = em
         self.height = em * rng.triangular(0.52, 1.45, 0.8)
-        width_share = rng.triangular(0.025, 0.12, 0.075 if pen_type == "black" else 0.05)
+        width_share = rng.triangular(0.025, 0.12, 0.06 if pen_type == "black" else 0.045)
         self.pen = Pen(
             rng, shape, em * width_share * (self.height / em) ** 0.6, pen_type, print_color
         )
+        # Only a pen that differs from print can use a ruler and still be told from a figure.
+        self.has_ruler = rng.random() < 0.5 and (
+            pen_type in ("red", "blue") or (self.pen.grain > 0.2 and self.pen.color[1] > 100)
+        )
+        self.choose_style()
+        if rng.random() < 0.38:
+            self.adopt_neat_style()
+            self.pen.width = min(self.pen.width, self.height * 0.13)
+
+    def choose_style(self) -> None:
+        rng = self.rng
         self.sloppiness = rng.uniform(0.15, 0.65) if rng.random() < 0.55 else rng.uniform(0.7, 1.5)
         self.slant = rng.gauss(0.06, 0.13)
         self.rise = rng.gauss(0.06, 0.07)
@@ -61,23 +73,26 @@ class Writer:
             ("trajectories", "templates", self.font_source, self.font_source)
         )
         self.retrace_probability = rng.uniform(0.3, 1) if rng.random() < 0.07 else 0.02
-        # Only a pen that differs from print can use a ruler and still be told from a figure.
-        self.has_ruler = rng.random() < 0.5 and (
-            pen_type in ("red", "blue") or (self.pen.grain > 0.2 and self.pen.color[1] > 100)
-        )
         self.variant_offset = rng.randrange(1000)
-        if rng.random() < 0.38:
-            self.adopt_neat_style()
 
     def adopt_neat_style(self) -> None:
         """Write small, upright and evenly, which is the hardest to tell from print."""
         rng = self.rng
         self.height = self.em * rng.uniform(0.6, 0.95)
-        self.pen.width = min(self.pen.width, self.height * 0.13)
         self.sloppiness, self.size_variation = rng.uniform(0.1, 0.4), rng.uniform(0.03, 0.09)
         self.slant, self.rise = rng.gauss(0.03, 0.07), rng.gauss(0.02, 0.04)
         self.aspect, self.gap = rng.uniform(0.75, 1.15), rng.uniform(0.08, 0.4)
         self.join_probability = 0
+
+    def share_ink(self) -> "Writer":
+        """Return another writer, often a neat one, who uses this one's ink."""
+        other = copy(self)
+        other.pen = copy(self.pen)
+        other.pen.width = self.em * self.rng.triangular(0.025, 0.09, 0.045)
+        other.choose_style()
+        if self.rng.random() < 0.6:
+            other.adopt_neat_style()
+        return other
 
     def draw_freehand(self, points: ArrayLike, unsteadiness: float = 1.0) -> None:
         stroke = resample_stroke(points, self.em / 7)
@@ -165,9 +180,10 @@ class Writer:
         """Return a photographed word of about the length of `text`, with digits if it has any."""
 
         def measure_difference(word: Word) -> float:
-            return abs(len(word.text) - len(text)) + 3 * (word.text.isalpha() != text.isalpha())
+            return abs(len(word.text) - len(text))
 
-        return min(self.rng.choices(self.words, k=8), key=measure_difference)
+        words = self.words if text.isalpha() else load_numerals()
+        return min(self.rng.choices(words, k=8), key=measure_difference)
 
     def paste_words(
         self, text: str, x: float, baseline: float, height: float, centered_width: float | None
@@ -175,7 +191,7 @@ class Writer:
         """Paste a photographed word for each word of `text`."""
         scale = height * 1.35 * SUPERSAMPLING / WORD_HEIGHT_PX
         coverages = [
-            cv2.resize(self.choose_word(part).coverage, None, fx=scale, fy=scale)
+            cv2.resize(self.choose_word(part).coverage, None, fx=scale * self.aspect, fy=scale)
             for part in text.split()
         ]
         widths = [coverage.shape[1] / SUPERSAMPLING + height * 0.4 for coverage in coverages]
@@ -199,7 +215,7 @@ class Writer:
         """Write from `x`, or squeezed and centred in the `centered_width` that starts there."""
         rng = self.rng
         height = self.height * scale * rng.uniform(0.9, 1.1)
-        if self.words and angle == 0 and len(text) > 1 and max(text) < "一":
+        if self.words and angle == 0 and (len(text) > 1 or text.isdigit()) and max(text) < "一":
             return self.paste_words(text, x, baseline, height, centered_width)
         strokes = self.shape_text(text)
         width = max((float(stroke[:, 0].max()) for stroke in strokes), default=0) * height + 1
