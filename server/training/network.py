@@ -4,9 +4,11 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
+from reblank.processing.erase.styles import STYLE_CHANNEL_COUNT
+
 WIDTHS = (24, 32, 64, 96, 128)
-BLOCK_COUNTS = (1, 2, 3, 1)
-INPUT_CHANNEL_COUNT = 5
+BLOCK_COUNTS = (1, 3, 3, 2)
+INPUT_CHANNEL_COUNT = 3 + STYLE_CHANNEL_COUNT
 OUTPUT_CHANNEL_COUNT = 4
 ROTATION_COUNT = 4
 
@@ -91,7 +93,7 @@ class EraserNetwork(nn.Module):
         self.decoder = nn.ModuleList(
             DecoderStage(WIDTHS[level + 1], WIDTHS[level]) for level in (3, 2, 1)
         )
-        self.decoder_block = ResidualBlock(WIDTHS[2])
+        self.decoder_blocks = nn.ModuleList(ResidualBlock(WIDTHS[level]) for level in (3, 2))
         self.expansion = nn.ConvTranspose2d(WIDTHS[1], WIDTHS[0], kernel_size=2, stride=2)
         self.pixel_head = nn.Conv2d(WIDTHS[0], 4 * OUTPUT_CHANNEL_COUNT, kernel_size=3, padding=1)
         self.rotation_head = nn.Conv2d(WIDTHS[4], ROTATION_COUNT, kernel_size=1)
@@ -101,8 +103,8 @@ class EraserNetwork(nn.Module):
         skips = [self.stem(page).relu_()]
         for stage in self.encoder:
             skips.append(stage(skips[-1]))
-        sixteenth = self.decoder[0](skips[4], skips[3])
-        eighth = self.decoder_block(self.decoder[1](sixteenth, skips[2]))
+        sixteenth = self.decoder_blocks[0](self.decoder[0](skips[4], skips[3]))
+        eighth = self.decoder_blocks[1](self.decoder[1](sixteenth, skips[2]))
         quarter = self.decoder[2](eighth, skips[1])
         half = torch.relu(self.expansion(quarter) + skips[0])
         pixel_logits = functional.pixel_shuffle(self.pixel_head(half), 2)

@@ -7,15 +7,20 @@ import cv2
 import numpy as np
 import onnxruntime
 
-from reblank.processing.erase.preprocessing import Image, encode_page, resize_image
+from reblank.processing.erase.preprocessing import (
+    Image,
+    encode_page,
+    measure_stroke_darkness,
+    resize_image,
+)
 from reblank.processing.erase.styles import create_unknown_styles, measure_styles
 
 MODEL_PATH = Path(__file__).with_name("eraser.onnx")
 SIZE_MULTIPLE = 32
 COARSE_SCALE = 0.72
-COARSE_WEIGHT = 0.5
+COARSE_WEIGHT = 0.35
 # Losing print is worse than leaving a mark, because nobody notices it.
-PRINT_BIAS = 0.25
+PRINT_BIAS = 0.0
 VOTING_DARKNESS_RANGE = (8, 40)
 MIN_UPRIGHT_MARGIN = 5
 PROBE_SIZE_PX = 384
@@ -62,11 +67,10 @@ class Model:
         return cv2.resize(logits[0], page.shape[1::-1]), turn_count
 
     def _choose_turn_count(self, page: Image, votes: Image) -> int:
-        """Try both ways up on the centre of `page`, since `votes` often confuse the two."""
+        """Try both ways up on a part of `page`, since `votes` often confuse the two."""
         if measure_upright_margin(votes) >= MIN_UPRIGHT_MARGIN:
             return 0
-        top, left = (max(0, length - PROBE_SIZE_PX) // 2 for length in page.shape[:2])
-        probe = page[top : top + PROBE_SIZE_PX, left : left + PROBE_SIZE_PX]
+        probe = crop_densest_text(page)
         styles = create_unknown_styles(probe)
         return max(
             (1, 3) if votes.argmax() % 2 else (0, 2),
@@ -85,6 +89,16 @@ class Model:
         pixel_logits, rotation_logits = self._session.run(None, {"page": encoded[None]})
         logits = np.rot90(pixel_logits[0, :, :height, :width], turn_count, axes=(1, 2))
         return logits, vote_on_rotation(rotation_logits[0], padded)
+
+
+def crop_densest_text(page: Image) -> Image:
+    """Return the square of at most `PROBE_SIZE_PX` that holds the most strokes."""
+    size = (PROBE_SIZE_PX, PROBE_SIZE_PX)
+    density = cv2.boxFilter(
+        measure_stroke_darkness(page), cv2.CV_32F, size, borderType=cv2.BORDER_CONSTANT
+    )
+    left, top = (max(0, center - PROBE_SIZE_PX // 2) for center in cv2.minMaxLoc(density)[3])
+    return page[top : top + PROBE_SIZE_PX, left : left + PROBE_SIZE_PX]
 
 
 def pad_image(image: Image, value: int) -> Image:

@@ -9,6 +9,7 @@ from numpy.typing import NDArray
 Image = NDArray[Any]
 
 MIN_STROKE_DARKNESS = 45
+WIDEST_STROKE_KERNEL = np.ones((9, 9), np.uint8)
 
 INK_PERCENTILE = 90
 MIN_INK_DARKNESS = 50
@@ -36,6 +37,11 @@ def get_darkest_channel(image: Image) -> Image:
 def find_dark_pixels(page: Image) -> Image:
     is_dark: Image = get_darkest_channel(page) < 255 - MIN_STROKE_DARKNESS
     return is_dark
+
+
+def measure_stroke_darkness(page: Image) -> Image:
+    """Return how much darker thin strokes are than their surroundings; fills and shadows give 0."""
+    return cv2.morphologyEx(get_darkest_channel(page), cv2.MORPH_BLACKHAT, WIDEST_STROKE_KERNEL)
 
 
 def resize_image(image: Image, scale: float) -> Image:

@@ -5,11 +5,16 @@ from dataclasses import dataclass
 import cv2
 import numpy as np
 
-from reblank.processing.erase.preprocessing import Image, find_dark_pixels, get_darkest_channel
+from reblank.processing.erase.preprocessing import (
+    MIN_STROKE_DARKNESS,
+    Image,
+    measure_stroke_darkness,
+)
 
 MAX_SPOT_COUNT = 8
 # The doubt of a pixel falls to about half at this logit.
 DOUBT_SCALE = 2.0
+COVERED_PRINT_WEIGHT = 0.5
 FULL_DARKNESS = 150
 # Doubt is summed in cells of the working page, whose characters are about 20 px high.
 CELL_SIZE_PX = 4
@@ -28,16 +33,23 @@ class Spot:
     height: float
 
 
+def convert_to_doubt(logits: Image) -> Image:
+    return np.asarray(np.exp2(-((logits / DOUBT_SCALE) ** 2)))
+
+
 def measure_character_doubt(page: Image, ink_logits: Image, print_share_logits: Image) -> Image:
     """Return, for each cell, about how many pixels of a character there could be visibly wrong."""
-    rows, columns = np.nonzero(find_dark_pixels(page))
-    doubt = np.exp(-np.log(2) * (ink_logits[rows, columns] / DOUBT_SCALE) ** 2)
-    darkness = ((255 - get_darkest_channel(page)[rows, columns]) / FULL_DARKNESS).clip(max=1)
+    stroke_darkness = measure_stroke_darkness(page)
+    rows, columns = np.nonzero(stroke_darkness > MIN_STROKE_DARKNESS)
+    logits, share_logits = ink_logits[rows, columns], print_share_logits[1, rows, columns]
     # Where print would be repainted anyway, erasing and keeping look the same.
-    ink_share = 1 / (1 + np.exp(print_share_logits[1, rows, columns].clip(-20, 20)))
+    doubt = convert_to_doubt(logits) / (1 + np.exp(share_logits.clip(-20, 20)))
+    # Certain ink can still cover print, such as a bracket, whose repair is uncertain.
+    doubt += COVERED_PRINT_WEIGHT * convert_to_doubt(share_logits * 2) * (logits > 0)
+    darkness = (stroke_darkness[rows, columns] / FULL_DARKNESS).clip(max=1)
     row_count, column_count = (-(-length // CELL_SIZE_PX) for length in ink_logits.shape)
     cells = rows // CELL_SIZE_PX * column_count + columns // CELL_SIZE_PX
-    sums = np.bincount(cells, doubt * darkness * ink_share, row_count * column_count)
+    sums = np.bincount(cells, doubt * darkness, row_count * column_count)
     grid = sums.reshape(row_count, column_count).astype(np.float32)
     return cv2.boxFilter(
         grid, -1, CHARACTER_SIZE_CELLS, normalize=False, borderType=cv2.BORDER_CONSTANT
