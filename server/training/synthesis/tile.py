@@ -16,6 +16,7 @@ from training.synthesis.layout import create_sheet
 MIN_INK_DARKNESS = 0.12
 MIN_HALO_DARKNESS = 0.015
 MIN_SPECK_DARKNESS = 0.12
+# Losing print is worse than leaving a mark, because nobody notices it.
 PRINT_WEIGHT = 1.5
 COVERED_PRINT_WEIGHT = 1.5
 CONTACT_WEIGHT = 0.6

@@ -19,8 +19,6 @@ MODEL_PATH = Path(__file__).with_name("eraser.onnx")
 SIZE_MULTIPLE = 32
 COARSE_SCALE = 0.72
 COARSE_WEIGHT = 0.35
-# Losing print is worse than leaving a mark, because nobody notices it.
-PRINT_BIAS = 0.0
 VOTING_DARKNESS_RANGE = (8, 40)
 MIN_UPRIGHT_MARGIN = 5
 PROBE_SIZE_PX = 384
@@ -52,7 +50,7 @@ class Model:
         coarse_ink_logits, turn_count = self.predict_coarsely(page)
         logits, _ = self._run_network(page, measure_styles(page, coarse_ink_logits), turn_count)
         ink_logits = cv2.addWeighted(
-            logits[0], 1 - COARSE_WEIGHT, coarse_ink_logits, COARSE_WEIGHT, -PRINT_BIAS
+            logits[0], 1 - COARSE_WEIGHT, coarse_ink_logits, COARSE_WEIGHT, 0
         )
         return Prediction(ink_logits, logits[1:])
 
@@ -67,13 +65,13 @@ class Model:
         return cv2.resize(logits[0], page.shape[1::-1]), turn_count
 
     def _choose_turn_count(self, page: Image, votes: Image) -> int:
-        """Try both ways up on a part of `page`, since `votes` often confuse the two."""
+        """Try each turn on a part of `page`, since `votes` tell only whether it is upright."""
         if measure_upright_margin(votes) >= MIN_UPRIGHT_MARGIN:
             return 0
         probe = crop_densest_text(page)
         styles = create_unknown_styles(probe)
         return max(
-            (1, 3) if votes.argmax() % 2 else (0, 2),
+            range(4),
             key=lambda count: measure_upright_margin(self._run_network(probe, styles, count)[1]),
         )
 
