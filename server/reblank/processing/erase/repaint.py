@@ -3,10 +3,14 @@
 import cv2
 import numpy as np
 
-from reblank.processing.erase.preprocessing import Image, find_dark_pixels, get_darkest_channel
+from reblank.processing.erase.preprocessing import (
+    WIDEST_STROKE_KERNEL,
+    Image,
+    find_dark_pixels,
+    get_darkest_channel,
+)
 
 GROWTH_KERNEL = np.ones((3, 3), np.uint8)
-FILL_KERNEL = np.ones((9, 9), np.uint8)
 # A predicted share of print below the first value is dropped; above the second it is kept whole.
 PRINT_SHARE_RANGE = (0.25, 0.62)
 # Darkness below the first value becomes white; above the second it is unchanged.
@@ -31,8 +35,8 @@ def restore_print(page: Image, mask: Image, print_share_logits: Image) -> Image:
     low, high = PRINT_SHARE_RANGE
     stroke_darkness = darkness * ((share - low) / (high - low)).clip(0, 1)
     # A pale fill is a small share of a dark stroke, so it is taken from the surroundings.
-    fill_darkness = 255 - cv2.morphologyEx(page, cv2.MORPH_CLOSE, FILL_KERNEL)[rows, columns]
-    fill_darkness = np.minimum(fill_darkness, darkness * share * 1.2)
+    fill = cv2.morphologyEx(page, cv2.MORPH_CLOSE, WIDEST_STROKE_KERNEL)[rows, columns]
+    fill_darkness = np.minimum(255 - fill, darkness * share * 1.2)
     restored = page.copy()
     restored[rows, columns] = 255 - np.maximum(stroke_darkness, fill_darkness)
     return restored
