@@ -8,8 +8,8 @@ import numpy as np
 import torch
 from torch import Tensor
 
-from reblank.processing.erase.model import MODEL_PATH, Model
-from reblank.processing.erase.preprocessing import encode_page
+from reblank.processing.erase.model import COARSE_SCALE, MODEL_PATH, Model
+from reblank.processing.erase.preprocessing import encode_page, resize_image
 from reblank.processing.erase.styles import measure_styles
 from training.synthesis.geometry import Array
 from training.synthesis.tile import Tile, create_tile
@@ -50,7 +50,8 @@ class Batch:
 
 def create_example(rng: Random, model: Model) -> Example:
     tile = create_tile(rng.getrandbits(63))
-    ink_logits, _ = model.predict_coarsely(tile.page)
+    small_page = resize_image(tile.page, COARSE_SCALE)
+    ink_logits = model.predict_coarsely(small_page, tile.page.shape[1::-1], turn_count=0)
     errors = ((ink_logits > 0) != (tile.is_ink > 0)) * tile.ink_weight.astype(np.float32)
     cell_errors = torch.nn.functional.avg_pool2d(torch.from_numpy(errors)[None], ERROR_CELL_SIZE_PX)
     # Squaring favours a wrong character over the wrong edge pixels of many right ones.

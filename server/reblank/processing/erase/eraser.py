@@ -58,9 +58,10 @@ def apply_prediction(
     restored = restore_print(working_page, mask, prediction.print_share_logits)
     is_border = find_borders(working_page)
     restored[is_border] = 255
-    ink_logits[is_border] = np.inf
     blank_page = whiten_paper(repaint_page(page, restored, mask | is_border))
-    return blank_page, find_spots(working_page, ink_logits, prediction.print_share_logits)
+    return blank_page, find_spots(
+        working_page, ink_logits, prediction.print_share_logits, is_border
+    )
 
 
 class Eraser:

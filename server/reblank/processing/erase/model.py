@@ -1,5 +1,6 @@
 """Runs the network on a page of any size and rotation."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from pathlib import Path
 
@@ -20,8 +21,10 @@ SIZE_MULTIPLE = 32
 COARSE_SCALE = 0.72
 COARSE_WEIGHT = 0.35
 VOTING_DARKNESS_RANGE = (8, 40)
-MIN_UPRIGHT_MARGIN = 5
+CERTAIN_UPRIGHT_MARGIN = 9
+MIN_TURN_ADVANTAGE = 2
 PROBE_SIZE_PX = 384
+ROTATION_CODES = {1: cv2.ROTATE_90_CLOCKWISE, 2: cv2.ROTATE_180, 3: cv2.ROTATE_90_COUNTERCLOCKWISE}
 
 
 @dataclass(frozen=True)
@@ -47,46 +50,51 @@ class Model:
 
     def predict(self, page: Image) -> Prediction:
         """Average a first pass and a second one that knows the page's pens and typefaces."""
-        coarse_ink_logits, turn_count = self.predict_coarsely(page)
+        small_page = resize_image(page, COARSE_SCALE)
+        turn_count = self._find_turn_count(small_page)
+        coarse_ink_logits = self.predict_coarsely(small_page, page.shape[1::-1], turn_count)
         logits, _ = self._run_network(page, measure_styles(page, coarse_ink_logits), turn_count)
         ink_logits = cv2.addWeighted(
             logits[0], 1 - COARSE_WEIGHT, coarse_ink_logits, COARSE_WEIGHT, 0
         )
         return Prediction(ink_logits, logits[1:])
 
-    def predict_coarsely(self, page: Image) -> tuple[Image, int]:
-        """Return the ink logits from a smaller copy, and the clockwise turns to upright."""
-        small_page = resize_image(page, COARSE_SCALE)
-        styles = create_unknown_styles(small_page)
-        logits, votes = self._run_network(small_page, styles, 0)
-        turn_count = self._choose_turn_count(small_page, votes)
-        if turn_count:
-            logits, _ = self._run_network(small_page, styles, turn_count)
-        return cv2.resize(logits[0], page.shape[1::-1]), turn_count
+    def predict_coarsely(self, small_page: Image, size: Sequence[int], turn_count: int) -> Image:
+        """Return the first pass's ink logits, enlarged to `size` (width and height)."""
+        logits, _ = self._run_network(small_page, create_unknown_styles(small_page), turn_count)
+        return cv2.resize(logits[0], size)
 
-    def _choose_turn_count(self, page: Image, votes: Image) -> int:
-        """Try each turn on a part of `page`, since `votes` tell only whether it is upright."""
-        if measure_upright_margin(votes) >= MIN_UPRIGHT_MARGIN:
-            return 0
+    def _find_turn_count(self, page: Image) -> int:
+        """Return the clockwise quarter turns that make `page` upright.
+
+        Each is tried on a part of `page`, since the network tells only whether text is upright.
+        """
         probe = crop_densest_text(page)
-        styles = create_unknown_styles(probe)
-        return max(
-            range(4),
-            key=lambda count: measure_upright_margin(self._run_network(probe, styles, count)[1]),
-        )
+        margins = []
+        for turn_count in range(4):
+            _, rotation_logits = self._run_network(probe, create_unknown_styles(probe), turn_count)
+            upright = pad_image(turn_image(probe, turn_count), 255)
+            margins.append(measure_upright_margin(rotation_logits, upright))
+            if margins[-1] >= CERTAIN_UPRIGHT_MARGIN:
+                break
+        return select_turn_count(margins)
 
     def _run_network(self, page: Image, styles: Image, turn_count: int) -> tuple[Image, Image]:
         """Run on `page` turned clockwise `turn_count` times.
 
-        Return the logits in the orientation of `page`, and the votes of `vote_on_rotation`.
+        Return the pixel logits in the orientation of `page`, and the turned page's rotation logits.
         """
-        upright = np.rot90(page, -turn_count)
+        upright = turn_image(page, turn_count)
         height, width = upright.shape[:2]
-        padded = pad_image(upright, 255)
-        encoded = encode_page(padded, pad_image(np.rot90(styles, -turn_count), 0))
+        encoded = encode_page(pad_image(upright, 255), pad_image(turn_image(styles, turn_count), 0))
         pixel_logits, rotation_logits = self._session.run(None, {"page": encoded[None]})
         logits = np.rot90(pixel_logits[0, :, :height, :width], turn_count, axes=(1, 2))
-        return logits, vote_on_rotation(rotation_logits[0], padded)
+        return logits, rotation_logits[0]
+
+
+def turn_image(image: Image, turn_count: int) -> Image:
+    """Turn `image` clockwise. OpenCV copies the pixels much faster than NumPy."""
+    return cv2.rotate(image, ROTATION_CODES[turn_count]) if turn_count else image
 
 
 def crop_densest_text(page: Image) -> Image:
@@ -105,13 +113,19 @@ def pad_image(image: Image, value: int) -> Image:
     return cv2.copyMakeBorder(image, 0, bottom, 0, right, cv2.BORDER_CONSTANT, value=[value] * 3)
 
 
-def vote_on_rotation(rotation_logits: Image, page: Image) -> Image:
-    """Return the mean logit of each counter-clockwise quarter turn, where `page` is not blank."""
+def measure_upright_margin(rotation_logits: Image, page: Image) -> float:
+    """Return by how much the mean logit of no turn beats the others, where `page` is not blank."""
     darkness = 255 - cv2.cvtColor(page, cv2.COLOR_BGR2GRAY)
     cells = cv2.resize(darkness, rotation_logits.shape[:0:-1], interpolation=cv2.INTER_AREA)
     weights = cells.clip(*VOTING_DARKNESS_RANGE) - VOTING_DARKNESS_RANGE[0]
-    return np.asarray((rotation_logits * weights).sum(axis=(1, 2)) / max(int(weights.sum()), 1))
-
-
-def measure_upright_margin(votes: Image) -> float:
+    votes = (rotation_logits * weights).sum(axis=(1, 2)) / max(int(weights.sum()), 1)
     return float(votes[0] - votes[1:].max())
+
+
+def select_turn_count(margins: list[float]) -> int:
+    """Return the index of the best margin, or 0 when no turn is clearly better than none.
+
+    A page of figures or pictures looks about equally upright at every turn.
+    """
+    best_count = int(np.argmax(margins))
+    return best_count if margins[best_count] - margins[0] >= MIN_TURN_ADVANTAGE else 0

@@ -21,6 +21,7 @@ CELL_SIZE_PX = 4
 CHARACTER_SIZE_CELLS = (5, 5)
 SPOT_SIZE_CELLS = (50, 30)
 MIN_CHARACTER_DOUBT = 22
+BORDER_MARGIN_KERNEL = np.ones((11, 11), np.uint8)
 
 
 @dataclass(frozen=True)
@@ -56,9 +57,14 @@ def measure_character_doubt(page: Image, ink_logits: Image, print_share_logits: 
     )
 
 
-def find_spots(page: Image, ink_logits: Image, print_share_logits: Image) -> list[Spot]:
+def find_spots(
+    page: Image, ink_logits: Image, print_share_logits: Image, is_border: Image
+) -> list[Spot]:
     """Return up to `MAX_SPOT_COUNT` rectangles around doubtful strokes, most doubtful first."""
     doubt = measure_character_doubt(page, ink_logits, print_share_logits)
+    # The edge of the paper, and its shadow, resemble a drawn line but are no part of a question.
+    border_cells = is_border[::CELL_SIZE_PX, ::CELL_SIZE_PX].astype(np.uint8)
+    doubt[cv2.dilate(border_cells, BORDER_MARGIN_KERNEL) > 0] = 0
     doubt[doubt < MIN_CHARACTER_DOUBT] = 0
     row_count, column_count = doubt.shape
     width, height = min(SPOT_SIZE_CELLS[0], column_count), min(SPOT_SIZE_CELLS[1], row_count)
