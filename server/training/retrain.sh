@@ -8,6 +8,6 @@ name=$(date +%Y%m%d-%H%M%S)
 
 [ -f training/var/assets/cursive_ink.pickle ] || $python -m training.prepare
 $python -m training.train "$name" --resume training/checkpoint.pt "$@"
-cp "training/var/runs/$name.pt" training/checkpoint.pt
+$python -m training.average "training/var/runs/$name"/*.pt
 $python -m training.export
 $python -m training.validate

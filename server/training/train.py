@@ -96,7 +96,7 @@ def update_network(
         worker_seconds += sum(result.cpu_seconds for result in batch_results)
         progress = (time.monotonic() - start_time) / (arguments.minutes * 60)
         if step % REPORT_INTERVAL == 0 or progress >= 1:
-            save_network(average.module, RUN_DIRECTORY / f"{arguments.name}.pt")
+            save_network(average.module, RUN_DIRECTORY / arguments.name / f"{step:06}.pt")
             core_minutes = (worker_seconds + time.process_time()) / 60
             means = torch.stack(losses).mean(0).numpy().round(4)
             print(
@@ -107,15 +107,15 @@ def update_network(
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("name", help="seeds the pages and names the output, var/runs/NAME.pt")
+    parser.add_argument("name", help="seeds the pages and names the output, var/runs/NAME/")
     parser.add_argument("--resume", type=Path, help="checkpoint to start from")
     parser.add_argument("--minutes", type=float, default=30)
     parser.add_argument("--learning-rates", type=float, nargs=2, default=(0.0012, 0.0))
     parser.add_argument("--processes", type=int, default=2)
-    parser.add_argument("--batch-size", type=int, default=6, help="crops in a worker's batch")
-    parser.add_argument("--crop-size", type=int, default=192, help="a multiple of 32")
+    parser.add_argument("--batch-size", type=int, default=4, help="crops in a worker's batch")
+    parser.add_argument("--crop-size", type=int, default=256, help="a multiple of 32")
     arguments = parser.parse_args()
-    RUN_DIRECTORY.mkdir(parents=True, exist_ok=True)
+    (RUN_DIRECTORY / arguments.name).mkdir(parents=True)
     os.environ.update(ALLOCATOR_SETTINGS, OMP_NUM_THREADS="1", OPENBLAS_NUM_THREADS="1")
     use_single_thread()
     network = load_network(arguments.resume) if arguments.resume else EraserNetwork()

@@ -28,7 +28,7 @@ class Conditions:
             text_size_px=rng.triangular(14.5, 31, 22.5),
             is_answered=rng.random() < 0.92,
             is_downscaled=rng.random() < 0.6,
-            is_defocused=rng.random() < 0.2,
+            is_defocused=rng.random() < 0.24,
             is_slanted=rng.random() < 0.3,
             has_show_through=rng.random() < 0.3,
         )
@@ -55,7 +55,7 @@ def create_warp(rng: Random, shape: tuple[int, int], is_slanted: bool) -> Array:
     moved += np.array([(rng.gauss(0, spread), rng.gauss(0, spread)) for _ in corners], np.float32)
     if is_slanted:  # A page seen from an angle is sheared and foreshortened.
         shear = np.array(
-            [[rng.gauss(1, 0.08), 0], [rng.gauss(0, 0.14), rng.gauss(0.97, 0.1)]], np.float32
+            [[rng.gauss(1, 0.08), 0], [rng.gauss(0, 0.18), rng.gauss(0.97, 0.12)]], np.float32
         )
         moved = (moved - moved.mean(axis=0)) @ shear + moved.mean(axis=0)
     grid = np.dstack(np.meshgrid(np.arange(width, dtype="f4"), np.arange(height, dtype="f4")))

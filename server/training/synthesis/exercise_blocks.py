@@ -69,6 +69,21 @@ def add_true_or_false(sheet: Sheet, area: Box) -> None:
         line.add_bracket_blank(rng.choice("✓✓××ABCD"), rng.uniform(1, 1.7))
 
 
+def add_numbered_questions(sheet: Sheet, area: Box) -> None:
+    """Add lines that open with a number in wide brackets, in a typeface like handwriting."""
+    rng = sheet.rng
+    font = choose_weighted(rng, fonts.KAI_FONTS)
+    latin_font = rng.choice((font, sheet.italic_font, *fonts.PINYIN_FONTS))
+    style = replace(sheet.style, chinese_font=font, latin_font=latin_font, tracking=0.1)
+    pattern = rng.choice(("（{}）", "( {} ) ", "（ {} ）"))
+    for number, line in enumerate(iterate_lines(sheet, area, style), rng.randint(1, 3)):
+        line.x += line.em * 2
+        line.add_text(pattern.format(number) + sheet.create_phrase(rng.randint(3, 7)))
+        rng.choice((line.add_punctuation, line.add_bracket_blank))()
+        if rng.random() < 0.5:
+            line.add_written_note()
+
+
 def add_shape_rows(sheet: Sheet, area: Box) -> None:
     """Add spaced rows of solid and hollow shapes, which pupils circle and write beside."""
     rng = sheet.rng
@@ -94,7 +109,8 @@ def add_underlined_passage(sheet: Sheet, area: Box) -> None:
             line.add_text(sheet.create_phrase(rng.randint(2, 6)))
             line.add_punctuation()
         if rng.random() < 0.7:
-            left, right = sorted(area.x + area.width * rng.random() for _ in range(2))
+            shares = (rng.choice((0, rng.random())), rng.random())
+            left, right = sorted(area.x + area.width * share for share in shares)
             marks.draw_underline(
                 writer, Box(left, line.baseline - line.em * 0.85, right - left, line.em)
             )

@@ -19,6 +19,7 @@ from training.synthesis.sparse_blocks import SCRATCH_MARKS
 from training.synthesis.text_blocks import add_brackets, add_prose
 
 FigureWeights = dict[Callable[[Sheet, Box], None], float]
+DIMENSION_UNITS = (" cm", " cm", "cm", " m", " dm", "厘米", "")
 
 
 def print_label(sheet: Sheet, point: Array) -> None:
@@ -32,7 +33,7 @@ def print_label(sheet: Sheet, point: Array) -> None:
     style = replace(sheet.style, latin_font=sheet.italic_font) if is_letter else sheet.style
     style = style.scale(rng.uniform(0.55, 1))
     if not is_letter and rng.random() < 0.3:
-        sheet.print_turned_text(label, point[0] - sheet.em, point[1] - 3 * sheet.em, style)
+        sheet.print_turned_text(label, point, style)
     else:
         sheet.print_text(label, point[0], point[1], style, is_centered=True)
 
@@ -42,6 +43,21 @@ def print_arrow(sheet: Sheet, start: Array, end: Array) -> None:
     side = direction[::-1] * (0.3, -0.3)
     sheet.print_line([start, end])
     sheet.print_fill([end, end - direction + side, end - direction - side], sheet.color)
+
+
+def print_dimension(sheet: Sheet, start: Array, end: Array) -> None:
+    """Print a length along a double arrow, beside the edge from `start` to `end`."""
+    rng = sheet.rng
+    direction = (end - start) / (np.linalg.norm(end - start) + 1)
+    normal = direction[::-1] * (-1, 1) * sheet.em
+    middle = (start + end) / 2 + normal * 0.4
+    for point in (start, end) if rng.random() < 0.7 else ():
+        sheet.print_line([point, point + normal * 0.6], width=1)
+        print_arrow(sheet, middle, point + normal * 0.4)
+    label = f"{rng.randint(1, rng.choice((9, 9, 40)))}{rng.choice(DIMENSION_UNITS)}"
+    style = replace(sheet.style, is_bold=rng.random() < 0.3).scale(rng.uniform(0.55, 0.9))
+    angle = np.degrees(np.arctan2(-direction[1], direction[0]))
+    sheet.print_turned_text(label, middle + normal * 0.55, style, 90 - (90 - angle) % 180)
 
 
 def mark_angle(sheet: Sheet, vertex: Array, first: Array, second: Array) -> None:
@@ -84,6 +100,8 @@ def print_polygon(sheet: Sheet, box: Box) -> None:
             mark_angle(sheet, vertex, vertices[index - 1], vertices[index + 1 - len(vertices)])
         if is_labelled:
             print_label(sheet, vertex + np.sign(vertex - box.center) * sheet.em * 0.4 + (0, 10))
+        elif rng.random() < 0.4:
+            print_dimension(sheet, vertices[index - 1], vertex)
         if rng.random() < 0.35:
             share = rng.random()
             foot = vertices[index - 1] * share + vertices[index - 2] * (1 - share)
@@ -104,16 +122,19 @@ def print_solid(sheet: Sheet, box: Box) -> None:
         sheet.print_line([front[0], *back[:3], front[2]])
         sheet.print_line([front[1], back[1]])
         sheet.print_line([back[0], back[3], back[2], back[3], front[3]], dash_length=7)
+        print_dimension(sheet, front[2], back[2])
+        print_dimension(sheet, back[2], back[1])
     print_label(sheet, box.map_points((0.35, 1 + sheet.em / box.height)))
 
 
 def print_cube_stack(sheet: Sheet, box: Box) -> None:
     """Print cubes in a corner, whose three edges stick out as loose lines."""
     rng = sheet.rng
-    size, width = box.height / rng.uniform(4, 5.5), rng.randint(1, 2)
+    size, width = box.height / rng.uniform(4.5, 6.5), rng.randint(1, 3)
     corner, depth = box.map_points((0.3, 0.75)), np.array([-0.4, 0.35]) * size
     for offset in ((0, -box.height * 0.75), (box.width * 0.7, 0), depth * rng.uniform(2.5, 4)):
-        sheet.print_line([corner, corner + offset], width=width)
+        color = mix_with_white(sheet.color, rng.uniform(0.55, 1))
+        sheet.print_line([corner, corner + offset], color, rng.randint(1, width))
     for column_index in range(rng.randint(1, 3)):
         for row_index in range(rng.randint(1, 3 - column_index)):
             x, y = corner + np.array([column_index, -row_index - 1]) * size
@@ -258,7 +279,7 @@ def fill_with_figures(sheet: Sheet, area: Box, weights: FigureWeights) -> None:
 def add_figures(sheet: Sheet, area: Box) -> None:
     weights: FigureWeights = {
         print_polygon: 4.5,
-        print_solid: 2,
+        print_solid: 2.6,
         print_cube_stack: 1.2,
         print_graph: 3,
         print_squares: 2,

@@ -72,7 +72,7 @@ def add_grid_drawings(sheet: Sheet, area: Box) -> None:
 
 def add_table(sheet: Sheet, area: Box) -> None:
     rng = sheet.rng
-    width, height = sheet.em * rng.uniform(2.2, 7), sheet.em * rng.uniform(1.3, 2.3)
+    width, height = sheet.em * rng.triangular(1.5, 7, 2), sheet.em * rng.uniform(1.2, 2.3)
     color = sheet.choose_line_color()
     header_fill = mix_with_white(sheet.accent_color, rng.choice((0, 0, 0.2, 0.35)))
     for row_index, y in enumerate(np.arange(area.y + 8, area.bottom - height, height)):
@@ -81,11 +81,12 @@ def add_table(sheet: Sheet, area: Box) -> None:
             if row_index == 0:
                 sheet.print_fill(cell.get_outline(), header_fill)
             sheet.print_line(cell.get_outline(), color)
-            if row_index == 0 or column_index == 0 or rng.random() < 0.3:
+            if row_index == 0 or column_index == 0 or rng.random() < 0.4:
                 content = rng.choice(
                     (
                         sheet.create_phrase(1),
                         text.create_number(rng),
+                        str(rng.randrange(100)),
                         rng.choice("甲乙丙一二三ABC□△○"),
                     )
                 )

@@ -164,6 +164,20 @@ class Line:
         self.add_text(closing + rng.choice(("", "", "。", "，", rng.choice(text.UNITS))))
         self.sheet.write_answer(answer, slot, scale)
 
+    def add_crowded_bracket_blank(self) -> None:
+        """Add brackets with a long answer that fills them, or runs over the closing one."""
+        rng, pupil = self.rng, self.sheet.pupil
+        opening, closing = choose_weighted(rng, BRACKET_WEIGHTS)
+        answer = rng.choice(
+            (text.create_chinese(rng, 2), f"{text.create_number(rng)}.{rng.randrange(1000)}")
+        )
+        self.add_text(opening)
+        x = self.x + self.em * rng.uniform(-0.4, 0.2)
+        box = pupil.write_text(answer, x, self.baseline + self.em * rng.gauss(0, 0.12))
+        self.sheet.answer_boxes.append(box)
+        self.reserve_slot(max(self.em, box.right - self.x + self.em * rng.uniform(-1.2, 0.3)))
+        self.add_text(closing + rng.choice(("", "。", "，", rng.choice(text.UNITS))))
+
     def add_underlined_blank(self) -> None:
         rng = self.rng
         answer = text.create_short_answer(rng, self.sheet.is_english)

@@ -43,13 +43,16 @@ def draw_frame(writer: Writer, box: Box) -> None:
 
 def draw_underline(writer: Writer, box: Box) -> None:
     rng = writer.rng
-    x = np.arange(box.x, box.right + writer.em * rng.uniform(0.5, rng.choice((4, 14))), 3)
+    x = np.arange(box.x, box.right + writer.em * rng.uniform(0.5, rng.choice((4, 14))), 3.0)
     y = box.bottom + writer.em * rng.uniform(-0.08, 0.25) + (x - box.x) * rng.gauss(0, 0.008)
     if rng.random() < 0.25:
         phases = np.cumsum([rng.uniform(0.6, 1.4) for _ in x]) * rng.uniform(12, 35) / writer.em
         y += np.sin(phases) * writer.em * rng.uniform(0.05, 0.13)
     if rng.random() < 0.4:  # The hook where the pen lands.
         y[0] += writer.em * rng.gauss(0, 0.15)
+        x[0] += writer.em * rng.uniform(0, 0.25)
+    if rng.random() < 0.3:  # The line starts in the margin.
+        x -= writer.em * rng.uniform(0, 1.2)
     writer.draw_freehand(np.stack([x, y], axis=1), rng.uniform(0.3, 1.1))
 
 
@@ -140,7 +143,7 @@ def draw_score(writer: Writer, box: Box) -> None:
 def write_correct_answer(writer: Writer, box: Box) -> None:
     rng = writer.rng
     x = rng.choice((box.x - writer.em * rng.uniform(2, 4), box.right + writer.em * rng.random()))
-    answer = rng.choice((rng.choice("①②③④⑤⑥ABCD"), text.create_short_answer(rng, False)))
+    answer = rng.choice((rng.choice("①①②③④⑤⑥ABCD"), text.create_short_answer(rng, False)))
     baseline = box.bottom + writer.em * rng.gauss(0, 0.5)
     writer.write_text(answer, x, baseline, scale=rng.uniform(0.9, 1.4))
 

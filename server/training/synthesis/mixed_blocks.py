@@ -17,7 +17,8 @@ def create_run(sheet: Sheet) -> str:
         f"({rng.choice((rng.randint(1, 9), *text.WRITTEN_UNITS))})": 1.2,
         text.create_number(rng) + rng.choice(text.WRITTEN_UNITS): 1.2,
         f"{rng.choice('ABCD')}.{text.create_number(rng)}": 0.3,
-        rng.choice("ABCCDxab()①②③④⑤⑥<>×"): 2,
+        rng.choice("ABCCDxab()<>×"): 1.6,
+        rng.choice("①①②③④⑤⑥"): 0.8,
         text.create_chinese(rng, rng.randint(1, 2)): 1 if sheet.is_english else 5,
         text.create_english(rng, 1): 5 if sheet.is_english else 0.4,
     }
@@ -53,6 +54,7 @@ def add_mixed_runs(sheet: Sheet, area: Box) -> None:
             if rng.random() < 0.5:
                 line.add_text(create_run(sheet), choose_run_style(sheet), rise)
             else:
-                writer = pen_owner.share_ink()
+                owner = sheet.marker if rng.random() < 0.1 else pen_owner
+                writer = owner.share_ink()
                 line.x = writer.write_text(create_run(sheet), line.x, line.baseline - rise).right
             line.reserve_slot(sheet.em * rng.uniform(0.1, max_gap))

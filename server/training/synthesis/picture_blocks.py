@@ -184,7 +184,7 @@ def print_branch(sheet: Sheet, start: Array, offset: Array, color: Color, depth:
 def add_painting(sheet: Sheet, area: Box) -> None:
     """Add a soft, pale illustration with a caption and notes written across it."""
     rng = sheet.rng
-    strength, is_grey = rng.uniform(0.25, 0.75), rng.random() < 0.2
+    strength, is_grey = rng.uniform(0.25, 0.95), rng.random() < 0.2
     for _ in range(rng.randint(4, 9)):
         size = area.height * rng.uniform(0.5, 1)
         subject = load_clip_art(sheet, Box(0, 0, size * 1.5, size))
@@ -210,4 +210,4 @@ def add_painting(sheet: Sheet, area: Box) -> None:
             )
         else:
             note = text.create_working_line(rng, sheet.is_english) + text.create_chinese(rng, 2)
-            rng.choice((sheet.marker, *sheet.writers)).write_text(note, x, baseline)
+            rng.choice((sheet.marker, sheet.marker, *sheet.writers)).write_text(note, x, baseline)

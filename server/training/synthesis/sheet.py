@@ -7,6 +7,7 @@ from random import Random
 import cv2
 import numpy as np
 from numpy.typing import ArrayLike
+from PIL import Image
 
 from training.synthesis import fonts, text
 from training.synthesis.geometry import (
@@ -162,10 +163,14 @@ class Sheet:
         self.text_boxes.append(box)
         return box
 
-    def print_turned_text(self, content: str, x: float, y: float, style: TextStyle) -> None:
-        """Print `content` reading upwards, as on the side of a figure."""
+    def print_turned_text(
+        self, content: str, center: Array, style: TextStyle, angle: float = 90
+    ) -> None:
+        """Print `content` around `center`, turned counter-clockwise by `angle` degrees."""
         coverage, _ = render_text(content, style)
-        self.print_coverage(np.rot90(coverage), x, y, style.color)
+        image = Image.fromarray(coverage).rotate(angle, Image.Resampling.BICUBIC, expand=True)
+        x, y = center[0] - image.width / 2, center[1] - image.height / 2
+        self.print_coverage(np.asarray(image), x, y, style.color)
 
     def print_line(
         self,
@@ -203,8 +208,9 @@ class Sheet:
             box = writer.write_text(
                 answer, slot.x, baseline, scale=scale, centered_width=slot.width
             )
-        if rng.random() < 0.06:
+        if rng.random() < 0.08:
             correction = text.create_short_answer(rng, self.is_english)[: len(answer)]
             writer = rng.choice(self.writers)
+            baseline += rng.choice((0, rng.gauss(0, 0.4 * self.em)))
             writer.write_text(correction, slot.x, baseline, scale=scale, centered_width=slot.width)
         self.answer_boxes.append(box)

@@ -5,7 +5,7 @@ from random import Random
 
 import numpy as np
 
-from training.synthesis.geometry import Glyph, interpolate_spline, warp_points
+from training.synthesis.geometry import Box, Glyph, interpolate_spline, warp_points
 
 # Each variant lists strokes separated by "|". A point is two digits, x then y, on a grid whose
 # rows run from 0 (top of a digit) to 9 (baseline). A repeated point makes a corner.
@@ -125,6 +125,9 @@ def create_template_glyph(rng: Random, character: str, variant_index: int) -> Gl
     if character in CIRCLED_DIGITS:
         digit = create_template_glyph(rng, CIRCLED_DIGITS[character], variant_index)
         circle = interpolate_spline(parse_template(rng.choice(CIRCLES))[0])
+        if rng.random() < 0.4:  # A neat ring, which only its slight wobble tells from print.
+            ring = Box(0, -1, 1, 1).get_ellipse(rng.random(), rng.uniform(0.95, 1.08))
+            circle = warp_points(rng, ring, rng.uniform(0.02, 0.04), 1.2)
         size = rng.uniform(1.2, 1.8)
         offset = np.array([size / 2 - 0.2, 0.4 - size / 2], np.float32)
         return [circle * size, *(stroke * 0.75 + offset for stroke in digit)]

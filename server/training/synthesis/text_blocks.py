@@ -64,7 +64,8 @@ def add_prose(sheet: Sheet, area: Box) -> None:
 
 
 def add_brackets(sheet: Sheet, area: Box) -> None:
-    fill_lines(sheet, area, PROSE_PARTS | {Line.add_bracket_blank: 7})
+    blanks = {Line.add_bracket_blank: 6, Line.add_crowded_bracket_blank: 2}
+    fill_lines(sheet, area, PROSE_PARTS | blanks)
 
 
 def add_answer_lines(sheet: Sheet, area: Box) -> None:
