@@ -62,7 +62,7 @@ class Model:
     def predict_coarsely(self, small_page: Image, size: Sequence[int], turn_count: int) -> Image:
         """Return the first pass's ink logits, enlarged to `size` (width and height)."""
         logits, _ = self._run_network(small_page, create_unknown_styles(small_page), turn_count)
-        return cv2.resize(logits[0], size)
+        return np.asarray(cv2.resize(logits[0], size))
 
     def _find_turn_count(self, page: Image) -> int:
         """Return the clockwise quarter turns that make `page` upright.

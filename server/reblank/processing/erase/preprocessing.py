@@ -44,6 +44,11 @@ def measure_stroke_darkness(page: Image) -> Image:
     return cv2.morphologyEx(get_darkest_channel(page), cv2.MORPH_BLACKHAT, WIDEST_STROKE_KERNEL)
 
 
+def find_stroke_pixels(page: Image) -> Image:
+    is_stroke: Image = measure_stroke_darkness(page) > MIN_STROKE_DARKNESS
+    return is_stroke
+
+
 def resize_image(image: Image, scale: float) -> Image:
     height, width = image.shape[:2]
     size = (max(1, round(width * scale)), max(1, round(height * scale)))

@@ -13,6 +13,8 @@ from reblank.processing.erase.preprocessing import (
 GROWTH_KERNEL = np.ones((3, 3), np.uint8)
 # A predicted share of print below the first value is dropped; above the second it is kept whole.
 PRINT_SHARE_RANGE = (0.25, 0.62)
+# A fill is at most this many times as dark as the predicted print, which excludes wide scribbles.
+MAX_FILL_GAIN = 1.2
 # Darkness below the first value becomes white; above the second it is unchanged.
 PAPER_DARKNESS_RANGE = (20, 38)
 # Rough paper, whose median is darker than white, raises that range by at most this much.
@@ -32,13 +34,15 @@ def restore_print(page: Image, mask: Image, print_share_logits: Image) -> Image:
     rows, columns = np.nonzero(mask)
     darkness = 255 - page[rows, columns].astype(np.float32)
     share = 1 / (1 + np.exp(-print_share_logits[:, rows, columns].T.clip(-20, 20)))
-    low, high = PRINT_SHARE_RANGE
-    stroke_darkness = darkness * ((share - low) / (high - low)).clip(0, 1)
-    # A pale fill is a small share of a dark stroke, so it is taken from the surroundings.
+    print_darkness = darkness * share
+    # A fill or picture is taken from the surroundings. Only the rest can be a printed stroke.
     fill = cv2.morphologyEx(page, cv2.MORPH_CLOSE, WIDEST_STROKE_KERNEL)[rows, columns]
-    fill_darkness = np.minimum(255 - fill, darkness * share * 1.2)
+    fill_darkness = np.minimum(255 - fill, print_darkness * MAX_FILL_GAIN)
+    stroke_darkness = (darkness - fill_darkness).clip(min=1)
+    stroke_share = (print_darkness - fill_darkness) / stroke_darkness
+    retained_darkness = stroke_darkness * np.interp(stroke_share, PRINT_SHARE_RANGE, (0, 1))
     restored = page.copy()
-    restored[rows, columns] = 255 - np.maximum(stroke_darkness, fill_darkness)
+    restored[rows, columns] = (255 - fill_darkness - retained_darkness).clip(0, 255)
     return restored
 
 

@@ -3,11 +3,11 @@
 import cv2
 import numpy as np
 
-from reblank.processing.erase.preprocessing import Image, find_dark_pixels
+from reblank.processing.erase.preprocessing import Image, find_stroke_pixels
 
 MAX_LOGIT = 4.0
 STROKE_EVIDENCE_RANGE = (-1.0, 1.0)
-# A larger component, such as a picture or a table, says less about the ink that crosses it.
+# A larger component, such as a drawing or a table, says less about the ink that crosses it.
 MAX_STROKE_PIXEL_COUNT = 600
 NEIGHBOR_WEIGHT = 0.4
 NEIGHBOR_CELL_PX = 4
@@ -50,10 +50,12 @@ def measure_color_evidence(page: Image, indices: Image, logits: Image) -> Image:
     return np.asarray(evidence.clip(-MAX_COLOR_EVIDENCE, MAX_COLOR_EVIDENCE) * is_vivid)
 
 
-def measure_neighbor_evidence(is_dark: Image, indices: Image, logits: Image) -> Image:
-    """Return the mean logit of the dark pixels around each one, since characters come in runs."""
-    rows, columns = (values // NEIGHBOR_CELL_PX for values in np.divmod(indices, is_dark.shape[1]))
-    shape = tuple(length // NEIGHBOR_CELL_PX + 1 for length in is_dark.shape)
+def measure_neighbor_evidence(is_stroke: Image, indices: Image, logits: Image) -> Image:
+    """Return the mean logit of the stroke pixels around each one, since characters come in runs."""
+    rows, columns = (
+        values // NEIGHBOR_CELL_PX for values in np.divmod(indices, is_stroke.shape[1])
+    )
+    shape = tuple(length // NEIGHBOR_CELL_PX + 1 for length in is_stroke.shape)
     cells = rows * shape[1] + columns
 
     def spread(values: Image) -> Image:
@@ -66,12 +68,12 @@ def measure_neighbor_evidence(is_dark: Image, indices: Image, logits: Image) -> 
     return np.asarray(spread(logits.clip(-MAX_LOGIT, MAX_LOGIT)) / spread(np.ones_like(logits)))
 
 
-def measure_stroke_evidence(is_dark: Image, indices: Image, logits: Image) -> Image:
+def measure_stroke_evidence(is_stroke: Image, indices: Image, logits: Image) -> Image:
     """Return the mean logit of each pixel's connected stroke, so that it stays or goes whole.
 
     Confident pixels outweigh this evidence, which keeps print that an answer touches.
     """
-    labels: Image = cv2.connectedComponents(is_dark.view(np.uint8))[1].ravel()[indices]
+    labels: Image = cv2.connectedComponents(is_stroke.view(np.uint8))[1].ravel()[indices]
     pixel_counts = np.maximum(np.bincount(labels), 1)
     means = np.bincount(labels, logits.clip(-MAX_LOGIT, MAX_LOGIT)) / pixel_counts
     weights = np.minimum(MAX_STROKE_PIXEL_COUNT / pixel_counts, 1)
@@ -80,12 +82,12 @@ def measure_stroke_evidence(is_dark: Image, indices: Image, logits: Image) -> Im
 
 def refine_ink_logits(page: Image, ink_logits: Image) -> Image:
     """Return logits whose sign decides each pixel of `page`."""
-    is_dark = find_dark_pixels(page)
-    indices = np.flatnonzero(is_dark)
+    is_stroke = find_stroke_pixels(page)
+    indices = np.flatnonzero(is_stroke)
     logits = ink_logits.ravel()[indices]
     logits += COLOR_WEIGHT * measure_color_evidence(page, indices, logits)
-    logits += NEIGHBOR_WEIGHT * measure_neighbor_evidence(is_dark, indices, logits)
+    logits += NEIGHBOR_WEIGHT * measure_neighbor_evidence(is_stroke, indices, logits)
 
     refined = ink_logits.copy()
-    refined.ravel()[indices] = logits + measure_stroke_evidence(is_dark, indices, logits)
+    refined.ravel()[indices] = logits + measure_stroke_evidence(is_stroke, indices, logits)
     return refined

@@ -6,7 +6,7 @@ One page has few pens and typefaces, so their colour and thickness identify a do
 import cv2
 import numpy as np
 
-from reblank.processing.erase.preprocessing import Image, find_dark_pixels, get_darkest_channel
+from reblank.processing.erase.preprocessing import Image, find_stroke_pixels, get_darkest_channel
 
 STYLE_CHANNEL_COUNT = 2
 CONFIDENT_LOGIT = 1.5
@@ -43,8 +43,8 @@ def classify_styles(page: Image, indices: Image) -> Image:
 
 
 def measure_styles(page: Image, ink_logits: Image) -> Image:
-    """Return how common each dark pixel's style is in handwriting and in print, from 0 to 255."""
-    indices = np.flatnonzero(find_dark_pixels(page))
+    """Return how common each stroke pixel's style is in handwriting and in print, from 0 to 255."""
+    indices = np.flatnonzero(find_stroke_pixels(page))
     bins, logits = classify_styles(page, indices), ink_logits.ravel()[indices]
     styles = np.zeros((ink_logits.size, STYLE_CHANNEL_COUNT), np.uint8)
     for channel, is_member in enumerate((logits > CONFIDENT_LOGIT, logits < -CONFIDENT_LOGIT)):

@@ -25,6 +25,10 @@ def test_stroke_on_a_fill_takes_the_tone_of_the_fill() -> None:
     assert restore_stroke(background=215, share_logit=-1.5).tolist() == [215, 215, 215]
 
 
+def test_stroke_on_a_dark_fill_is_not_taken_for_print() -> None:
+    assert restore_stroke(background=128, share_logit=0).tolist() == [128, 128, 128]
+
+
 def test_mask_grows_onto_paper_but_not_onto_print() -> None:
     page = np.full((1, 5, 3), 255, np.uint8)
     page[0, 2:4] = 0

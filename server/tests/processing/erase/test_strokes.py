@@ -25,11 +25,11 @@ def test_confident_print_that_an_answer_touches_is_kept():
     assert refine_stroke_end(stroke_logit=5, end_logit=-4) < 0
 
 
-def test_picture_pulls_less_than_a_character():
-    on_character = refine_stroke_end(stroke_logit=-5, end_logit=2, stroke_shape=(20, 20))
-    on_picture = refine_stroke_end(stroke_logit=-5, end_logit=2, stroke_shape=(200, 200))
+def test_long_line_pulls_less_than_a_character():
+    on_character = refine_stroke_end(stroke_logit=-5, end_logit=2, stroke_shape=(6, 60))
+    on_line = refine_stroke_end(stroke_logit=-5, end_logit=2, stroke_shape=(6, 290))
 
-    assert on_picture > on_character
+    assert on_line > on_character + 0.5
 
 
 def refine_red_stroke(logit):
@@ -47,3 +47,11 @@ def test_doubtful_stroke_in_a_color_that_print_lacks_is_erased():
 
 def test_confident_red_print_is_kept():
     assert refine_red_stroke(logit=-6) < 0
+
+
+def test_fill_does_not_outvote_the_stroke_on_it():
+    page = np.full((400, 400, 3), 170, np.uint8)
+    logits = np.full((400, 400), -8, np.float32)
+    page[100:102, 100:140], logits[100:102, 100:140] = 0, 1
+
+    assert refine_ink_logits(page, logits)[100, 120] > 0
