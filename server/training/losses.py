@@ -10,7 +10,7 @@ from training.network import EraserNetwork
 # Handwriting, print share, coarse handwriting and rotation.
 LOSS_WEIGHTS = torch.tensor([1.0, 1.5, 0.04, 0.015])
 # The mean of `Batch.ink_weight`, which makes a loss of ln 2 mean "no better than chance".
-MEAN_PIXEL_WEIGHT = 0.07
+MEAN_PIXEL_WEIGHT = 0.06
 
 
 def compute_entropy(logits: Tensor, target: Tensor, weight: Tensor) -> Tensor:

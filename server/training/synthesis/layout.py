@@ -35,7 +35,7 @@ BLOCKS = {
     "drawn_diagrams": (text_blocks.add_photographed_diagram, 0.6),
     "typeset_exam": (text_blocks.add_typeset_exam, 1.6),
     "headings": (text_blocks.add_heading, 0.9),
-    "tinted_fills": (text_blocks.add_tinted_panel, 0.7),
+    "tinted_fills": (text_blocks.add_tinted_panel, 1.8),
     "pinyin": (exercise_blocks.add_pinyin_choices, 1.3),
     "reading_passage": (exercise_blocks.add_reading_passage, 1.0),
     "corrections": (exercise_blocks.add_corrections, 2.0),
@@ -51,7 +51,7 @@ BLOCKS = {
     "scattered": (sparse_blocks.add_scattered_items, 3.0),
     "figures": (figure_blocks.add_figures, 3.0),
     "line_art": (picture_blocks.add_line_art, 1.7),
-    "pictures": (picture_blocks.add_pictures, 0.6),
+    "pictures": (picture_blocks.add_pictures, 0.8),
     "tables": (grid_blocks.add_table, 1.0),
     "writing_grids": (grid_blocks.add_writing_grid, 0.9),
 }

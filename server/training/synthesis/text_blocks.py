@@ -268,8 +268,8 @@ def add_heading(sheet: Sheet, area: Box) -> None:
 def add_tinted_panel(sheet: Sheet, area: Box) -> None:
     rng = sheet.rng
     color = rng.choice((sheet.accent_color, (0, 0, 0), (0, 210, 255)))
-    panel = area._replace(width=area.width * rng.uniform(0.5, 1))
+    panel = area._replace(width=area.width * rng.uniform(0.3, 1))
     sheet.print_fill(panel.get_outline(), mix_with_white(color, rng.uniform(0.1, 0.42)))
     if rng.random() < 0.5:
         sheet.print_line(panel.get_outline(), color, rng.randint(1, 3), rng.choice((0, 0, 10)))
-    rng.choice((add_brackets, add_working, add_sums, add_prose))(sheet, area.grow(-8))
+    rng.choice((add_brackets, add_working, add_working, add_sums, add_prose))(sheet, area.grow(-8))
