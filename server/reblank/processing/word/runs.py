@@ -15,6 +15,9 @@ MAX_TAB_COUNT = 30
 NUMBER_PATTERN = re.compile(r"^[)）]?\s?\d{1,2}[.．]?$")
 # Full-width punctuation leaves about half of its own width empty.
 PUNCTUATION_SPACE_IN_EMS = 0.55
+# A word of five or more letters, with at least two on each side of its only hyphen. In anything
+# else, such as "ab-ac" or "y=sinx-cosx", the hyphen may be a minus sign.
+DIVIDED_WORD_PATTERN = re.compile(r"\W?(?=[A-Za-z-]{6})[A-Za-z][a-z]+-[a-z]{2,}\W*")
 
 Run = TextRun | PictureRun
 
@@ -59,8 +62,10 @@ def _join_words(previous: Run, following: Run) -> str:
     """Return the text between two lines, and remove the hyphen of a divided word."""
     if not (isinstance(previous, TextRun) and isinstance(following, TextRun)):
         return ""
-    if previous.text[-2:-1].islower() and previous.text[-1] == "-" and following.text[0].islower():
-        previous.text = previous.text[:-1]
+    if previous.text.endswith("-") and not previous.text.endswith(" -"):
+        word = previous.text.rpartition(" ")[2] + following.text.partition(" ")[0]
+        if DIVIDED_WORD_PATTERN.fullmatch(word):
+            previous.text = previous.text[:-1]
         return ""
     if previous.text[-1] in "(（" or following.text[0] in ")）":
         return NO_BREAK_SPACE * 6

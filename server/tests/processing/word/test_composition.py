@@ -1,6 +1,7 @@
 """Layout decisions, tested on elements with known positions and without OCR."""
 
 import numpy as np
+import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
@@ -74,6 +75,23 @@ def test_hyphenated_word_is_rejoined() -> None:
     assert list_texts(compose(first, second)) == [
         "Let the set contain only three positive integers."
     ]
+
+
+@pytest.mark.parametrize(
+    ("first_line", "second_line"),
+    [
+        ("Find the value of the expression 2a-", "b when a is 3."),
+        ("Factorise the following expression: ab-", "ac."),
+        ("求下列函数在区间上的最大值y=sinx-", "cosx。"),
+        ("The prize went to a twelve-year-", "old girl."),
+        ("The school was closed because of COVID-", "19 that year."),
+    ],
+)
+def test_minus_sign_or_compound_hyphen_at_a_line_break_is_kept(
+    first_line: str, second_line: str
+) -> None:
+    layout = compose(create_fragment(first_line, 100, 400), create_fragment(second_line, 100, 450))
+    assert list_texts(layout) == [first_line + second_line]
 
 
 def test_question_number_starts_a_paragraph() -> None:
