@@ -5,7 +5,7 @@ from uuid import UUID
 
 import jwt
 from cryptography import x509
-from pydantic import AwareDatetime, BaseModel, Field, FilePath, HttpUrl
+from pydantic import AwareDatetime, BaseModel, Field, FilePath, HttpUrl, field_validator
 
 from reblank.account.models import VipPlan
 from reblank.billing.apple_signatures import verify_signed_data
@@ -38,6 +38,12 @@ class Transaction(StoreModel):
     revocation_date: AwareDatetime | None = None
     offer_discount_type: str | None = None
     app_account_token: UUID | None = None
+
+    @field_validator("app_account_token", mode="before")
+    @classmethod
+    def ignore_empty_token(cls, value: object) -> object:
+        """Apple documents an empty string for a purchase that names no account."""
+        return None if value == "" else value
 
 
 class RenewalInfo(StoreModel):

@@ -79,6 +79,16 @@ def test_receipt_replayed_after_a_refund_grants_nothing(
     assert get_remaining_days(user_client) == -2
 
 
+def test_purchase_with_an_empty_account_token_is_granted_to_its_claimant(
+    app_store: FakeAppStore, user_client: FlaskClient
+) -> None:
+    receipt = app_store.set_subscription(account_id=None, appAccountToken="")
+
+    submit_receipt(user_client, "apple", receipt)
+
+    assert get_remaining_days(user_client) == 30
+
+
 def test_sandbox_purchase_is_checked_with_the_sandbox(
     app_store: FakeAppStore, user_client: FlaskClient, user_id: UUID
 ) -> None:
