@@ -3,6 +3,7 @@
 import re
 from collections.abc import Iterator, Mapping
 from datetime import datetime
+from functools import partial
 from threading import Lock
 from uuid import UUID
 
@@ -12,7 +13,12 @@ from google.oauth2.service_account import Credentials
 from pydantic import AwareDatetime, BaseModel, Field, FilePath, HttpUrl
 
 from reblank.account.models import VipPlan
-from reblank.billing.store_api import StoreModel, call_store_api, parse_store_response
+from reblank.billing.store_api import (
+    TIMEOUT_SECONDS,
+    StoreModel,
+    call_store_api,
+    parse_store_response,
+)
 from reblank.billing.verifier import (
     PRODUCT_IDS_BY_PLAN,
     InvalidReceiptError,
@@ -132,7 +138,7 @@ class PlayStoreVerifier:
         with self._credentials_lock:
             if not self._credentials.valid:
                 try:
-                    self._credentials.refresh(Request())
+                    self._credentials.refresh(partial(Request(), timeout=TIMEOUT_SECONDS))
                 except GoogleAuthError as error:
                     message = f"The OAuth token request failed with {type(error).__name__}."
                     raise StoreUnavailableError(message) from error

@@ -2,6 +2,7 @@
 
 import json
 import re
+import time
 from datetime import timedelta
 from pathlib import Path
 from threading import Thread
@@ -104,6 +105,7 @@ class FakePlayStore(FakeStore):
         self.purchases: dict[str, dict[str, Any]] = {}
         self.voided_tokens: list[str] = []
         self.refuses_acknowledgement = False
+        self.token_delay_seconds = 0.0
         service_account = {
             "client_email": "billing@example.com",
             "private_key": encode_private_key(SERVICE_ACCOUNT_KEY),
@@ -141,6 +143,7 @@ class FakePlayStore(FakeStore):
 
     def create_response(self, request: Request) -> dict[str, Any] | int:
         if request.path == "/token":
+            time.sleep(self.token_delay_seconds)
             return self._create_access_token(request.form["assertion"])
         if request.headers["Authorization"] != "Bearer access-token":
             return 401

@@ -81,6 +81,15 @@ def test_failed_acknowledgement_keeps_the_grant_and_asks_for_a_retry(
     assert get_remaining_days(user_client) == 30
 
 
+def test_slow_oauth_token_request_times_out(
+    play_store: FakePlayStore, user_client: FlaskClient, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    monkeypatch.setattr("reblank.billing.play_store.TIMEOUT_SECONDS", 0.05)
+    play_store.token_delay_seconds = 1
+
+    assert get_error(submit_receipt(user_client, "google", "token")) == (502, "store_unavailable")
+
+
 def test_pending_payment_is_refused(
     play_store: FakePlayStore, user_client: FlaskClient, user_id: UUID
 ) -> None:
