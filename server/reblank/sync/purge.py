@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete, func, select, update
+from sqlalchemy import ARRAY, ColumnElement, Uuid, and_, any_, delete, func, literal, select, update
 from sqlalchemy.orm import Session
 
 from reblank.account.models import User
@@ -27,9 +27,14 @@ def purge_deleted_rows(services: Services) -> None:
             if lock_user(session, user_id):
                 parent_ids = purge_records(session, user_id, is_expired)
                 while parent_ids:
-                    is_child = SyncRecord.parent_id.in_(parent_ids)
-                    parent_ids = purge_records(session, user_id, is_child)
+                    parent_ids = purge_children(session, user_id, parent_ids)
             session.commit()
+
+
+def purge_children(session: Session, user_id: UUID, parent_ids: list[UUID]) -> list[UUID]:
+    # One array parameter, because PostgreSQL accepts at most 65,535 parameters in a statement.
+    is_child = SyncRecord.parent_id == any_(literal(parent_ids, ARRAY(Uuid)))
+    return purge_records(session, user_id, is_child)
 
 
 def purge_records(session: Session, user_id: UUID, condition: ColumnElement[bool]) -> list[UUID]:

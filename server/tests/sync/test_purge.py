@@ -1,9 +1,13 @@
 from unittest.mock import Mock
+from uuid import UUID, uuid4
 
 import pytest
 from flask.testing import FlaskClient
+from sqlalchemy.orm import Session
 
 from reblank.services import Services
+from reblank.sync.purge import purge_children
+from tests.clients import get_user_id
 from tests.sync.helpers import (
     EARLIER,
     IMAGE_HASH,
@@ -92,6 +96,18 @@ def test_paper_is_purged_with_its_descendants_but_not_its_mistakes(
 
     purged_tables = sorted(row["table"] for row in pull_page(user_client)["purged"])
     assert purged_tables == ["layouts", "pages", "papers", "touchUps"]
+
+
+def test_parent_count_can_exceed_the_parameter_limit_of_postgresql(
+    session: Session, user_client: FlaskClient
+) -> None:
+    attempt = create_row("attempts")
+    push_rows(user_client, attempts=[attempt])
+    parent_ids = [UUID(attempt["mistakeId"]), *(uuid4() for _ in range(2**16))]
+
+    purged_ids = purge_children(session, get_user_id(user_client), parent_ids)
+
+    assert purged_ids == [UUID(attempt["id"])]
 
 
 def test_new_child_of_a_purged_row_is_refused(services: Services, user_client: FlaskClient) -> None:
