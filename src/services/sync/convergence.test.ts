@@ -33,7 +33,7 @@ const randomIntegers = fc.sample(fc.noBias(fc.nat()), {
 const deletedPaperIds = new Set<string>();
 const createdPaperIds = new Set<string>();
 
-function pick<Item>(items: readonly Item[]): Item | undefined {
+function pickRandomItem<Item>(items: readonly Item[]): Item | undefined {
   return items[randomIntegers.pop()! % items.length];
 }
 
@@ -52,7 +52,7 @@ function withRow(
       .from(table)
       .where(eq(table.deleted, false))
       .orderBy(sql`rowid`);
-    const row = pick(rows);
+    const row = pickRandomItem(rows);
     if (row) await operate(device, row.id);
   };
 }
@@ -64,23 +64,23 @@ const dropResponse: Interceptor = async (route, send) => {
 
 /** Loses one request in eight, and one response in eight. */
 const sendUnreliably: Interceptor = (route, send) => {
-  const outcome = pick([0, 1, 2, 3, 4, 5, 6, 7]);
+  const outcome = pickRandomItem([0, 1, 2, 3, 4, 5, 6, 7]);
   if (outcome === 0) return dropRequest(route, send);
   return outcome === 1 ? dropResponse(route, send) : send();
 };
 
 const OPERATIONS: Operation[] = [
   (device) => device.sync(sendUnreliably),
-  (device) => addFolder(device, pick(NAMES)!),
-  (device) => addTag(device, pick(NAMES)!),
-  async (device) => createdPaperIds.add((await addPaper(device, pick(NAMES)!)).paperId),
+  (device) => addFolder(device, pickRandomItem(NAMES)!),
+  (device) => addTag(device, pickRandomItem(NAMES)!),
+  async (device) => createdPaperIds.add((await addPaper(device, pickRandomItem(NAMES)!)).paperId),
   withRow('folders', async (device, folderId) =>
-    createdPaperIds.add((await addPaper(device, pick(NAMES)!, { folderId })).paperId),
+    createdPaperIds.add((await addPaper(device, pickRandomItem(NAMES)!, { folderId })).paperId),
   ),
   withRow('folders', (device, id) => deleteFolder(device.workspace, id)),
-  withRow('papers', (device, id) => renamePaper(device, id, pick(NAMES)!)),
+  withRow('papers', (device, id) => renamePaper(device, id, pickRandomItem(NAMES)!)),
   withRow('papers', async (device, id) => {
-    const folderId = pick(await listLiveRows(device, 'folders'))?.id ?? null;
+    const folderId = pickRandomItem(await listLiveRows(device, 'folders'))?.id ?? null;
     await movePapers(device.workspace, { paperIds: [id], folderId });
   }),
   withRow('papers', (device, id) => {
@@ -94,7 +94,7 @@ const OPERATIONS: Operation[] = [
   withRow('tags', (device, id) => addMistake(device, [id])),
   withRow('mistakes', addAttempt),
   withRow('mistakes', (device, id) =>
-    device.write((transaction) => updateMistake(transaction, id, { note: pick(NAMES) })),
+    device.write((transaction) => updateMistake(transaction, id, { note: pickRandomItem(NAMES) })),
   ),
   withRow('mistakes', (device, id) =>
     device.write((transaction) => deleteMistakes(transaction, [id])),
@@ -104,7 +104,7 @@ const OPERATIONS: Operation[] = [
 test('1,000 random operations with dropped connections converge, and lose no paper', async () => {
   const [phone, tablet] = await Device.openPair(server);
   for (let index = 0; index < OPERATION_COUNT; index += 1) {
-    await pick(OPERATIONS)!(pick([phone, tablet])!);
+    await pickRandomItem(OPERATIONS)!(pickRandomItem([phone, tablet])!);
   }
   await syncInOrder(phone, tablet, phone, tablet);
 

@@ -50,54 +50,56 @@ async function createPaper(layouts: (LayoutDocument | null)[], mode: PaperMode =
       );
     });
   }
-  async function convert(choice: HandwritingChoice) {
+  async function convertPaper(choice: HandwritingChoice) {
     await convertPages(workspace, { pages: await listPages(workspace, paperId), mode, choice });
     await waitForStatuses('processing');
     return (await listWordPages(workspace, paperId))[0]!;
   }
-  async function retake() {
+  async function retakePage() {
     const image = createTestImage([], 'gray');
     const images = await storeSeedPage({ workspace }, { original: image, processed: image });
     await workspace.database.write((transaction) => replacePageImages(transaction, pageId, images));
   }
-  const build = (signal = new AbortController().signal) =>
+  const buildDocx = (signal = new AbortController().signal) =>
     buildPaperDocx(workspace, paperId, { signal, onProgress() {} });
   const readTexts = async () => listTexts(await findLayout(workspace, pageId));
-  return { workspace, pageId, waitForStatuses, convert, retake, build, readTexts };
+  return { workspace, pageId, waitForStatuses, convertPaper, retakePage, buildDocx, readTexts };
 }
 
 test('a finished job stores the layout on its page', async () => {
-  const { convert, waitForStatuses, readTexts } = await createPaper([null]);
-  await convert('keep');
+  const { convertPaper, waitForStatuses, readTexts } = await createPaper([null]);
+  await convertPaper('keep');
   server.finishJobs();
   await waitForStatuses('done');
   expect(await readTexts()).toEqual(['Recognised text']);
 });
 
 test('erasing first asks the server to erase a page that has no blank', async () => {
-  const { job } = await (await createPaper([null])).convert('erase');
+  const { job } = await (await createPaper([null])).convertPaper('erase');
   expect(job?.kind).toBe('eraseAndOcrWord');
 });
 
 test('erasing first reads the existing blank of an erased page', async () => {
-  const { job, page } = await (await createPaper([null], 'erase')).convert('erase');
+  const { job, page } = await (await createPaper([null], 'erase')).convertPaper('erase');
   expect(job).toMatchObject({ kind: 'ocrWord', imageHash: page.processedHash });
 });
 
 test('keeping the handwriting reads the original of an erased page', async () => {
-  const { job, page } = await (await createPaper([null], 'erase')).convert('keep');
+  const { job, page } = await (await createPaper([null], 'erase')).convertPaper('keep');
   expect(job).toMatchObject({ kind: 'ocrWord', imageHash: page.originalHash });
 });
 
 test('a retaken page loses the layout of its previous photo', async () => {
-  const { retake, readTexts } = await createPaper([LAYOUT]);
-  await retake();
+  const { retakePage, readTexts } = await createPaper([LAYOUT]);
+  await retakePage();
   expect(await readTexts()).toEqual([]);
 });
 
 test('a failed second conversion can be cancelled to keep the first', async () => {
-  const { workspace, pageId, convert, waitForStatuses, readTexts } = await createPaper([LAYOUT]);
-  await convert('keep');
+  const { workspace, pageId, convertPaper, waitForStatuses, readTexts } = await createPaper([
+    LAYOUT,
+  ]);
+  await convertPaper('keep');
   server.endJobs({ state: 'failed', errorCode: 'timeout' });
   await waitForStatuses('failed');
   await cancelConversion(workspace, pageId);
@@ -119,8 +121,8 @@ test('an edit that makes the layout too large to sync is refused', async () => {
 });
 
 test('an export converts the missing pages and keeps the page order', async () => {
-  const { build, waitForStatuses } = await createPaper([null, LAYOUT]);
-  const docx = build();
+  const { buildDocx, waitForStatuses } = await createPaper([null, LAYOUT]);
+  const docx = buildDocx();
   await waitForStatuses('processing', 'done');
   server.finishJobs();
   await waitForStatuses('done', 'done');
@@ -129,8 +131,8 @@ test('an export converts the missing pages and keeps the page order', async () =
 });
 
 test('an export leaves out a page without text', async () => {
-  const { build, waitForStatuses } = await createPaper([null, LAYOUT]);
-  const docx = build();
+  const { buildDocx, waitForStatuses } = await createPaper([null, LAYOUT]);
+  const docx = buildDocx();
   await waitForStatuses('processing', 'done');
   server.endJobs({ state: 'failed', errorCode: 'no_text' });
   await waitForStatuses('noText', 'done');
@@ -141,29 +143,31 @@ test('an export leaves out a page without text', async () => {
 test('an export names the page whose conversion failed', async () => {
   jest.spyOn(console, 'warn').mockImplementation();
   server.refuseNextSubmission(500, 'internal_error');
-  const { build } = await createPaper([LAYOUT, null]);
-  await expect(build()).rejects.toEqual(new WordExportError(2));
+  const { buildDocx } = await createPaper([LAYOUT, null]);
+  await expect(buildDocx()).rejects.toEqual(new WordExportError(2));
 });
 
 test('an export does not wait for a conversion while offline', async () => {
   server.isReachable = false;
-  await expect((await createPaper([null])).build()).rejects.toBeInstanceOf(NetworkError);
+  await expect((await createPaper([null])).buildDocx()).rejects.toBeInstanceOf(NetworkError);
 });
 
 test('an export does not wait for a conversion with an expired session', async () => {
   server.refuseNextSubmission(401, 'unauthorized');
-  await expect((await createPaper([null])).build()).rejects.toMatchObject({
+  await expect((await createPaper([null])).buildDocx()).rejects.toMatchObject({
     reason: 'unauthorized',
   });
 });
 
 test('an export does not wait for the hourly limit of pages to end', async () => {
   server.refuseNextSubmission(429, 'rate_limited', 3000);
-  await expect((await createPaper([null])).build()).rejects.toMatchObject({
+  await expect((await createPaper([null])).buildDocx()).rejects.toMatchObject({
     reason: 'rateLimited',
   });
 });
 
 test('a cancelled export stops waiting', async () => {
-  await expect((await createPaper([null])).build(AbortSignal.abort())).rejects.toThrow('cancelled');
+  await expect((await createPaper([null])).buildDocx(AbortSignal.abort())).rejects.toThrow(
+    'cancelled',
+  );
 });
