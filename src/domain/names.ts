@@ -19,7 +19,7 @@ export function cleanName(name: string): string {
   return name.replace(/[\p{Cc}\u200b]+/gu, ' ').trim();
 }
 
-/** Returns the key under which names are equal: it ignores case, spacing and full-width forms. */
+/** Returns the key for comparing names. It ignores case, repeated spaces and full-width forms. */
 export function normalizeName(name: string): string {
   return cleanName(name).normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
 }
