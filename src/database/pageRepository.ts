@@ -6,6 +6,7 @@ import type { Stroke } from '@/domain/touchUp';
 
 import type { Executor } from './database';
 import { jobs, pages, touchUps } from './schema';
+import { REPAIR_VERSION } from './sync/repairs';
 import { matchTouchUp } from './touchUpRepository';
 
 type PageRow = typeof pages.$inferSelect;
@@ -64,7 +65,10 @@ export async function updatePage(
   await transaction.update(pages).set(changes).where(eq(pages.id, pageId));
 }
 
-/** Updates the pages that still wait for the result of `originalHash`, if their status differs. */
+/**
+ * Updates the pages that still wait for the result of `originalHash`, if their status differs. A
+ * job's progress is not a user's edit, so it must not beat another device's retake or deletion.
+ */
 export async function updateUnprocessedPages(
   transaction: Executor,
   originalHash: string,
@@ -72,7 +76,7 @@ export async function updateUnprocessedPages(
 ): Promise<void> {
   await transaction
     .update(pages)
-    .set(changes)
+    .set({ ...changes, ...REPAIR_VERSION })
     .where(
       and(
         matchUnprocessed(originalHash),

@@ -5,6 +5,7 @@ import type { Rectangle, Size } from '@/domain/geometry';
 import type { Executor } from './database';
 import { enqueueJob } from './jobRepository';
 import { mistakes, pendingBlanks } from './schema';
+import { REPAIR_VERSION } from './sync/repairs';
 
 type PendingBlank = typeof pendingBlanks.$inferSelect;
 
@@ -45,6 +46,18 @@ export function listWaitingMistakes(
     .from(pendingBlanks)
     .innerJoin(mistakes, matchWaitingMistake)
     .where(eq(pendingBlanks.imageHash, imageHash));
+}
+
+/** A job's result is not a user's edit, so it must not beat another device's edit or deletion. */
+export async function saveBlank(
+  transaction: Executor,
+  mistakeId: string,
+  blankHash: string,
+): Promise<void> {
+  await transaction
+    .update(mistakes)
+    .set({ blankHash, ...REPAIR_VERSION })
+    .where(eq(mistakes.id, mistakeId));
 }
 
 /** Releases the images of the mistakes that got their blank or were deleted, here or by sync. */

@@ -1,6 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 
 import type { Tag } from '@/domain/mistake';
+import { MAX_TAG_NAME_LENGTH } from '@/domain/names';
 
 import type { Executor } from './database';
 import { tags } from './schema';
@@ -28,7 +29,15 @@ export async function insertTag(transaction: Executor, tag: Tag): Promise<void> 
 export async function updateTag(
   transaction: Executor,
   id: string,
-  changes: Partial<typeof tags.$inferInsert>,
+  changes: Omit<Tag, 'id'>,
 ): Promise<void> {
   await transaction.update(tags).set(changes).where(eq(tags.id, id));
+}
+
+/** Also replaces the name, or `repairRows` would give the mistakes to a later tag of that name. */
+export async function softDeleteTag(transaction: Executor, id: string): Promise<void> {
+  await transaction
+    .update(tags)
+    .set({ deleted: true, name: id.slice(0, MAX_TAG_NAME_LENGTH) })
+    .where(eq(tags.id, id));
 }

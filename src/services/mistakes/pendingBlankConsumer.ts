@@ -1,7 +1,7 @@
-import { updateMistake } from '@/database/mistakeRepository';
 import {
   deleteObsoletePendingBlanks,
   listWaitingMistakes,
+  saveBlank,
 } from '@/database/pendingBlankRepository';
 import { decodeImage } from '@/imaging/canvas';
 import { cropToJpeg } from '@/imaging/crop';
@@ -30,9 +30,7 @@ export const pendingBlankConsumer: JobConsumer = {
     const blankHashes = new Map<string, string>();
     for (const { id, jpeg } of crops) blankHashes.set(id, await images.put(jpeg));
     await database.write(async (transaction) => {
-      for (const [id, blankHash] of blankHashes) {
-        await updateMistake(transaction, id, { blankHash });
-      }
+      for (const [id, blankHash] of blankHashes) await saveBlank(transaction, id, blankHash);
       await deleteObsoletePendingBlanks(transaction);
     });
   },

@@ -37,7 +37,5 @@ export function saveTag({ database }: Storage, input: TagInput): Promise<string>
 
 /** Leaves the mistakes unchanged: rewriting them could overwrite another device's edits. */
 export function deleteTag({ database }: Storage, id: string): Promise<void> {
-  return database.write((transaction) =>
-    tagRepository.updateTag(transaction, id, { deleted: true }),
-  );
+  return database.write((transaction) => tagRepository.softDeleteTag(transaction, id));
 }

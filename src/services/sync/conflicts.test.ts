@@ -1,4 +1,5 @@
 import { Device, syncInOrder } from '@testing/devices';
+import { createTestImage } from '@testing/images';
 import { startTestServer } from '@testing/server';
 import {
   addAttempt,
@@ -19,12 +20,17 @@ import {
 import { waitUntil } from '@testing/waitUntil';
 import { addMinutes } from 'date-fns/addMinutes';
 
+import type { RemoteJob } from '@/api/jobs';
 import { deleteAttempt } from '@/database/attemptRepository';
 import { deleteMistakes, updateMistake } from '@/database/mistakeRepository';
 import { updatePage } from '@/database/pageRepository';
-import { papers } from '@/database/schema';
+import { papers, pendingBlanks } from '@/database/schema';
 
+import type { JobConsumer } from '../jobs/jobConsumer';
 import { getMistakeCounts } from '../mistakes/mistakes';
+import { pendingBlankConsumer } from '../mistakes/pendingBlankConsumer';
+import { countMistakesByTag, deleteTag } from '../mistakes/tags';
+import { erasedPageConsumer } from '../pages/erasedPageConsumer';
 import { listPages } from '../pages/pages';
 import { deleteFolder } from '../papers/folders';
 import { deletePapers, movePapers } from '../papers/papers';
@@ -132,6 +138,77 @@ describe('separate rows', () => {
   });
 });
 
+describe('the job queue', () => {
+  const job: RemoteJob = {
+    id: 'job',
+    kind: 'erase',
+    state: 'done',
+    resultKey: 'result.jpg',
+    layoutKey: null,
+    errorCode: null,
+    spots: [],
+  };
+
+  beforeEach(async () => {
+    await phone.write((transaction) =>
+      updatePage(transaction, paper.pageId, { status: 'pending', processedHash: null }),
+    );
+    await syncInOrder(phone, tablet);
+  });
+
+  /** Gives the page a new original on the tablet, and returns its hash. */
+  async function retakePage(): Promise<string> {
+    const originalHash = await tablet.workspace.images.put(createTestImage([], 'gray'));
+    await tablet.write((transaction) => updatePage(transaction, paper.pageId, { originalHash }));
+    await waitForLaterTimestamp();
+    return originalHash;
+  }
+
+  function storeResult(consumer: JobConsumer): Promise<void> {
+    const result = { job, bytes: createTestImage() };
+    return consumer.storeResult(phone.workspace, paper.originalHash, result);
+  }
+
+  test('a result reaches the other device', async () => {
+    await storeResult(erasedPageConsumer);
+    await syncInOrder(phone, tablet);
+    expect(await listLiveRows(tablet, 'pages')).toMatchObject([{ status: 'done' }]);
+  });
+
+  test('a status does not overwrite an earlier retake that has not synced yet', async () => {
+    const originalHash = await retakePage();
+    await phone.write((transaction) =>
+      erasedPageConsumer.storeStatus!(transaction, paper.originalHash, 'failed'),
+    );
+    await syncInOrder(phone, tablet);
+    expect(await listLiveRows(tablet, 'pages')).toMatchObject([{ originalHash }]);
+  });
+
+  test('a result does not overwrite an earlier retake that has not synced yet', async () => {
+    const originalHash = await retakePage();
+    await storeResult(erasedPageConsumer);
+    await syncInOrder(phone, tablet);
+    expect(await listLiveRows(tablet, 'pages')).toMatchObject([{ originalHash }]);
+  });
+
+  test('a blank does not overwrite an earlier note that has not synced yet', async () => {
+    const mistakeId = await addMistake(phone);
+    await phone.write(async (transaction) => {
+      await updateMistake(transaction, mistakeId, { blankHash: null });
+      const region = { x: 0, y: 0, width: 1, height: 1 };
+      await transaction
+        .insert(pendingBlanks)
+        .values({ mistakeId, imageHash: paper.originalHash, region });
+    });
+    await syncInOrder(phone, tablet);
+    await saveNote(tablet, mistakeId);
+    await waitForLaterTimestamp();
+    await storeResult(pendingBlankConsumer);
+    await syncInOrder(phone, tablet);
+    expect(await listLiveRows(tablet, 'mistakes')).toMatchObject([{ note: 'Signs!' }]);
+  });
+});
+
 describe('folders and tags', () => {
   test('folders with equal names are merged, with the papers of both', async () => {
     await addPaper(phone, 'First', { folderId: await addFolder(phone, 'Mid-terms') });
@@ -152,6 +229,15 @@ describe('folders and tags', () => {
     const tagIds = (await listLiveRows(phone, 'tags')).map(({ id }) => id);
     expect(tagIds).toHaveLength(1);
     expect(await listLiveRows(phone, 'mistakes')).toMatchObject([{ tagIds }, { tagIds }]);
+  });
+
+  test('a new tag with the name of a deleted one does not get its mistakes', async () => {
+    const deletedTagId = await addTag(phone, 'Signs');
+    await addMistake(phone, [deletedTagId]);
+    await deleteTag(phone.workspace, deletedTagId);
+    const newTagId = await addTag(phone, 'Signs');
+    await phone.sync();
+    expect(await countMistakesByTag(phone.workspace)).not.toHaveProperty(newTagId);
   });
 
   test('a paper whose folder another device deleted is Unfiled', async () => {
