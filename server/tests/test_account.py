@@ -99,7 +99,7 @@ def test_job_that_finishes_after_deletion_writes_nothing(
     assert services.object_store.list_keys("") == []
 
 
-def test_other_device_learns_of_the_deletion(app: APIFlask, user_client: FlaskClient) -> None:
+def test_other_device_gets_account_deleted(app: APIFlask, user_client: FlaskClient) -> None:
     other_device = create_user_client(app, "user@example.com")
 
     user_client.delete("/account")
@@ -107,7 +107,7 @@ def test_other_device_learns_of_the_deletion(app: APIFlask, user_client: FlaskCl
     assert get_error(other_device.get("/sync")) == (401, "account_deleted")
 
 
-def test_deletion_spares_other_accounts(
+def test_deletion_keeps_other_accounts(
     services: Services, user_client: FlaskClient, other_user_client: FlaskClient
 ) -> None:
     fill_account(services, user_client)

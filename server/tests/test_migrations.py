@@ -75,7 +75,7 @@ def test_sample_database_keeps_every_row(sample_services: Services) -> None:
     assert row_counts == SAMPLE_ROW_COUNTS
 
 
-def test_sample_account_is_served_whole(sample_services: Services, adapters: Adapters) -> None:
+def test_sample_account_is_served_unchanged(sample_services: Services, adapters: Adapters) -> None:
     expected_page = json.loads((FIXTURES_DIRECTORY / "sample_database_pull.json").read_bytes())
 
     client = create_user_client(create_app(sample_services, adapters), "sample@example.com")

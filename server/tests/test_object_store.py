@@ -70,7 +70,7 @@ def test_prefix_delete_is_safe_to_repeat(store: ObjectStore) -> None:
     assert store.list_keys("jobs") == []
 
 
-def test_prefix_delete_spares_a_longer_name(store: ObjectStore) -> None:
+def test_prefix_delete_keeps_a_longer_name(store: ObjectStore) -> None:
     store.write("jobs/1/input", b"page")
     store.write("jobs/10/input", b"page")
 

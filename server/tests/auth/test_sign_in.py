@@ -168,7 +168,7 @@ def test_response_does_not_reveal_an_account(app: APIFlask, client: FlaskClient)
     assert known_response.text.replace("lin@", "new@") == unknown_response.text
 
 
-def test_immediate_resend_is_refused_with_the_wait(client: FlaskClient) -> None:
+def test_immediate_resend_is_refused_with_retry_after(client: FlaskClient) -> None:
     post_code_request(client, EMAIL)
 
     response = post_code_request(client, EMAIL.upper())

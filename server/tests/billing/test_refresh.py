@@ -109,7 +109,9 @@ def test_unavailable_store_keeps_the_last_entitlement(
         (timedelta(days=-61), None),
     ],
 )
-def test_next_check_time(time_to_expiry: timedelta, expected_delay: timedelta | None) -> None:
+def test_next_check_time_depends_on_the_time_to_expiry(
+    time_to_expiry: timedelta, expected_delay: timedelta | None
+) -> None:
     now = datetime(2026, 1, 1, tzinfo=UTC)
 
     next_check_time = get_next_check_time(now + time_to_expiry, now)

@@ -77,7 +77,7 @@ def test_size_refusal_names_the_limit(guest_client: FlaskClient) -> None:
     assert response.get_json()["message"] == "The upload exceeds the limit of 4 MB."
 
 
-def test_refused_image_leaves_nothing_behind(
+def test_refused_image_leaves_no_file_or_task(
     guest_client: FlaskClient, services: Services, session: Session
 ) -> None:
     submit_page(guest_client, b"not an image")

@@ -127,7 +127,7 @@ def test_admin_routes_are_closed_without_a_configured_token(app: APIFlask) -> No
     assert get_error(upload_paper(create_token_client(app, ADMIN_TOKEN))) == (401, "unauthorized")
 
 
-def test_removed_paper_is_gone_at_once(admin_client: FlaskClient) -> None:
+def test_removed_paper_is_not_served(admin_client: FlaskClient) -> None:
     paper = add_paper(admin_client)
 
     admin_client.delete(f"/admin/library/{paper['id']}")

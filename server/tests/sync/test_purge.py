@@ -64,7 +64,7 @@ def test_undeleted_row_is_not_purged(services: Services, user_client: FlaskClien
     assert pull_page(user_client)["purged"] == []
 
 
-def test_newer_edit_does_not_revive_a_purged_row(
+def test_newer_edit_does_not_restore_a_purged_row(
     services: Services, user_client: FlaskClient
 ) -> None:
     paper = create_row("papers", deleted=True)
@@ -122,7 +122,7 @@ def test_new_child_of_a_purged_row_is_refused(services: Services, user_client: F
     assert pull_rows(user_client, "attempts") == []
 
 
-def test_purged_touch_up_spares_the_layout_of_its_page(
+def test_purged_touch_up_keeps_the_layout_of_its_page(
     services: Services, user_client: FlaskClient
 ) -> None:
     layout = create_row("layouts", id=PAGE_ID, pageId=PAGE_ID)
@@ -146,7 +146,7 @@ def test_page_can_be_touched_up_after_its_touch_up_was_purged(
     assert pull_rows(user_client, "touchUps") == [touch_up]
 
 
-def test_purge_spares_the_same_id_in_another_account(
+def test_purge_keeps_the_same_id_in_another_account(
     services: Services, user_client: FlaskClient, other_user_client: FlaskClient
 ) -> None:
     paper = create_row("papers")
