@@ -35,3 +35,8 @@ test('a proxy’s error page is an API error', async () => {
   mockResponse('<h1>Bad Gateway</h1>', { 'Content-Type': 'text/html' }, 502);
   await expect(getJob(api, 'job')).rejects.toBeInstanceOf(ApiError);
 });
+
+test('an error keeps its code when a proxy adds a charset', async () => {
+  mockResponse('{"code": "not_found"}', { 'Content-Type': 'application/json; charset=utf-8' }, 404);
+  await expect(getJob(api, 'job')).rejects.toMatchObject({ code: 'not_found' });
+});

@@ -23,7 +23,7 @@ async function sendRequest(request: Request, sessionSignal?: AbortSignal): Promi
   try {
     response = await fetch(request, { signal });
     if (response.ok) return response;
-    if (response.headers.get('Content-Type') === 'application/json') {
+    if (response.headers.get('Content-Type')?.startsWith('application/json')) {
       errorBody = await response.json();
     }
   } catch (cause) {
