@@ -41,7 +41,11 @@ interface ZoomAreaProps {
 
 /** The container of a viewer: pinch, pan and double tap. */
 export function ZoomArea({ zoom, onZoomChange, children }: ZoomAreaProps) {
-  useEffect(() => onZoomChange?.(zoom.isZoomed), [onZoomChange, zoom.isZoomed]);
+  useEffect(() => {
+    onZoomChange?.(zoom.isZoomed);
+    // The pager's next page may have no `ZoomArea` to reset the state.
+    return () => onZoomChange?.(false);
+  }, [onZoomChange, zoom.isZoomed]);
   return (
     <GestureDetector
       gesture={Gesture.Simultaneous(zoom.gesture, zoom.doubleTapGesture)}
