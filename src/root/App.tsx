@@ -21,6 +21,15 @@ interface AppProps {
   startSession: () => Promise<Session>;
 }
 
+/** Reads the initial state when it mounts, which is also on the error boundary's Retry. */
+function SessionNavigator({ session }: { session: Session }) {
+  return (
+    <SessionProviders session={session} initialState={getInitialState()}>
+      <RootNavigator />
+    </SessionProviders>
+  );
+}
+
 function Launcher({ startSession }: AppProps) {
   const launch = useQuery({
     queryKey: ['launch'],
@@ -40,9 +49,7 @@ function Launcher({ startSession }: AppProps) {
   if (launch.isError) return <RecoveryScreen onRetry={launch.refetch} />;
   return (
     <ErrorBoundary>
-      <SessionProviders session={launch.data} initialState={getInitialState()}>
-        <RootNavigator />
-      </SessionProviders>
+      <SessionNavigator session={launch.data} />
     </ErrorBoundary>
   );
 }
