@@ -1,7 +1,6 @@
 import type { ViewStyle } from 'react-native';
 
 import { darkColors, lightColors, type ColorName } from './colors';
-import { radii, spacing } from './metrics';
 
 export type ColorScheme = 'light' | 'dark';
 
@@ -11,8 +10,6 @@ export interface AppTheme {
   scheme: ColorScheme;
   colors: Record<ColorName, string>;
   shadows: Record<ShadowName, ViewStyle>;
-  radii: typeof radii;
-  spacing: typeof spacing;
 }
 
 export const themes: Record<ColorScheme, AppTheme> = {
@@ -26,8 +23,6 @@ export const themes: Record<ColorScheme, AppTheme> = {
       button: { boxShadow: '0 6px 14px #0082563d' },
       floating: { boxShadow: '0 2px 8px #33415533' },
     },
-    radii,
-    spacing,
   },
   dark: {
     scheme: 'dark',
@@ -40,7 +35,5 @@ export const themes: Record<ColorScheme, AppTheme> = {
       button: {},
       floating: { boxShadow: '0 2px 8px #00000059' },
     },
-    radii,
-    spacing,
   },
 };

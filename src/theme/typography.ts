@@ -5,7 +5,7 @@ import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sa
 import Feather from '@expo/vector-icons/Feather';
 import { Platform, type TextStyle } from 'react-native';
 
-/** The argument of `useFonts`. */
+/** The fonts that the app loads at launch. */
 export const fontAssets = {
   PlusJakartaSans_500Medium,
   PlusJakartaSans_600SemiBold,

@@ -18,7 +18,6 @@ interface DocumentExportSheetProps {
   build: FileBuilder;
   /** Returns the message for an error of `build`, or undefined for the usual ones. */
   getErrorMessage?: (error: unknown) => string | undefined;
-  onExported?: () => void;
   onClose: () => void;
 }
 
@@ -33,7 +32,6 @@ function OpenDocumentExportSheet({
   subtitle,
   build,
   getErrorMessage,
-  onExported,
   onClose,
 }: Omit<DocumentExportSheetProps, 'visible'>) {
   const { t } = useTranslation('exporting');
@@ -50,10 +48,7 @@ function OpenDocumentExportSheet({
       buildFile: async (context) => createExportFile(title, extension, await build(context)),
     }),
     getErrorMessage,
-    onExported() {
-      onClose();
-      onExported?.();
-    },
+    onExported: onClose,
   });
 
   return (

@@ -82,7 +82,6 @@ interface TextOptionProps {
   label: string;
   selected: boolean;
   locked?: boolean;
-  disabled?: boolean;
   onPress: () => void;
 }
 

@@ -1,7 +1,7 @@
 import { getToneColors, MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, type ToneColors } from '@/theme';
 
 import { Column } from './Box';
-import { Icon, Spinner, type IconName } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -27,7 +27,6 @@ interface IconButtonProps extends LabelledControlProps {
   size?: number;
   /** Makes the button a toggle, shown in the tonal variant while true. */
   selected?: boolean;
-  busy?: boolean;
 }
 
 /** A round button whose `label` is read only by screen readers. */
@@ -37,8 +36,6 @@ export function IconButton({
   variant = 'neutral',
   size = MIN_TOUCH_SIZE,
   selected,
-  busy = false,
-  disabled,
   ...props
 }: IconButtonProps) {
   const { foreground, background } = VARIANT_COLORS[selected ? 'tonal' : variant];
@@ -48,15 +45,13 @@ export function IconButton({
       role={selected === undefined ? 'button' : 'switch'}
       aria-label={label}
       aria-checked={selected}
-      aria-busy={busy}
-      disabled={disabled || busy}
       width={size}
       height={size}
       radius="round"
       background={background}
       {...props}
     >
-      {busy ? <Spinner color={foreground} /> : <Icon name={icon} color={foreground} />}
+      <Icon name={icon} color={foreground} />
     </Touchable>
   );
 }

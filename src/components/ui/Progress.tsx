@@ -7,12 +7,13 @@ import { useTheme, type ColorName } from '@/theme';
 
 import { Column, Row } from './Box';
 
+const BAR_HEIGHT = 6;
+
 interface ProgressProps {
   /** The accessible name. */
   label: string;
   /** The completed fraction, from 0 to 1. */
   value: number;
-  color?: ColorName;
 }
 
 function getAccessibilityProps(label: string, value: number): ViewProps {
@@ -29,7 +30,7 @@ function getAccessibilityProps(label: string, value: number): ViewProps {
 interface ProgressBarProps extends ProgressProps {
   /** Divides the bar into equal segments, which fill from the left. */
   segmentCount?: number;
-  height?: number;
+  color?: ColorName;
 }
 
 export function ProgressBar({
@@ -37,15 +38,14 @@ export function ProgressBar({
   value,
   color = 'primary',
   segmentCount = 1,
-  height = 6,
 }: ProgressBarProps) {
   return (
     <Row gap={4} {...getAccessibilityProps(label, value)}>
       {Array.from({ length: segmentCount }, (_, index) => (
-        <Column key={index} clip flex={1} height={height} radius="round" background="border">
+        <Column key={index} clip flex={1} height={BAR_HEIGHT} radius="round" background="border">
           <Column
             width={`${clamp(value * segmentCount - index, 0, 1) * 100}%`}
-            height={height}
+            height={BAR_HEIGHT}
             radius="round"
             background={color}
           />
@@ -65,7 +65,6 @@ interface ProgressRingProps extends ProgressProps {
 export function ProgressRing({
   label,
   value,
-  color = 'brand',
   size = 56,
   strokeWidth = 6,
   children,
@@ -82,7 +81,7 @@ export function ProgressRing({
           {value > 0 && (
             <Circle
               {...ring}
-              stroke={colors[color]}
+              stroke={colors.brand}
               strokeLinecap="round"
               strokeDasharray={[circumference * clamp(value, 0, 1), circumference]}
             />

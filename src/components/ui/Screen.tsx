@@ -8,17 +8,15 @@ import { Column, type BoxProps } from './Box';
 
 interface ScreenProps {
   background?: ColorName;
-  testID?: string;
   children: ReactNode;
 }
 
 /** The root of a screen. It shrinks above the keyboard; headers and panels apply the safe area. */
-export function Screen({ background = 'background', testID, children }: ScreenProps) {
+export function Screen({ background = 'background', children }: ScreenProps) {
   const { colors } = useTheme();
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      testID={testID}
       style={{ flex: 1, backgroundColor: colors[background] }}
     >
       {children}

@@ -15,17 +15,15 @@ interface SwitchProps {
   label: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
-export function Switch({ label, value, onChange, disabled }: SwitchProps) {
+export function Switch({ label, value, onChange }: SwitchProps) {
   const { colors } = useTheme();
   return (
     <Touchable
       role="switch"
       aria-label={label}
       aria-checked={value}
-      disabled={disabled}
       onPress={() => onChange(!value)}
       justify="center"
       minHeight={MIN_TOUCH_SIZE}
