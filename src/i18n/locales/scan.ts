@@ -174,7 +174,7 @@ export const scan = defineTranslations({
     defects: { dark: '照片太暗，请开灯或打开手电筒。', blurred: '照片有些模糊，请拿稳手机。' },
     retakeIt: '重拍这张',
     failures: {
-      tooLarge: '有照片超过 {{maxMegapixels}} 百万像素，请选择较小的照片。',
+      tooLarge: '有照片像素过高（上限 {{maxMegapixels}} MP），请换一张较小的。',
       unreadable: '有照片无法打开，请换一张。',
       pageLimit: '一次最多扫描 {{maxPages}} 页，多出的照片没有添加。',
       notSaved: '有照片没能保存，请清理存储空间后再试。',
