@@ -130,6 +130,7 @@ export const scan = defineTranslations({
     replace: {
       title: 'Replace this page?',
       message: 'Your touch-ups on this page will be cleared.',
+      layoutMessage: 'Your Word edits and touch-ups on this page will be cleared.',
       wordMessage: 'The page will be converted again, and your edits to it will be cleared.',
       confirm: 'Replace page',
     },
@@ -241,6 +242,7 @@ export const scan = defineTranslations({
     replace: {
       title: '替换这一页？',
       message: '这一页的手动修补将被清除。',
+      layoutMessage: '这一页的 Word 编辑和手动修补将被清除。',
       wordMessage: '这一页将重新转换，你对它的编辑将被清除。',
       confirm: '替换页面',
     },

@@ -30,6 +30,11 @@ function isSamePage(first: Sheet, second: Sheet): boolean {
   );
 }
 
+function getWarningKey(page: SavedPage): 'message' | 'layoutMessage' | 'wordMessage' {
+  if (page.mode === 'word') return 'wordMessage';
+  return page.hasLayout ? 'layoutMessage' : 'message';
+}
+
 function LoadedPageEditor({
   page,
   startsWithCamera,
@@ -66,7 +71,7 @@ function LoadedPageEditor({
 
   function applyChanges(): void {
     if (isUnchanged) navigation.goBack();
-    else if (page.hasEdits) setIsWarning(true);
+    else if (page.hasStrokes || page.hasLayout) setIsWarning(true);
     else replacePage();
   }
 
@@ -104,7 +109,7 @@ function LoadedPageEditor({
         visible={isWarning}
         icon="alert-triangle"
         title={t('replace.title')}
-        message={t(page.mode === 'word' ? 'replace.wordMessage' : 'replace.message')}
+        message={t(`replace.${getWarningKey(page)}`)}
         confirmLabel={t('replace.confirm')}
         onConfirm={replacePage}
         onCancel={() => setIsWarning(false)}

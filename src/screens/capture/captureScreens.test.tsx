@@ -1,11 +1,13 @@
 import { seedPaper } from '@dev/controls/pageControls';
 import { seedDraft } from '@dev/controls/scanControls';
+import { seedLayout } from '@dev/controls/wordControls';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressControl } from '@testing/controls';
 import { createTestImage } from '@testing/images';
 import { createPhotoFile, createTestPhoto, listCoordinates, TILTED_PAGE } from '@testing/photos';
 import { layOutMeasuredAreas, renderApp } from '@testing/renderApp';
 import { openTestSession } from '@testing/session';
+import { createLayout } from '@testing/word';
 import { Camera } from 'expo-camera';
 
 import { saveStrokes } from '@/database/touchUpRepository';
@@ -266,5 +268,16 @@ describe('a saved page', () => {
     await pressControl('Update page');
 
     expect(screen.getByText('Your touch-ups on this page will be cleared.')).toBeOnTheScreen();
+  });
+
+  test('warns before a change clears the Word edits of an erased page', async () => {
+    const { session, workspace, page } = await createSavedPage();
+    await seedLayout({ workspace }, page.id, createLayout([]));
+    renderApp(session, 'AdjustPage', { pageId: page.id });
+
+    await pressControl('Rotate');
+    await pressControl('Update page');
+
+    expect(screen.getByText(/^Your Word edits .* will be cleared/)).toBeOnTheScreen();
   });
 });

@@ -1,3 +1,4 @@
+import { findLayout } from '@/database/layoutRepository';
 import {
   deleteObsoletePageSources,
   findPageSource,
@@ -19,8 +20,9 @@ export interface SavedPage {
   index: number;
   mode: PaperMode;
   sheet: Sheet;
-  /** True if replacing the page discards brush strokes or a Word layout. */
-  hasEdits: boolean;
+  /** What replacing the page discards, besides its images. */
+  hasStrokes: boolean;
+  hasLayout: boolean;
 }
 
 /** Returns a page with its source photo or, on a device that lacks that, with its original. */
@@ -40,8 +42,9 @@ export async function findSavedPage(storage: Storage, pageId: string): Promise<S
     rotation: 0,
     dividers: [],
   };
-  const hasEdits = page.strokes.length > 0 || mode === 'word';
-  return { id: pageId, index: page.index, mode, sheet, hasEdits };
+  const hasStrokes = page.strokes.length > 0;
+  const hasLayout = (await findLayout(reader, pageId)) !== null;
+  return { id: pageId, index: page.index, mode, sheet, hasStrokes, hasLayout };
 }
 
 /** Straightens the page again from `sheet`, which has new corners or a new photo. */
