@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import type { Channel, CodeVerification } from '@/api/account';
 import { describeSignInFailure, type SignInFailure } from '@/services/session/signInFailure';
@@ -55,14 +55,20 @@ function useSignInStep<Input, Result>(
 export function useCodeRequest(onSent: (sentCode: SentCode) => void): SignInStep<CodeTarget> {
   const session = useSession();
   const language = useResolvedLanguage();
+  const sentCodes = useRef(new Map<string, SentCode>());
   return useSignInStep(async ({ channel, recipient }: CodeTarget): Promise<SentCode> => {
+    const previousCode = sentCodes.current.get(recipient);
+    // The user has come back from the code screen, and the server would refuse another code yet.
+    if (previousCode && Date.now() < previousCode.resendAt) return previousCode;
     const delivery = await session.requestCode({ channel, recipient, language });
-    return {
+    const sentCode = {
       channel,
       recipient: delivery.recipient,
       validMinutes: Math.round(delivery.expiresInSeconds / 60),
       resendAt: Date.now() + delivery.resendAfterSeconds * 1000,
     };
+    sentCodes.current.set(recipient, sentCode);
+    return sentCode;
   }, onSent);
 }
 

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 
@@ -29,11 +29,7 @@ export function RecipientForm({ channel, onChannelChange, onCodeSent }: Recipien
   const text = texts[channel];
   const recipient = channel === 'phone' ? addCallingCode(text, callingCode) : text;
 
-  const sentCodes = useRef(new Map<string, SentCode>());
-  const request = useCodeRequest((sentCode) => {
-    sentCodes.current.set(recipient, sentCode);
-    onCodeSent(sentCode);
-  });
+  const request = useCodeRequest(onCodeSent);
   const failureMessage = useFailureMessage(request, channel);
 
   function clearErrors(): void {
@@ -42,10 +38,7 @@ export function RecipientForm({ channel, onChannelChange, onCodeSent }: Recipien
   }
 
   function sendCode(): void {
-    const sentCode = sentCodes.current.get(recipient);
     if (text.trim() === '') setEmptyChannel(channel);
-    // The user has come back from the code screen, and the server would refuse another code yet.
-    else if (sentCode && Date.now() < sentCode.resendAt) onCodeSent(sentCode);
     else request.submit({ channel, recipient });
   }
 

@@ -60,6 +60,8 @@ describe('Welcome', () => {
 });
 
 describe('the code screen', () => {
+  afterEach(() => jest.restoreAllMocks());
+
   async function openCodeScreen(phoneNumber: string): Promise<[TestSession, string]> {
     const context = await openOnlineSession();
     renderApp(context.session, 'SignIn');
@@ -73,6 +75,24 @@ describe('the code screen', () => {
     fireEvent.changeText(screen.getByLabelText('Six-digit code'), `Your code is ${code}.`);
     await screen.findByRole('tab', { name: 'Me' });
     expect(session.store.getState().account?.phone).toBe('+8613800130003');
+  });
+
+  test('reopens without a wait when a session is renewed', async () => {
+    const { session } = await openOnlineSession();
+    failRequests(/billing/);
+    makeVip(session);
+    session.store.setState(({ account }) => ({
+      account: { ...account!, phone: '+8613800130005' },
+      isExpired: true,
+    }));
+    renderApp(session, 'SignIn');
+    await pressControl('Send code');
+    await screen.findByText('Enter your code');
+    await pressControl('Back');
+
+    await pressControl('Send code');
+
+    expect(await screen.findByText('Enter your code')).toBeOnTheScreen();
   });
 
   test('says that a wrong code is not valid', async () => {
