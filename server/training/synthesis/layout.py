@@ -32,7 +32,7 @@ BLOCKS = {
     "working": (text_blocks.add_working, 3.4),
     "ruled_lines": (text_blocks.add_ruled_lines, 1.2),
     "cursive": (text_blocks.add_photographed_cursive, 0.3),
-    "drawn_diagrams": (text_blocks.add_photographed_diagram, 0.6),
+    "drawn_diagrams": (text_blocks.add_photographed_diagram, 1.0),
     "typeset_exam": (text_blocks.add_typeset_exam, 1.6),
     "headings": (text_blocks.add_heading, 0.9),
     "tinted_fills": (text_blocks.add_tinted_panel, 1.8),

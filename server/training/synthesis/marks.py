@@ -184,7 +184,7 @@ def draw_highlight(writer: Writer, box: Box) -> None:
 # Marks with their sampling weights, by what they are drawn on.
 ANSWER_MARKS = {
     draw_tick: 7, draw_cross: 1.6, draw_circle: 1, draw_strike: 1, draw_score: 1,
-    write_correct_answer: 2.5,
+    write_correct_answer: 3.5,
 }  # fmt: skip
 CORRECTION_MARKS = {
     draw_scribble: 2, draw_strike: 2, draw_circle: 0.6, draw_cross: 0.4, draw_loops: 0.5,
