@@ -47,6 +47,17 @@ def print_line_art(sheet: Sheet, box: Box) -> None:
     sheet.print_coverage(coverage, box.x, box.y, sheet.color)
 
 
+def print_silhouettes(sheet: Sheet, box: Box) -> None:
+    """Print small solid figures, like the people and weights in a physics diagram."""
+    rng = sheet.rng
+    for x in np.arange(box.x, box.right, sheet.em * 2.5):
+        size = sheet.em * rng.uniform(1.5, 4)
+        picture = load_clip_art(sheet, Box(0, 0, size, size))
+        coverage = cv2.convertScaleAbs(255 - picture.min(axis=2), alpha=3)
+        y = rng.uniform(box.y, box.bottom - size)
+        sheet.print_coverage(coverage, float(x), y, tuple(value / 2 for value in sheet.color))
+
+
 def render_emoji(sheet: Sheet, size: int) -> Array:
     code_points = sorted(
         code for code in fonts.list_code_points(EMOJI_FONT) if code >= FIRST_EMOJI_CODE_POINT
@@ -159,6 +170,7 @@ def print_ornament(sheet: Sheet, box: Box) -> None:
 def add_line_art(sheet: Sheet, area: Box) -> None:
     weights: FigureWeights = {
         print_line_art: 3,
+        print_silhouettes: 2.5,
         print_outline_emoji: 1.5,
         print_large_outline: 2,
         print_symmetric_drawing: 1.8,
@@ -171,7 +183,9 @@ def add_line_art(sheet: Sheet, area: Box) -> None:
 
 
 def add_pictures(sheet: Sheet, area: Box) -> None:
-    fill_with_figures(sheet, area, {print_clip_art: 3, print_photograph: 1.5})
+    fill_with_figures(
+        sheet, area, {print_clip_art: 3, print_silhouettes: 1.5, print_photograph: 1.5}
+    )
 
 
 def print_branch(sheet: Sheet, start: Array, offset: Array, color: Color, depth: int) -> None:

@@ -25,6 +25,8 @@ PRINT_WEIGHT = 1.5
 COVERED_PRINT_WEIGHT = 1.5
 CONTACT_WEIGHT = 0.6
 FILL_WEIGHT = 0.15
+# A darker area, such as a silhouette, resembles a blot and so keeps its whole weight.
+FILL_DARKNESS_RANGE = (0.45, 0.75)
 TINT_KERNEL_SIZE = (15, 15)
 TINT_TOLERANCE = 0.02
 
@@ -76,9 +78,9 @@ def label_photograph(photograph: Photograph, conditions: Conditions) -> Tile:
     visibility = measure_visibility(darkness * (is_ink | (print_darkness > MIN_HALO_DARKNESS)))
     # The flat parts of a fill or picture would otherwise outweigh the handwriting on them.
     stroke_visibility = measure_visibility(measure_stroke_darkness(page) * np.float32(1 / 255))
-    visibility = np.where(
-        is_ink, visibility, stroke_visibility.clip(visibility * FILL_WEIGHT, visibility)
-    )
+    fill_weight = np.interp(darkness, FILL_DARKNESS_RANGE, (FILL_WEIGHT, 1)).astype(np.float32)
+    print_visibility = stroke_visibility.clip(visibility * fill_weight, visibility)
+    visibility = np.where(is_ink, visibility, print_visibility)
     sparseness = 0.25 / (cv2.blur(visibility, (25, 25)) + 0.25)
     # Ink that dark print hides does no harm when it is missed.
     ink_visibility = measure_visibility(darkness * (1 - get_darkest_channel(print_share)))

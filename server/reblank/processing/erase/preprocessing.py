@@ -9,6 +9,7 @@ from numpy.typing import NDArray
 Image = NDArray[Any]
 
 MIN_STROKE_DARKNESS = 45
+MIN_SOLID_DARKNESS = 170
 WIDEST_STROKE_KERNEL = np.ones((9, 9), np.uint8)
 
 INK_PERCENTILE = 90
@@ -45,7 +46,9 @@ def measure_stroke_darkness(page: Image) -> Image:
 
 
 def find_stroke_pixels(page: Image) -> Image:
-    is_stroke: Image = measure_stroke_darkness(page) > MIN_STROKE_DARKNESS
+    """Return the mask of thin strokes and of solid shapes, without the paler fills."""
+    is_solid = get_darkest_channel(page) < 255 - MIN_SOLID_DARKNESS
+    is_stroke: Image = (measure_stroke_darkness(page) > MIN_STROKE_DARKNESS) | is_solid
     return is_stroke
 
 

@@ -55,3 +55,7 @@ def test_fill_does_not_outvote_the_stroke_on_it():
     page[100:102, 100:140], logits[100:102, 100:140] = 0, 1
 
     assert refine_ink_logits(page, logits)[100, 120] > 0
+
+
+def test_doubtful_edge_of_a_solid_shape_is_kept():
+    assert refine_stroke_end(stroke_logit=-5, end_logit=0.5, stroke_shape=(20, 20)) < 0
