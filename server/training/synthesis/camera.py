@@ -206,7 +206,7 @@ def photograph_sheet(rng: Random, sheet: Sheet, conditions: Conditions) -> Photo
         ink_layer *= create_creases(rng, (height, width))
     layers = [print_layer, ink_layer, print_layer * ink_layer]
     layers = apply_lens(rng, layers, conditions)
-    if rng.random() < 0.15:
+    if rng.random() < 0.08:
         layers = apply_copier(rng, layers)
     elif rng.random() < 0.3:  # A phone's tone curve, which darkens thin strokes.
         strength = rng.uniform(0.1, 0.7)
