@@ -10,11 +10,16 @@ from reblank.processing.erase.preprocessing import (
     Image,
     measure_stroke_darkness,
 )
+from reblank.processing.erase.strokes import MIN_VIVID_TINT
 
 MAX_SPOT_COUNT = 8
 # The doubt of a pixel falls to about half at this logit.
 DOUBT_SCALE = 2.0
 COVERED_PRINT_WEIGHT = 0.5
+# A red tick that crosses print leaves doubtful pixels, but its colour shows what to repair.
+COLORED_INK_WEIGHT = 0.3
+CERTAIN_INK_LOGIT = 2
+CROSSING_KERNEL = np.ones((11, 11), np.uint8)
 FULL_DARKNESS = 150
 # Doubt is summed in cells of the working page, whose characters are about 20 px high.
 CELL_SIZE_PX = 4
@@ -38,6 +43,14 @@ def convert_to_doubt(logits: Image) -> Image:
     return np.asarray(np.exp2(-((logits / DOUBT_SCALE) ** 2)))
 
 
+def find_colored_ink(page: Image, ink_logits: Image) -> Image:
+    """Return the mask of certain handwriting in a vivid colour, and of the pixels next to it."""
+    blue, green, red = cv2.split(page)
+    tint = cv2.max(cv2.absdiff(red, green), cv2.absdiff(blue, green))
+    is_colored_ink = (tint > MIN_VIVID_TINT) & (ink_logits > CERTAIN_INK_LOGIT)
+    return cv2.dilate(is_colored_ink.view(np.uint8), CROSSING_KERNEL).view(bool)
+
+
 def measure_character_doubt(page: Image, ink_logits: Image, print_share_logits: Image) -> Image:
     """Return, for each cell, about how many pixels of a character there could be visibly wrong."""
     stroke_darkness = measure_stroke_darkness(page)
@@ -47,6 +60,7 @@ def measure_character_doubt(page: Image, ink_logits: Image, print_share_logits: 
     doubt = convert_to_doubt(logits) / (1 + np.exp(share_logits.clip(-20, 20)))
     # Certain ink can still cover print, such as a bracket, whose repair is uncertain.
     doubt += COVERED_PRINT_WEIGHT * convert_to_doubt(share_logits * 2) * (logits > 0)
+    doubt[find_colored_ink(page, ink_logits)[rows, columns]] *= COLORED_INK_WEIGHT
     darkness = (stroke_darkness[rows, columns] / FULL_DARKNESS).clip(max=1)
     row_count, column_count = (-(-length // CELL_SIZE_PX) for length in ink_logits.shape)
     cells = rows // CELL_SIZE_PX * column_count + columns // CELL_SIZE_PX

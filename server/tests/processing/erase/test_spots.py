@@ -79,3 +79,17 @@ def test_doubt_beside_a_border_is_no_spot() -> None:
 
     assert find_spots(HATCHED_PAGE, ink_logits, NO_PRINT_UNDERNEATH, NO_BORDER) != []
     assert find_spots(HATCHED_PAGE, ink_logits, NO_PRINT_UNDERNEATH, is_border) == []
+
+
+def count_spots_at_crossing(ink_color):
+    """Count the spots where a certain stroke of `ink_color` crosses doubtful print."""
+    page = HATCHED_PAGE.copy()
+    ink_logits = np.full((1000, 1000), -8, np.float32)
+    ink_logits[700:708, 300:310] = 0
+    page[690:720, 304:306], ink_logits[690:720, 304:306] = ink_color, 8
+    return len(find_spots(page, ink_logits, NO_PRINT_UNDERNEATH, NO_BORDER))
+
+
+def test_doubt_at_a_red_stroke_counts_less_than_at_a_black_one() -> None:
+    assert count_spots_at_crossing((0, 0, 0)) == 1
+    assert count_spots_at_crossing((0, 0, 220)) == 0
