@@ -114,7 +114,7 @@ def pad_image(image: Image, value: int) -> Image:
 
 
 def measure_upright_margin(rotation_logits: Image, page: Image) -> float:
-    """Return by how much the mean logit of no turn beats the others, where `page` is not blank."""
+    """Return the mean upright logit minus that of the best other turn, over the non-blank cells."""
     darkness = 255 - cv2.cvtColor(page, cv2.COLOR_BGR2GRAY)
     cells = cv2.resize(darkness, rotation_logits.shape[:0:-1], interpolation=cv2.INTER_AREA)
     weights = cells.clip(*VOTING_DARKNESS_RANGE) - VOTING_DARKNESS_RANGE[0]

@@ -10,7 +10,7 @@ from reblank.processing.erase.preprocessing import (
     Image,
     measure_stroke_darkness,
 )
-from reblank.processing.erase.strokes import MIN_VIVID_TINT
+from reblank.processing.erase.strokes import CONFIDENT_LOGIT, find_vivid_pixels
 
 MAX_SPOT_COUNT = 8
 # The doubt of a pixel falls to about half at this logit.
@@ -18,7 +18,6 @@ DOUBT_SCALE = 2.0
 COVERED_PRINT_WEIGHT = 0.5
 # A red tick that crosses print leaves doubtful pixels, but its colour shows what to repair.
 COLORED_INK_WEIGHT = 0.3
-CERTAIN_INK_LOGIT = 2
 CROSSING_KERNEL = np.ones((11, 11), np.uint8)
 FULL_DARKNESS = 150
 # Doubt is summed in cells of the working page, whose characters are about 20 px high.
@@ -45,9 +44,9 @@ def convert_to_doubt(logits: Image) -> Image:
 
 def find_colored_ink(page: Image, ink_logits: Image) -> Image:
     """Return the mask of certain handwriting in a vivid colour, and of the pixels next to it."""
-    blue, green, red = cv2.split(page)
-    tint = cv2.max(cv2.absdiff(red, green), cv2.absdiff(blue, green))
-    is_colored_ink = (tint > MIN_VIVID_TINT) & (ink_logits > CERTAIN_INK_LOGIT)
+    is_ink = ink_logits > CONFIDENT_LOGIT
+    is_colored_ink = np.zeros(is_ink.shape, bool)
+    is_colored_ink[is_ink] = find_vivid_pixels(*page[is_ink].astype(np.int16).T)
     return cv2.dilate(is_colored_ink.view(np.uint8), CROSSING_KERNEL).view(bool)
 
 

@@ -25,6 +25,11 @@ MAX_COLOR_EVIDENCE = 3.0
 COLOR_WEIGHT = 0.8
 
 
+def find_vivid_pixels(blue: Image, green: Image, red: Image) -> Image:
+    """Return the mask of strong colours. The channels must have a signed type."""
+    return np.asarray(np.maximum(np.abs(red - green), np.abs(blue - green)) > MIN_VIVID_TINT)
+
+
 def measure_color_evidence(page: Image, indices: Image, logits: Image) -> Image:
     """Return evidence of ink for the pixels of a vivid colour that the page's print lacks."""
     # The darkest neighbour gives the edge of a stroke the colour of its core.
@@ -46,7 +51,7 @@ def measure_color_evidence(page: Image, indices: Image, logits: Image) -> Image:
     ink_frequencies = get_frequencies(logits > CONFIDENT_LOGIT) + MIN_INK_FREQUENCY
     print_frequencies = get_frequencies(logits < -CONFIDENT_LOGIT) + MIN_PRINT_FREQUENCY
     evidence = np.log(ink_frequencies / print_frequencies)
-    is_vivid = np.maximum(np.abs(red - green), np.abs(blue - green)) > MIN_VIVID_TINT
+    is_vivid = find_vivid_pixels(blue, green, red)
     return np.asarray(evidence.clip(-MAX_COLOR_EVIDENCE, MAX_COLOR_EVIDENCE) * is_vivid)
 
 
